@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import type { EditTimes } from './record';
+
+/**
+ * Long text by version id. A save adds a version and nulls the one that it replaced, so rewrites made on two
+ * devices both survive a merge.
+ */
+export type VersionedText = Record<string, string | null>;
+
+export const TEXT_FIELDS = ['notes', 'story'] as const;
+export type TextField = (typeof TEXT_FIELDS)[number];
+export type RecordWithText<F extends TextField> = Record<F, VersionedText> & { editTimes: EditTimes };
+
+export interface TextVersion {
+  versionId: string;
+  text: string;
+  editTime: number;
+}
+
+export function createVersionedTextSchema(maxLength: number): z.ZodType<VersionedText> {
+  return z.record(z.string(), z.string().max(maxLength).nullable());
+}
+
+export function isTextField(field: string): field is TextField {
+  return TEXT_FIELDS.some((textField) => textField === field);
+}
+
+/** The versions that no save has replaced, newest first. */
+export function listTextVersions<F extends TextField>(record: RecordWithText<F>, field: F): TextVersion[] {
+  return Object.entries<string | null>(record[field])
+    .flatMap(([versionId, text]) =>
+      text === null ? [] : { versionId, text, editTime: record.editTimes[`${field}.${versionId}`] ?? 0 },
+    )
+    .sort((left, right) => right.editTime - left.editTime || (left.versionId < right.versionId ? 1 : -1));
+}
+
+/** The text to show: the newest version. */
+export function getText<F extends TextField>(record: RecordWithText<F>, field: F): string {
+  return listTextVersions(record, field)[0]?.text ?? '';
+}
+
+/** The versions to offer as "Other version". */
+export function listOtherVersions<F extends TextField>(record: RecordWithText<F>, field: F): TextVersion[] {
+  const [current, ...others] = listTextVersions(record, field);
+  return others.filter(({ text }) => text !== '' && text !== current?.text);
+}
