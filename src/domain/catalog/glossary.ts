@@ -1,0 +1,83 @@
+import type { FamilyId } from '../flavors/flavor-wheels';
+import type { Cut, Style } from './blend-facts';
+import type { Leaf } from './leaves';
+
+export const LEAF_DESCRIPTIONS: Record<string, string> = {
+  Virginia: 'A flue-cured leaf, high in natural sugar, that is the base of most blends.',
+  'Bright Virginia': 'Virginia cured to a lemon or golden color, with grassy and citrus notes.',
+  'Red Virginia': 'Riper Virginia of a reddish brown, with notes of bread and dried fruit.',
+  'Stoved Virginia': 'Virginia heated until it is nearly black, with notes of stewed fruit.',
+  Burley: 'An air-cured leaf with almost no sugar and a nutty, earthy taste.',
+  'White Burley': 'The paler, milder kind of Burley, which takes up flavorings readily.',
+  'Dark Burley': 'A heavier, darker Burley that is stronger and more earthy.',
+  Semois: 'An earthy, air-cured relative of Burley from the Semois valley in Belgium.',
+  Latakia: 'Sun-cured leaf hung over smoldering wood until it is black and smoky.',
+  'Cyprian Latakia': 'Latakia cured in Cyprus, heavier and more leathery than the Syrian kind.',
+  'Syrian Latakia': 'The original Latakia from Syria, drier and more wine-like, and now scarce.',
+  Oriental: 'Small, fragrant, sun-cured leaf from Türkiye, Greece and the Balkans, also called Turkish.',
+  Basma: 'A very small, fragrant Oriental leaf, grown mainly in northern Greece.',
+  Drama: 'An Oriental leaf named for the district of Drama in northern Greece.',
+  Izmir: 'A mild, fragrant Oriental leaf from the Aegean coast of Türkiye, also called Smyrna.',
+  Katerini: 'A mild Oriental leaf of the Samsun type, grown near Katerini in Greece.',
+  Samsun: 'A heart-shaped Oriental leaf from the Black Sea coast of Türkiye.',
+  Yenidje: 'An Oriental leaf of the Basma type, from the country around Xanthi in Greece.',
+  Perique: 'A Louisiana leaf fermented under pressure in barrels, tasting of pepper and dark fruit.',
+  Cavendish: 'Not a plant but a process: leaf softened by heat and pressure, and often sweetened.',
+  'Black Cavendish': 'Leaf steamed until it is black and mild, usually with sugar or flavoring.',
+  Kentucky: 'A strong, dark leaf cured over hardwood fires, also called dark-fired.',
+  'Cigar leaf': 'Air-cured and fermented leaf of the kinds grown for cigars.',
+  Maryland: 'A light, air-cured leaf with a mild, neutral taste.',
+  Other: 'Any leaf outside the usual kinds, such as Rustica or a local variety.',
+} satisfies Record<Leaf, string>;
+
+export const CUT_DESCRIPTIONS: Record<Cut, string> = {
+  ribbon: 'Loose leaf cut into narrow strips, the most common cut.',
+  flake: 'Thin slices cut from a pressed block of leaf.',
+  'broken flake': 'Flake that has been partly broken into pieces.',
+  'ready rubbed': 'Flake that the maker has already rubbed out into loose strands.',
+  shag: 'Leaf cut into very fine, long strands.',
+  coin: 'Round slices cut from a roll or rope of leaf.',
+  plug: 'A dense block of pressed whole leaves, left for the owner to slice.',
+  rope: 'Whole leaves spun into a cord, also called twist.',
+  cube: 'Pressed leaf chopped into very small cubes.',
+  crumble: 'Cut leaf pressed into a cake that breaks apart by hand.',
+  other: 'A mixture of cuts, or a cut outside the usual kinds.',
+};
+
+export const STYLE_DESCRIPTIONS: Record<Style, string> = {
+  Virginia: 'A blend made wholly or mostly of Virginia leaf.',
+  English: 'A blend in which smoky Latakia joins Virginia and, usually, Oriental leaf.',
+  Aromatic: 'A blend led by an added flavoring, such as vanilla, cherry or rum.',
+  VaPer: 'Short for Virginia and Perique, the two leaves that define it.',
+  Burley: 'A blend led by Burley or by dark-fired Kentucky.',
+  Oriental: 'A blend led by Oriental leaf, with little or no Latakia.',
+  Latakia: 'A blend dominated by Latakia, including those called Balkan.',
+  Other: 'A blend outside the usual styles, such as one built on cigar leaf.',
+};
+
+export const FAMILY_DESCRIPTIONS: Record<FamilyId, string> = {
+  smoky: 'Scents of fire and its traces, usually from Latakia or dark-fired leaf.',
+  woody: 'Scents of cut or seasoned wood, such as oak and cedar.',
+  earthy: 'Scents of soil, moss and the forest floor.',
+  leather: 'Scents of hide, old bindings and the cigar box.',
+  hay: 'Scents of dried grass and straw, typical of Virginia.',
+  herbal: 'Scents of tea, herbs and green leaves.',
+  floral: 'Scents of flowers or perfume, from Oriental leaf or an added essence.',
+  spice: 'Scents of pepper and baking spices, often from Perique or Oriental leaf.',
+  citrus: 'Scents of lemon and orange peel, common in bright Virginia.',
+  freshFruit: 'Scents of ripe fruit, most often from an added flavoring.',
+  driedFruit: 'Scents of fig, raisin and prune, typical of Perique and aged Virginia.',
+  sugar: 'Scents of honey, caramel and other sugars.',
+  vanilla: 'Scents of vanilla and cream, usually from an added flavoring.',
+  cocoa: 'Scents of chocolate and coffee, natural to Burley or added.',
+  nutty: 'Scents of raw or roasted nuts, typical of Burley.',
+  bread: 'Scents of dough, toast and grain, common in pressed Virginia.',
+  spirits: 'Scents of rum, whiskey or wine, from a flavoring or from fermentation.',
+  sweetness: 'How sweet it tastes, whether from the leaf or from added sugar.',
+  saltiness: 'A salty or savory taste on the tongue.',
+  bitterness: 'A bitter or drying taste, like strong tea or ash.',
+  sourness: 'A sharp, acidic taste, from tangy to vinegary.',
+  body: 'The weight and texture in the mouth, which is separate from strength.',
+  bite: 'Sting or heat felt on the tongue, in the throat or in the nose.',
+  moisture: 'How dry or wet the tobacco is in the bowl.',
+};
