@@ -1,0 +1,17 @@
+import type { Session } from '../domain/account/protocol';
+import type { RequestResult } from './request-result';
+
+export type AuthStateListener = (session: Session | null) => void;
+
+export interface AuthClient {
+  /** Asks the server to mail a one-time code. */
+  signInWithOtp(email: string): Promise<RequestResult>;
+  /** Exchanges the code for a session and stores it. The first sign-in creates the account. */
+  verifyOtp(email: string, code: string): Promise<RequestResult<Session>>;
+  /** The stored session, without a request. One that the server refuses stays until the next sign-in or sign-out. */
+  getSession(): Promise<Session | null>;
+  /** Calls `listener` after each sign-in and sign-out, also in another tab. Returns the unsubscribe function. */
+  onAuthStateChange(listener: AuthStateListener): () => void;
+  /** Removes the stored session, then revokes it on the server without waiting for the reply. */
+  signOut(): Promise<RequestResult>;
+}
