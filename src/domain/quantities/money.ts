@@ -1,0 +1,81 @@
+import type { Money } from '../records/schemas';
+import { findCurrency, getMinorUnitDigits } from './currencies';
+import { formatNumber } from './format-number';
+import { normalizeInput } from './normalize-input';
+import { type DecimalSeparator, parseNumber } from './parse-number';
+import { acceptValue, type ParseResult, rejectInput } from './parse-result';
+
+export interface MoneyOptions {
+  defaultCurrency: string;
+  decimalSeparator: DecimalSeparator;
+}
+
+/** Symbol, amount, symbol. A point belongs to the leading symbol only after a letter: "Fr. 12" but "$.50". */
+const MONEY_PATTERN = /^((?:[a-z]\.|[^\d.,-])*)([.,]?\d[\d.,' -]*)(\D*)$/i;
+
+export function toMajorUnits({ minorUnits, currency }: Money): number {
+  return minorUnits / 10 ** getMinorUnitDigits(currency);
+}
+
+function toMoney(majorUnits: number, currency: string): Money {
+  // toPrecision removes the binary error that would round 1.005 down.
+  const minorUnits = Number((majorUnits * 10 ** getMinorUnitDigits(currency)).toPrecision(15));
+  return { minorUnits: Math.round(minorUnits), currency };
+}
+
+/** Parses "12,50", "$1,250.00" or "31 GBP", rounding to whole minor units. */
+export function parseMoney(
+  text: string,
+  { defaultCurrency, decimalSeparator }: MoneyOptions,
+): ParseResult<Money> {
+  const input = normalizeInput(text);
+  if (/^\D*-\D*\d/.test(input)) return rejectInput('Enter an amount that is not negative');
+  const [, prefix = '', digits, suffix = ''] = MONEY_PATTERN.exec(input) ?? [];
+  if (!digits) return rejectInput(`Enter an amount, such as 12${decimalSeparator}50`);
+
+  const symbol = `${prefix}${suffix}`.trim();
+  const currency = symbol === '' ? defaultCurrency : findCurrency(symbol, defaultCurrency);
+  if (!currency) return rejectInput(`Replace “${symbol}” with a currency code, such as ${defaultCurrency}`);
+  const amount = parseNumber(digits, decimalSeparator);
+  return amount.isValid ? acceptValue(toMoney(amount.value, currency)) : amount;
+}
+
+function formatWithDigits(money: Money, locale: string, digitCount: number): string {
+  return formatNumber(toMajorUnits(money), locale, {
+    style: 'currency',
+    currency: money.currency,
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+}
+
+/** "$12.00", "$12.50". */
+export function formatMoney(money: Money, locale: string): string {
+  return formatWithDigits(money, locale, getMinorUnitDigits(money.currency));
+}
+
+/** "$12", "$12.50". */
+export function formatCompactMoney(money: Money, locale: string): string {
+  return Number.isInteger(toMajorUnits(money))
+    ? formatWithDigits(money, locale, 0)
+    : formatMoney(money, locale);
+}
+
+/** Text that `parseMoney` reads back exactly under the same options: "12.50", or "12.50 EUR". */
+export function formatMoneyInput(money: Money, { defaultCurrency, decimalSeparator }: MoneyOptions): string {
+  const amount = toMajorUnits(money)
+    .toFixed(getMinorUnitDigits(money.currency))
+    .replace('.', decimalSeparator);
+  return money.currency === defaultCurrency ? amount : `${amount} ${money.currency}`;
+}
+
+/** One total per currency, the largest first. Unknown amounts are left out. */
+export function sumByCurrency(amounts: readonly (Money | null)[]): Money[] {
+  const totals = new Map<string, number>();
+  for (const amount of amounts) {
+    if (amount) totals.set(amount.currency, (totals.get(amount.currency) ?? 0) + amount.minorUnits);
+  }
+  return [...totals]
+    .map(([currency, minorUnits]) => ({ minorUnits, currency }))
+    .sort((left, right) => toMajorUnits(right) - toMajorUnits(left));
+}
