@@ -3,7 +3,7 @@ export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 export interface Reminders {
   /** True in browsers, which cannot show a scheduled notification once the app is closed. */
   readonly isOnlyWhileOpen: boolean;
-  /** Reads the permission without prompting. */
+  /** Reads the permission without prompting. Android reports `denied` even before its first prompt. */
   getPermission(): Promise<ReminderPermission>;
   /** Prompts if the system still allows it. Browsers need a tap for that. */
   requestPermission(): Promise<ReminderPermission>;
