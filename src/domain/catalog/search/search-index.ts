@@ -1,0 +1,103 @@
+import type { Blend, BlendName } from '../blend-facts';
+import { isCatalogBlend } from '../catalog';
+import { listHouseNameTerms, listHouseOwners, listHouseWordTerms } from './house-names';
+import { appendValue, TermDictionary } from './term-dictionary';
+import { getInitials, listPhrases, splitWords, sumWordWeights } from './words';
+
+/** The owner's own blends rank beside the best-known catalog blends. */
+const CUSTOM_BLEND_RANK = 10;
+
+/** One name of a blend: its present name, an alias or a former name. */
+export interface IndexEntry {
+  blend: Blend;
+  formerName: BlendName | null;
+  house: string;
+  nameWords: string[];
+  rank: number;
+}
+
+/** The entries in which a term occurs. */
+export interface Posting {
+  entries: IndexEntry[];
+  /** The `nameWords` that the term stands for, and their share of the name's weight; 0 for a house. */
+  nameMask: number;
+  nameShare: number;
+}
+
+/** `related` holds a blend's maker, brand owners, series and other names. */
+export type IndexField = 'name' | 'initials' | 'house' | 'houseWord' | 'related';
+export type SearchIndex = Record<IndexField, TermDictionary<Posting>>;
+
+function listEntries(blend: Blend): IndexEntry[] {
+  const rank = isCatalogBlend(blend) ? blend.rank : CUSTOM_BLEND_RANK;
+  const createEntry = ({ house, name }: BlendName, formerName: BlendName | null): IndexEntry => ({
+    blend,
+    formerName,
+    house,
+    nameWords: splitWords(name),
+    rank,
+  });
+  if (!isCatalogBlend(blend)) return [createEntry(blend, null)];
+  return [
+    createEntry(blend, null),
+    ...blend.aliases.map((name) => createEntry({ house: blend.house, name }, null)),
+    ...blend.formerNames.map((formerName) => createEntry(formerName, formerName)),
+  ];
+}
+
+function listRelatedNames({ blend, house }: IndexEntry): string[] {
+  if (!isCatalogBlend(blend)) return [];
+  const names = [blend.house, blend.madeBy, ...listHouseOwners(blend.house), ...blend.aliases];
+  if (blend.series) names.push(blend.series);
+  return names.filter((name) => name !== house);
+}
+
+function addNameTerms(index: SearchIndex, entry: IndexEntry): void {
+  const entries = [entry];
+  const nameWeight = sumWordWeights(entry.nameWords);
+  for (const { words, text, wordMask } of listPhrases(entry.nameWords)) {
+    const posting = { entries, nameMask: wordMask, nameShare: sumWordWeights(words) / nameWeight };
+    index.name.addTerm(text, posting);
+    if (words.length > 1) index.initials.addTerm(getInitials(words), posting);
+  }
+}
+
+/** Adds the initials of house and name together: "OGS" for Orlik Golden Sliced. */
+function addCombinedInitials(index: SearchIndex, house: string, entries: IndexEntry[]): void {
+  const houseInitials = getInitials(splitWords(house));
+  for (const entry of entries) {
+    const posting = { entries: [entry], nameMask: ~0, nameShare: 1 };
+    const term = houseInitials + getInitials(entry.nameWords);
+    if (term.length > 2) index.initials.addTerm(term, posting);
+  }
+}
+
+function addSharedTerms(dictionary: TermDictionary<Posting>, terms: string[], entries: IndexEntry[]): void {
+  for (const term of terms) dictionary.addTerm(term, { entries, nameMask: 0, nameShare: 0 });
+}
+
+export function buildSearchIndex(blends: readonly Blend[]): SearchIndex {
+  const index: SearchIndex = {
+    name: new TermDictionary(),
+    initials: new TermDictionary(),
+    house: new TermDictionary(),
+    houseWord: new TermDictionary(),
+    related: new TermDictionary(),
+  };
+  const entriesByHouse = new Map<string, IndexEntry[]>();
+  const entriesByRelatedName = new Map<string, IndexEntry[]>();
+  for (const entry of blends.flatMap(listEntries)) {
+    addNameTerms(index, entry);
+    appendValue(entriesByHouse, entry.house, entry);
+    for (const name of listRelatedNames(entry)) appendValue(entriesByRelatedName, name, entry);
+  }
+  for (const [house, entries] of entriesByHouse) {
+    addSharedTerms(index.house, listHouseNameTerms(house), entries);
+    addSharedTerms(index.houseWord, listHouseWordTerms(house), entries);
+    addCombinedInitials(index, house, entries);
+  }
+  for (const [name, entries] of entriesByRelatedName) {
+    addSharedTerms(index.related, listHouseNameTerms(name), entries);
+  }
+  return index;
+}

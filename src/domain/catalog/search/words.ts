@@ -1,0 +1,78 @@
+import { foldText } from '../../text/fold-text';
+
+/** Sets of words are held as bit masks in a 32-bit integer. */
+export const MAX_WORD_COUNT = 30;
+const MAX_PHRASE_WORD_COUNT = 6;
+
+/** Words that never tell one blend from another. */
+const FILLER_WORDS = new Set(
+  'the a an of o n by with no nr number co company ltd inc tobacco tobaccos pipe blend tin bulk'.split(' '),
+);
+/** Words for the form of a blend, which collectors add or omit freely. */
+const CUT_WORDS = new Set('mixture mix flake flakes plug cut loose ready rubbed ribbon'.split(' '));
+const FILLER_WORD_WEIGHT = 0.15;
+const CUT_WORD_WEIGHT = 0.4;
+
+/** Adjacent words. */
+export interface Phrase {
+  words: string[];
+  /** `words` without spaces, so that "Black House" equals "Blackhouse". */
+  text: string;
+  /** Bit `i` is set when the phrase includes word `i` of its source. */
+  wordMask: number;
+}
+
+/** Folds `text` and splits it at spaces and between letters and digits. "and" is dropped, as "&" is. */
+export function splitWords(text: string): string[] {
+  const words = foldText(text).match(/\d+|[^\d ]+/g) ?? [];
+  return words.filter((word, index) => index === 0 || word !== 'and');
+}
+
+export function isNumber(word: string): boolean {
+  return /^\d+$/.test(word);
+}
+
+export function isFillerWord(word: string): boolean {
+  return FILLER_WORDS.has(word);
+}
+
+export function isGenericWord(word: string): boolean {
+  return FILLER_WORDS.has(word) || CUT_WORDS.has(word);
+}
+
+export function getWordWeight(word: string): number {
+  if (FILLER_WORDS.has(word)) return FILLER_WORD_WEIGHT;
+  return CUT_WORDS.has(word) ? CUT_WORD_WEIGHT : 1;
+}
+
+export function sumWordWeights(words: string[]): number {
+  return words.reduce((sum, word) => sum + getWordWeight(word), 0);
+}
+
+/** The first letter of each of `words`; a number is kept whole. */
+export function getInitials(words: string[]): string {
+  return words.map((word) => (isNumber(word) ? word : word.charAt(0))).join('');
+}
+
+/** The elements of `words` whose bit in `wordMask` is not set. */
+export function omitWords(words: string[], wordMask: number): string[] {
+  return words.filter((_, index) => index >= MAX_WORD_COUNT || (wordMask & (1 << index)) === 0);
+}
+
+/** Every sequence of up to MAX_PHRASE_WORD_COUNT adjacent `words`, single words included. */
+export function listPhrases(words: string[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  const wordCount = Math.min(words.length, MAX_WORD_COUNT);
+  for (let start = 0; start < wordCount; start++) {
+    const maxLength = Math.min(wordCount - start, MAX_PHRASE_WORD_COUNT);
+    for (let length = 1; length <= maxLength; length++) {
+      const phraseWords = words.slice(start, start + length);
+      phrases.push({
+        words: phraseWords,
+        text: phraseWords.join(''),
+        wordMask: ((1 << length) - 1) << start,
+      });
+    }
+  }
+  return phrases;
+}
