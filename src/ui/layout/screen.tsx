@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme/theme-context';
+import type { ColorName } from '../theme/themes';
+import { SIZES, SPACING } from '../theme/tokens';
+
+interface ScreenProps {
+  children: ReactNode;
+  background?: ColorName;
+  /** The tab bar already clears the home indicator. */
+  isTab?: boolean;
+}
+
+/** The root of every screen: keeps its content clear of the system bars and the keyboard. */
+export function Screen({ children, background = 'paper', isTab }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frameStyle = {
+    backgroundColor: useTheme().colors[background],
+    paddingTop: insets.top,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.fill, frameStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Content within the gutters, centered and limited in width on a large window. */
+export function Column({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[styles.column, style]} />;
+}
+
+/** A scrolling `Column`. */
+export function ScrollColumn({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.column, styles.scrollContent, contentContainerStyle]}
+    />
+  );
+}
+
+/** The main action of a screen, pinned below its scrolling content and above the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  return <Column style={styles.footer}>{children}</Column>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', paddingHorizontal: SPACING.gutter },
+  scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

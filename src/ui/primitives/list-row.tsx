@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { createStylesHook } from '../theme/theme-context';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+  /** The current choice, shown after the label as on a form. */
+  value?: string;
+  /** Secondary text at the right end. */
+  hint?: string;
+  isDestructive?: boolean;
+}
+
+/** A ruled row that opens a screen or a sheet. */
+export function ListRow({ label, onPress, icon, value, hint, isDestructive }: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const details = [value, hint].filter(Boolean).join(', ');
+  return (
+    <Touchable label={details ? `${label}: ${details}` : label} onPress={onPress} style={styles.row}>
+      {icon && <Icon icon={icon} color={isDestructive ? 'red' : 'ink2'} />}
+      {value !== undefined && (
+        <Text color="ink2" style={styles.fieldLabel}>
+          {label}
+        </Text>
+      )}
+      <Text color={isDestructive ? 'red' : 'ink'} style={styles.main}>
+        {value ?? label}
+      </Text>
+      {hint !== undefined && (
+        <Text variant="meta" color="ink2" align="right" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: SIZES.formRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  fieldLabel: { minWidth: 48 },
+  main: { flex: 1 },
+  hint: { maxWidth: '45%' },
+}));
