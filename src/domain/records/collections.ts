@@ -28,8 +28,9 @@ export const COLLECTION_NAMES = Object.keys(SCHEMAS) as CollectionName[];
  * Returns why `candidate` is neither a record of `collection` nor a tombstone, or null when it is valid.
  * Callers keep `candidate` itself, since parsing would strip the fields that a newer release added.
  */
-export function findRecordError(collection: CollectionName, candidate: object): string | null {
-  const schema = 'isPurged' in candidate ? tombstoneSchema : SCHEMAS[collection];
+export function findRecordError(collection: CollectionName, candidate: unknown): string | null {
+  const isPurged = typeof candidate === 'object' && candidate !== null && 'isPurged' in candidate;
+  const schema = isPurged ? tombstoneSchema : SCHEMAS[collection];
   const issue = schema.safeParse(candidate).error?.issues[0];
   return issue ? `${issue.path.join('.')}: ${issue.message}` : null;
 }

@@ -1,0 +1,95 @@
+import { getHeightOfRevision } from 'rxdb/plugins/core';
+import { Subject } from 'rxjs';
+import { mergeSortedLists, type Comparator } from '../domain/lists';
+import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
+import type { RecordCollection } from './record-document';
+import type { RecordReader } from './record-reader';
+
+/** An immutable view of a collection. A record keeps its identity until it changes. */
+export interface RecordSnapshot<T extends BaseRecord> {
+  /** False while the snapshot holds only the newest records. */
+  isLoaded: boolean;
+  /** The records that are not deleted, newest first. */
+  active: readonly T[];
+  /** Every record, deleted ones and tombstones included. */
+  byId: ReadonlyMap<string, Stored<T>>;
+}
+
+/** A collection held in memory as plain objects and patched from its change events. */
+export interface RecordCache<T extends BaseRecord> {
+  getSnapshot(this: void): RecordSnapshot<T>;
+  subscribe(this: void, listener: () => void): () => void;
+  loadNewest(limit: number): Promise<void>;
+  /** Reads the whole collection on the first call. Resolves to the current snapshot. */
+  load(): Promise<RecordSnapshot<T>>;
+}
+
+function patchSnapshot<T extends BaseRecord>(
+  snapshot: RecordSnapshot<T>,
+  records: Stored<T>[],
+  compare: Comparator<T>,
+): RecordSnapshot<T> {
+  const byId = new Map(snapshot.byId);
+  const replaced = new Set(records.map((record) => byId.get(record.id)));
+  for (const record of records) byId.set(record.id, record);
+  const unchanged = snapshot.active.filter((record) => !replaced.has(record));
+  const added = records.filter((record): record is T => !isTombstone(record) && !record.isDeleted);
+  return {
+    isLoaded: snapshot.isLoaded,
+    byId,
+    active: mergeSortedLists(unchanged, added.sort(compare), compare),
+  };
+}
+
+export function createRecordCache<T extends BaseRecord>(
+  collection: RecordCollection<T>,
+  reader: RecordReader<T>,
+  compare: Comparator<T>,
+): RecordCache<T> {
+  const changes = new Subject<void>();
+  // Another tab's event can arrive after a later write of this tab.
+  const revisionHeights = new Map<string, number>();
+  let snapshot: RecordSnapshot<T> = { isLoaded: false, active: [], byId: new Map() };
+  let pendingLoad: Promise<void> | null = null;
+
+  // The subscription ends when the database closes.
+  collection.eventBulks$.subscribe(({ events }) => {
+    const records: Stored<T>[] = [];
+    for (const { documentId, documentData } of events) {
+      const { _rev: revision, record } = documentData as { _rev: string; record: Stored<T> };
+      const revisionHeight = getHeightOfRevision(revision);
+      if (revisionHeight <= (revisionHeights.get(documentId) ?? 0)) continue;
+      revisionHeights.set(documentId, revisionHeight);
+      records.push(record);
+    }
+    snapshot = patchSnapshot(snapshot, records, compare);
+    changes.next();
+  });
+
+  /** A record that is already cached is kept current by events, and may be newer than the one just read. */
+  function addReadRecords(records: Stored<T>[], isComplete: boolean): void {
+    const uncached = records.filter((record) => !snapshot.byId.has(record.id));
+    snapshot = { ...patchSnapshot(snapshot, uncached, compare), isLoaded: snapshot.isLoaded || isComplete };
+    changes.next();
+  }
+
+  return {
+    getSnapshot: () => snapshot,
+    subscribe(listener) {
+      const subscription = changes.subscribe(listener);
+      return () => subscription.unsubscribe();
+    },
+    async loadNewest(limit) {
+      addReadRecords(await reader.readNewest(limit), false);
+    },
+    async load() {
+      if (snapshot.isLoaded) return snapshot;
+      pendingLoad ??= reader
+        .readAll()
+        .then((records) => addReadRecords(records, true))
+        .finally(() => (pendingLoad = null));
+      await pendingLoad;
+      return snapshot;
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { RxCollection, RxJsonSchema } from 'rxdb/plugins/core';
+import type { CollectionName } from '../domain/records/collections';
+import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
+
+/** What RxDB stores. The record is nested, so that its fields, known or not, never meet RxDB's own. */
+export interface RecordDocument<T extends BaseRecord = BaseRecord> {
+  id: string;
+  /** A page's `tastedAt`; empty for deleted pages and for other records. */
+  sortKey: string;
+  record: Stored<T>;
+}
+
+export type RecordCollection<T extends BaseRecord = BaseRecord> = RxCollection<RecordDocument<T>>;
+
+export function toDocument<T extends BaseRecord>(record: Stored<T>): RecordDocument<T> {
+  const isListedPage = !isTombstone(record) && !record.isDeleted && 'tastedAt' in record;
+  return { id: record.id, sortKey: isListedPage ? String(record.tastedAt) : '', record };
+}
+
+export function createDocumentSchema(collectionName: CollectionName): RxJsonSchema<RecordDocument> {
+  return {
+    version: 0,
+    type: 'object',
+    primaryKey: 'id',
+    properties: {
+      id: { type: 'string', maxLength: 64 },
+      sortKey: { type: 'string', maxLength: 16 },
+      record: { type: 'object' },
+    },
+    required: ['id', 'sortKey', 'record'],
+    indexes: collectionName === 'pages' ? ['sortKey'] : [],
+  };
+}

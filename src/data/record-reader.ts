@@ -1,0 +1,55 @@
+import { getChangedDocumentsSince, prepareQuery } from 'rxdb/plugins/core';
+import { findRecordError, type CollectionName } from '../domain/records/collections';
+import type { BaseRecord, Stored } from '../domain/records/record';
+import type { RecordCollection, RecordDocument } from './record-document';
+
+/** Small enough that parsing one batch does not hold up a frame for long. */
+const READ_BATCH_SIZE = 1000;
+
+/** Reads from storage. Records that fail validation are skipped and reported. */
+export interface RecordReader<T extends BaseRecord> {
+  readByIds(ids: string[]): Promise<Stored<T>[]>;
+  /** Every record, deleted ones and tombstones included. */
+  readAll(): Promise<Stored<T>[]>;
+  /** The `limit` records with the highest sort keys. */
+  readNewest(limit: number): Promise<Stored<T>[]>;
+}
+
+export function createRecordReader<T extends BaseRecord>(
+  collection: RecordCollection<T>,
+  onDamagedRecord: (id: string) => void,
+): RecordReader<T> {
+  const { storageInstance } = collection as unknown as RecordCollection;
+
+  function getValidRecords(documents: RecordDocument[]): Stored<T>[] {
+    const records: Stored<T>[] = [];
+    for (const { id, record } of documents) {
+      if (findRecordError(collection.name as CollectionName, record)) onDamagedRecord(id);
+      else records.push(record as Stored<T>);
+    }
+    return records;
+  }
+
+  return {
+    readByIds: async (ids) => getValidRecords(await storageInstance.findDocumentsById(ids, false)),
+    async readAll() {
+      // A record that is written between two batches is read twice.
+      const recordsById = new Map<string, Stored<T>>();
+      let batch: { documents: RecordDocument[]; checkpoint: unknown } | undefined;
+      do {
+        batch = await getChangedDocumentsSince(storageInstance, READ_BATCH_SIZE, batch?.checkpoint);
+        for (const record of getValidRecords(batch.documents)) recordsById.set(record.id, record);
+      } while (batch.documents.length === READ_BATCH_SIZE);
+      return [...recordsById.values()];
+    },
+    async readNewest(limit) {
+      const query = prepareQuery<RecordDocument>(storageInstance.schema, {
+        selector: { _deleted: { $eq: false } },
+        sort: [{ sortKey: 'desc' }, { id: 'desc' }],
+        skip: 0,
+        limit,
+      });
+      return getValidRecords((await storageInstance.query(query)).documents);
+    },
+  };
+}

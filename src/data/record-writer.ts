@@ -1,0 +1,121 @@
+import { dequal as isDeepEqual } from 'dequal/lite';
+import { getDefaultRevision, getDefaultRxDocumentMeta, type BulkWriteRow } from 'rxdb/plugins/core';
+import { findRecordError, type CollectionName } from '../domain/records/collections';
+import {
+  applyChanges,
+  createRecord,
+  diffRecord,
+  type Fields,
+  type RecordInput,
+} from '../domain/records/edit';
+import { mergeRecords } from '../domain/records/merge';
+import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
+import { toDocument, type RecordCollection, type RecordDocument } from './record-document';
+
+export class MissingRecordError extends Error {
+  override name = 'MissingRecordError';
+}
+
+/** Receives the stored record, if any. Returns its replacement, or undefined to write nothing. */
+type Transform<T extends BaseRecord> = (stored: Stored<T> | undefined, id: string) => Stored<T> | undefined;
+
+export interface RecordUpdate<T extends BaseRecord> {
+  /** The record as it was when the form opened. Only the fields of `input` that differ from it are written. */
+  base: T;
+  input: Partial<RecordInput<T>>;
+}
+
+/** Each call is one storage transaction, and resolves once that is durable. */
+export interface RecordWriter<T extends BaseRecord> {
+  create(input: RecordInput<T>): Promise<T>;
+  update(base: T, input: Partial<RecordInput<T>>): Promise<void>;
+  /** Resolves to the created records. */
+  saveMany(batch: { creations?: RecordInput<T>[]; updates?: RecordUpdate<T>[] }): Promise<T[]>;
+  /** Writes `changes` to each record, whatever it holds now. */
+  setFields(ids: string[], changes: Fields): Promise<void>;
+  /** Moves records into or out of Recently deleted. */
+  setDeleted(ids: string[], isDeleted: boolean): Promise<void>;
+  /** Merges whole records or tombstones into the stored ones by the sync rule. */
+  merge(records: Stored<T>[]): Promise<void>;
+  /** Read, transform, write. `transform` runs again for a record that another writer changed meanwhile. */
+  modify(ids: string[], transform: Transform<T>): Promise<void>;
+}
+
+async function modifyRecords<T extends BaseRecord>(
+  collection: RecordCollection<T>,
+  ids: string[],
+  transform: Transform<T>,
+): Promise<void> {
+  const storedDocuments = await collection.storageInstance.findDocumentsById(ids, true);
+  const storedById = new Map(storedDocuments.map((document) => [document.id, document]));
+  const writes: BulkWriteRow<RecordDocument<T>>[] = [];
+  for (const id of new Set(ids)) {
+    const previous = storedById.get(id);
+    // A damaged record counts as absent, so that a good copy can replace it.
+    const isIntact = previous && !findRecordError(collection.name as CollectionName, previous.record);
+    const record = transform(isIntact ? previous.record : undefined, id);
+    if (!record || isDeepEqual(record, previous?.record)) continue;
+    const recordError = findRecordError(collection.name as CollectionName, record);
+    if (recordError) throw new Error(`Invalid record for collection ${collection.name}: ${recordError}`);
+    const metadata = {
+      _deleted: false,
+      _attachments: {},
+      _rev: getDefaultRevision(),
+      _meta: getDefaultRxDocumentMeta(),
+    };
+    writes.push({ previous, document: { ...toDocument(record), ...metadata } });
+  }
+  if (writes.length === 0) return;
+
+  const { error: writeErrors } = await collection.storageInstance.bulkWrite(writes, 'record-writer');
+  const failure = writeErrors.find(({ status }) => status !== 409);
+  if (failure) throw new Error(`Write to collection ${collection.name} failed with status ${failure.status}`);
+  const conflictingIds = writeErrors.map(({ documentId }) => documentId);
+  if (conflictingIds.length > 0) await modifyRecords(collection, conflictingIds, transform);
+}
+
+/** `defaultRecord` stands in for a record that has not been stored yet, as the profile does before its first edit. */
+export function createRecordWriter<T extends BaseRecord>(
+  collection: RecordCollection<T>,
+  createId: () => string,
+  defaultRecord?: T,
+): RecordWriter<T> {
+  function editStoredRecord(stored: Stored<T> | undefined, id: string, changes: Fields): T {
+    const record = stored ?? defaultRecord;
+    if (!record || isTombstone(record)) throw new MissingRecordError(`No record ${id} in ${collection.name}`);
+    return applyChanges(record, changes, Date.now());
+  }
+
+  const writer: RecordWriter<T> = {
+    modify: (ids, transform) => modifyRecords(collection, ids, transform),
+    async create(input) {
+      const record = createRecord(createId(), input, Date.now());
+      await writer.merge([record]);
+      return record;
+    },
+    update: (base, input) => writer.setFields([base.id], diffRecord(base, input, createId())),
+    async saveMany({ creations = [], updates = [] }) {
+      const now = Date.now();
+      const created = creations.map((input) => createRecord(createId(), input, now));
+      const createdById = new Map(created.map((record) => [record.id, record]));
+      const changesById = new Map(
+        updates.map(({ base, input }) => [base.id, diffRecord(base, input, createId())]),
+      );
+      await writer.modify([...createdById.keys(), ...changesById.keys()], (stored, id) => {
+        const changes = changesById.get(id);
+        return changes ? editStoredRecord(stored, id, changes) : createdById.get(id);
+      });
+      return created;
+    },
+    setFields: (ids, changes) => writer.modify(ids, (stored, id) => editStoredRecord(stored, id, changes)),
+    setDeleted: (ids, isDeleted) => writer.setFields(ids, { isDeleted }),
+    merge(records) {
+      const incomingById = new Map(records.map((record) => [record.id, record]));
+      return writer.modify([...incomingById.keys()], (stored, id) => {
+        const incoming = incomingById.get(id);
+        return stored && incoming ? mergeRecords(stored, incoming) : incoming;
+      });
+    },
+  };
+  return writer;
+}
