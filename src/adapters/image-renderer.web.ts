@@ -26,7 +26,8 @@ async function buildFontFace(family: string, asset: number | string): Promise<st
 /** An SVG that is loaded as an image cannot use the document's fonts, so they are inlined. */
 async function serializeSvg(element: SVGSVGElement, { width, height, fonts }: RenderOptions): Promise<Blob> {
   const copy = element.cloneNode(true) as SVGSVGElement;
-  copy.removeAttribute('style');
+  copy.style.removeProperty('width');
+  copy.style.removeProperty('height');
   copy.setAttribute('width', String(width));
   copy.setAttribute('height', String(height));
   const fontFaces = await Promise.all(
