@@ -9,6 +9,7 @@ const NAME_COVERAGE_POINTS = 2;
 const RANK_POINTS = 0.25;
 /** More than the rank can subtract, so that a house and name typed in full always come first. */
 const VERBATIM_POINTS = 3;
+const FRAGMENT_COVERAGE_FACTOR = 0.4;
 const MIN_QUERY_COVERAGE = 0.4;
 /** A candidate whose `queryCoverage` is further than this below the best is dropped. */
 const MAX_QUERY_COVERAGE_GAP = 0.25;
@@ -37,6 +38,11 @@ function createCandidate(entry: IndexEntry): Candidate {
   return { entry, matches: [], queryMask: 0, nameMask: 0, queryCoverage: 0, nameCoverage: 0, score: 0 };
 }
 
+/** Whether the typed text is a prefix or only two initials, either of which fits many names by chance. */
+function isFragment({ field, kind, phrase }: TermMatch): boolean {
+  return kind === 'prefix' || (field === 'initials' && phrase.text.length === 2);
+}
+
 /** Each word of the query and of the name is used once, by the first match that reaches it. */
 function applyMatch(candidate: Candidate, match: TermMatch, posting: Posting, queryShare: number): void {
   if (candidate.queryMask & match.phrase.wordMask || candidate.nameMask & posting.nameMask) return;
@@ -44,7 +50,7 @@ function applyMatch(candidate: Candidate, match: TermMatch, posting: Posting, qu
   candidate.queryMask |= match.phrase.wordMask;
   candidate.nameMask |= posting.nameMask;
   candidate.queryCoverage += queryShare * match.quality;
-  candidate.nameCoverage += posting.nameShare;
+  candidate.nameCoverage += posting.nameShare * (isFragment(match) ? FRAGMENT_COVERAGE_FACTOR : 1);
 }
 
 function collectCandidates(queryWords: string[], indexes: SearchIndex[]): Candidate[] {
@@ -76,7 +82,7 @@ export function isVerbatimMatch({ entry, nameCoverage }: Candidate, queryWords: 
 function computeScore(candidate: Candidate, queryWords: string[]): number {
   return (
     QUERY_COVERAGE_POINTS * candidate.queryCoverage +
-    NAME_COVERAGE_POINTS * candidate.nameCoverage -
+    NAME_COVERAGE_POINTS * candidate.nameCoverage * candidate.queryCoverage -
     RANK_POINTS * Math.log(candidate.entry.rank) +
     (isVerbatimMatch(candidate, queryWords) ? VERBATIM_POINTS : 0)
   );

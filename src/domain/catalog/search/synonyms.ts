@@ -19,11 +19,10 @@ const SYNONYM_GROUPS = [
   '4th fourth',
   'black blk',
   'brothers bros',
-  'cake kake',
   'captain capt cpt',
   'christmas xmas',
-  'crumble krumble',
   'doctor dr',
+  'father fr',
   'flake flakes flk',
   'gray grey',
   'kentucky ky',
@@ -40,9 +39,18 @@ const SYNONYM_GROUPS = [
   'whiskey whisky',
 ].map((group) => group.split(' '));
 
+/** Playful spellings that are common on tins, in both directions: "Kake", "DeLite". */
+const RESPELLINGS: [RegExp, string][] = [
+  [/^c(?=[aour]..)/, 'k'],
+  [/^k(?=[aour]..)/, 'c'],
+  [/ight/, 'ite'],
+  [/ite/, 'ight'],
+];
+
 /** The other spellings of `text`. */
 export function listSynonyms(text: string): string[] {
-  return SYNONYM_GROUPS.filter((group) => group.includes(text))
-    .flat()
-    .filter((synonym) => synonym !== text);
+  return [
+    ...SYNONYM_GROUPS.filter((group) => group.includes(text)).flat(),
+    ...RESPELLINGS.map(([pattern, replacement]) => text.replace(pattern, replacement)),
+  ].filter((synonym) => synonym !== text);
 }

@@ -9,6 +9,7 @@ const MAX_QUERY_LENGTH = 2 * MAX_NAME_LENGTH + 1;
 /** Applies to every word but the last, which may still be incomplete. */
 const MIN_PREFIX_LENGTH = 3;
 const MAX_MISSPELLED_PHRASE_WORD_COUNT = 2;
+const NAME_PREFIX_QUALITY = 0.85;
 
 type MatchKind = 'exact' | 'synonym' | 'prefix' | 'oneEdit' | 'twoEdits';
 
@@ -31,7 +32,7 @@ const MATCH_RULES: MatchRule[] = [
   { field: 'houseWord', kind: 'exact', quality: 0.92 },
   { field: 'houseWord', kind: 'synonym', quality: 0.9 },
   { field: 'related', kind: 'exact', quality: 0.88 },
-  { field: 'name', kind: 'prefix', quality: 0.85 },
+  { field: 'name', kind: 'prefix', quality: NAME_PREFIX_QUALITY },
   { field: 'initials', kind: 'exact', quality: 0.85 },
   { field: 'name', kind: 'oneEdit', quality: 0.8 },
   { field: 'house', kind: 'oneEdit', quality: 0.8 },
@@ -89,12 +90,15 @@ export function listTermMatches(queryWords: string[], index: SearchIndex): TermM
   const matches: TermMatch[] = [];
   for (const phrase of listPhrases(queryWords)) {
     const isLast = phrase.wordMask >= 2 ** (queryWords.length - 1);
+    // A lone "d" more likely begins a word than means the D of "Blend D-7485".
+    const maxQuality = queryWords.length === 1 && /^[a-z]$/.test(phrase.text) ? NAME_PREFIX_QUALITY : 1;
     for (const { field, kind, quality } of MATCH_RULES) {
       const dictionary = index[field];
       const postings = findTerms(dictionary, kind, phrase, isLast).flatMap((term) =>
         dictionary.getValues(term),
       );
-      if (postings.length > 0) matches.push({ field, kind, quality, phrase, postings });
+      if (postings.length === 0) continue;
+      matches.push({ field, kind, quality: Math.min(quality, maxQuality), phrase, postings });
     }
   }
   return matches.sort(

@@ -6,7 +6,9 @@ const MAX_PHRASE_WORD_COUNT = 6;
 
 /** Words that never tell one blend from another. */
 const FILLER_WORDS = new Set(
-  'the a an of o n by with no nr number co company ltd inc tobacco tobaccos pipe blend tin bulk'.split(' '),
+  'the a an and of o n by with no nr number co company ltd inc tobacco tobaccos pipe blend tin bulk'.split(
+    ' ',
+  ),
 );
 /** Words for the form of a blend, which collectors add or omit freely. */
 const CUT_WORDS = new Set('mixture mix flake flakes plug cut loose ready rubbed ribbon'.split(' '));
