@@ -48,6 +48,10 @@ describe('searchBlends', () => {
     ]);
   });
 
+  it('ranks the house on the tin before the maker', () => {
+    expect(findFirstBlend('GH balkan flake').house).toBe('Gawith Hoggarth');
+  });
+
   it('returns a blend once when several of its names match', () => {
     expect(searchBlends('nightcap', 20).filter(({ blend }) => blend.id === 'cat-0001')).toHaveLength(1);
   });

@@ -121,7 +121,9 @@ export function isReliableMatch(match: TermMatch, candidate: Candidate, indexes:
   if (field === 'initials') return phrase.text.length >= MIN_RELIABLE_INITIALS_LENGTH;
   if (field === 'houseWord') return kind !== 'prefix' && hasHouse(candidate);
   // A factory may sell a blend of the same name under its own label.
-  if (field === 'related') return hasExclusiveHouse(candidate) || hasExclusiveWord(candidate, indexes);
+  if (field === 'related') {
+    return hasHouse(candidate) ? hasExclusiveHouse(candidate) : hasExclusiveWord(candidate, indexes);
+  }
   if (kind !== 'oneEdit') return kind === 'exact' || kind === 'synonym';
   // A word that occurs in another blend's name is probably meant as typed.
   const isKnownWord = field === 'name' && indexes.some((index) => index.name.hasTerm(phrase.text));

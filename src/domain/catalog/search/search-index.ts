@@ -6,6 +6,8 @@ import { getInitials, listPhrases, splitWords, sumWordWeights } from './words';
 
 /** The owner's own blends rank beside the best-known catalog blends. */
 const CUSTOM_BLEND_RANK = 10;
+/** Below 1, so that the initials of a name alone rank before those of a house and name. */
+const COMBINED_INITIALS_NAME_SHARE = 0.7;
 
 /** One name of a blend: its present name, an alias or a former name. */
 export interface IndexEntry {
@@ -66,7 +68,7 @@ function addNameTerms(index: SearchIndex, entry: IndexEntry): void {
 function addCombinedInitials(index: SearchIndex, house: string, entries: IndexEntry[]): void {
   const houseInitials = getInitials(splitWords(house));
   for (const entry of entries) {
-    const posting = { entries: [entry], nameMask: ~0, nameShare: 1 };
+    const posting = { entries: [entry], nameMask: ~0, nameShare: COMBINED_INITIALS_NAME_SHARE };
     const term = houseInitials + getInitials(entry.nameWords);
     if (term.length > 2) index.initials.addTerm(term, posting);
   }
