@@ -1,7 +1,7 @@
 import { foldText } from '../../text/fold-text';
 
 /** Sets of words are held as bit masks in a 32-bit integer. */
-export const MAX_WORD_COUNT = 30;
+const MAX_WORD_COUNT = 30;
 const MAX_PHRASE_WORD_COUNT = 6;
 
 /** Words that never tell one blend from another. */
@@ -42,7 +42,7 @@ export function isGenericWord(word: string): boolean {
   return FILLER_WORDS.has(word) || CUT_WORDS.has(word);
 }
 
-export function getWordWeight(word: string): number {
+function getWordWeight(word: string): number {
   if (FILLER_WORDS.has(word)) return FILLER_WORD_WEIGHT;
   return CUT_WORDS.has(word) ? CUT_WORD_WEIGHT : 1;
 }
