@@ -1,0 +1,32 @@
+import type { AuthClient } from '../../ports/auth-client';
+import type { CommunityClient } from '../../ports/community-client';
+import type { SyncClient } from '../../ports/sync-client';
+import type { TokenStore } from '../../ports/token-store';
+import { createAuthClient } from './auth-client';
+import { createCommunityClient } from './community-client';
+import { createCredentialStore } from './credential-store';
+import { createAuthorizedSender } from './send-authorized';
+import { createRequestSender } from './send-request';
+import { createSyncClient } from './sync-client';
+
+interface HttpClientOptions {
+  /** The server's URL. In a browser, an empty string means the page's own origin. */
+  baseUrl: string;
+  tokenStore: TokenStore;
+}
+
+export interface ServerClients {
+  authClient: AuthClient;
+  syncClient: SyncClient;
+  communityClient: CommunityClient;
+}
+
+export function createHttpClients({ baseUrl, tokenStore }: HttpClientOptions): ServerClients {
+  const sendRequest = createRequestSender(baseUrl);
+  const store = createCredentialStore(tokenStore);
+  return {
+    authClient: createAuthClient(sendRequest, store),
+    syncClient: createSyncClient(createAuthorizedSender(sendRequest, store), store),
+    communityClient: createCommunityClient(sendRequest),
+  };
+}

@@ -1,0 +1,49 @@
+import type { CollectionName } from '../../domain/records/collections';
+import { pullReplySchema, pushReplySchema, TABLE_NAMES, type Refusal } from '../../domain/sync/protocol';
+import { fromWireRow } from '../../domain/sync/wire-row';
+import type { SyncClient } from '../../ports/sync-client';
+import type { CredentialStore } from './credential-store';
+import { generatePushBodies } from './push-bodies';
+import type { SendAuthorized } from './send-authorized';
+
+function formatScopeQuery(collection: CollectionName, mark: string | null): string {
+  return new URLSearchParams({
+    collection: TABLE_NAMES[collection],
+    ...(mark !== null && { mark }),
+  }).toString();
+}
+
+export function createSyncClient(sendAuthorized: SendAuthorized, store: CredentialStore): SyncClient {
+  return {
+    async pull({ userId, collection, mark, since, limit }) {
+      const path = `/sync/pull?${formatScopeQuery(collection, mark)}&since=${since}&limit=${limit}`;
+      const result = await sendAuthorized({ method: 'GET', path, replySchema: pullReplySchema }, userId);
+      if (result.kind !== 'ok') return result;
+      const { rows, ...position } = result.value;
+      return { kind: 'ok', value: { ...position, records: rows.map((row) => fromWireRow(collection, row)) } };
+    },
+
+    async push({ userId, collection, mark, records }) {
+      const refusals: Refusal[] = [];
+      let latestMark = mark;
+      for (const body of generatePushBodies(collection, records, (refusal) => refusals.push(refusal))) {
+        const path = `/sync/push?${formatScopeQuery(collection, latestMark)}`;
+        const result = await sendAuthorized(
+          { method: 'POST', path, body, replySchema: pushReplySchema },
+          userId,
+        );
+        if (result.kind !== 'ok') return result;
+        refusals.push(...result.value.refusals);
+        latestMark = result.value.mark;
+      }
+      return { kind: 'ok', value: { refusals, mark: latestMark } };
+    },
+
+    async deleteAccount() {
+      const stored = await store.read();
+      if (stored.kind !== 'ok') return stored;
+      const result = await sendAuthorized({ method: 'DELETE', path: '/account' }, stored.value.userId);
+      return result.kind === 'ok' ? store.clear() : result;
+    },
+  };
+}
