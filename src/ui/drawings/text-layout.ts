@@ -8,21 +8,24 @@ const EMOJI_WIDTH = 1.4;
 // Hermes has no Intl.Segmenter. This keeps flags, combining marks and joined emoji together.
 const CHARACTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gsu;
 const EMOJI_PATTERN = /^[\u2300-\u2BFF\u{1F000}-\u{1FAFF}]/u;
+/** A line may break after a space, a hyphen, or a Chinese or Japanese character. */
+const WORD_PATTERN = /[^ \u3001-\u9FFF-]+-?|[^ ]/g;
 /** Latin, Greek, Cyrillic and punctuation. */
 const MONOSPACED_PATTERN = /^[ -\u052F\u1E00-\u2122]/;
 
-/** Upper bounds in em, for Newsreader and for the system fonts that draw Greek and Cyrillic. */
+/** Widths in em, rounded up, for Newsreader Medium and for the system fonts that draw Greek and Cyrillic. */
 const SERIF_WIDTHS: [RegExp, number][] = [
-  [/^[ .,:;'’‘|!·j]/, 0.27],
-  [/^[il]/, 0.3],
-  [/^[frtIJ()[\]-]/, 0.4],
-  [/^[acesz"“”?/]/, 0.46],
-  [/^[mw]/, 0.83],
-  [/^[a-z]/, 0.54],
-  [/^[\d$*]/, 0.62],
-  [/^[MW]/, 1.03],
-  [/^[BEFLPSTZ]/, 0.68],
-  [/^[A-Z&<>]/, 0.8],
+  [/^[ .,'’‘]/, 0.25],
+  [/^[ijl:;|!·()]/, 0.3],
+  [/^[ftI[\]-]/, 0.37],
+  [/^[rs"/]/, 0.42],
+  [/^[acezJ“”?]/, 0.48],
+  [/^[govxy<>]/, 0.54],
+  [/^[mwH%]/, 0.85],
+  [/^[a-z\dS$*]/, 0.59],
+  [/^[BEFLPRTZ…–—]/, 0.69],
+  [/^[MW]/, 1.01],
+  [/^[A-Z&]/, 0.79],
   [/^[жмфшщыю]/, 0.95],
   [/^[а-яα-ω]/, 0.66],
 ];
@@ -30,11 +33,17 @@ const SERIF_WIDTHS: [RegExp, number][] = [
 /** Returns the width of one character, in em. */
 type CharacterMeasure = (character: string) => number;
 
-interface WrapOptions {
+interface TextSize {
   fontSize: number;
-  maxWidth: number;
   maxLines: number;
 }
+
+interface WrapOptions extends TextSize {
+  maxWidth: number;
+}
+
+/** From the largest to the smallest. */
+export type TextSizes = [TextSize, ...TextSize[]];
 
 export function splitCharacters(text: string): string[] {
   return text.match(CHARACTER_PATTERN) ?? [];
@@ -87,13 +96,14 @@ export function truncateText(
   return prefix.replace(/[ ,.;:&·-]+$/, '') + ELLIPSIS;
 }
 
-/** Breaks after the last space or hyphen that fits, or inside a word that no line can hold. */
+/** Breaks before the first word that does not fit, or inside it if no line could hold it. */
 function takeLine(text: string, maxEms: number): string {
   const prefix = takeFittingPrefix(text, maxEms, measureSerifCharacter);
-  if (prefix === text || text[prefix.length] === ' ') return prefix;
-  const breakIndex = Math.max(prefix.lastIndexOf(' '), prefix.lastIndexOf('-')) + 1;
-  const [nextWord = ''] = text.slice(breakIndex).split(/[ -]/, 1);
-  return breakIndex === 0 || measureText(nextWord) > maxEms ? prefix : prefix.slice(0, breakIndex);
+  for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
+    if (index + word.length <= prefix.length) continue;
+    return index === 0 || measureText(word) > maxEms ? prefix : text.slice(0, index);
+  }
+  return prefix;
 }
 
 /** Wraps serif `text` as one paragraph. If it needs more than `maxLines`, the last line ends with an ellipsis. */
@@ -107,4 +117,21 @@ export function wrapText(text: string, { fontSize, maxWidth, maxLines }: WrapOpt
     remainder = remainder.slice(line.length).trimStart();
   }
   return remainder ? [...lines, truncateText(remainder, maxEms)] : lines;
+}
+
+/** Uses the first of `sizes` that shows all of `text` with no word broken, or else the last. */
+export function fitText(
+  text: string,
+  maxWidth: number,
+  sizes: TextSizes,
+): { lines: string[]; fontSize: number } {
+  const [size, nextSize, ...otherSizes] = sizes;
+  const lines = wrapText(text, { ...size, maxWidth });
+  const singleLine = toSingleLine(text);
+  const isComplete = lines.join('').replaceAll(' ', '') === singleLine.replaceAll(' ', '');
+  const hasBrokenWord = singleLine
+    .match(WORD_PATTERN)
+    ?.some((word) => measureText(word) * size.fontSize > maxWidth);
+  if ((isComplete && !hasBrokenWord) || !nextSize) return { lines, fontSize: size.fontSize };
+  return fitText(text, maxWidth, [nextSize, ...otherSizes]);
 }
