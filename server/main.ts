@@ -1,3 +1,5 @@
+// First, so that every schema is compiled: validating rows is the largest cost of a push.
+import 'zod/compile';
 import { existsSync } from 'node:fs';
 import { fileURLToPath, URL } from 'node:url';
 import { createSmtpMailer } from './mail/smtp-mailer';

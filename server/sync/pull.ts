@@ -16,19 +16,23 @@ interface BatchRow {
   hasMore: boolean;
 }
 
-/** One statement and so one snapshot: the mark is never older than the rows that come with it. */
+/**
+ * One statement and so one snapshot: the mark is never older than the rows that come with it. The recursion follows
+ * the index and stops at either limit. With a plain LIMIT, the planner sorts all of the account's remaining rows.
+ */
 function buildPullStatement(table: string): string {
+  const selectRowAfter = (rev: string): string => `
+    SELECT rev, row_json, octet_length(row_json) AS row_bytes FROM ${table}
+    WHERE user_id = $1 AND rev > ${rev} AND rev > 0 ORDER BY rev LIMIT 1`;
   return `
-    WITH candidates AS (
-      SELECT rev, row_json, row_number() OVER preceding_rows AS row_count,
-             sum(octet_length(row_json)) OVER preceding_rows AS byte_count
-      FROM ${table}
-      WHERE user_id = $1 AND rev > $3 AND rev > 0
-      WINDOW preceding_rows AS (ORDER BY rev ROWS UNBOUNDED PRECEDING)
-      ORDER BY rev LIMIT $4
+    WITH RECURSIVE pulled (rev, row_json, byte_count, row_count) AS (
+      SELECT *, 1 FROM (${selectRowAfter('$3')}) AS first_row
+      UNION ALL
+      SELECT next_row.rev, next_row.row_json, byte_count + row_bytes, row_count + 1
+      FROM pulled, LATERAL (${selectRowAfter('pulled.rev')}) AS next_row
+      WHERE row_count < $4 AND byte_count + row_bytes <= ${PULL_BATCH_BYTES}
     ), batch AS (
-      SELECT coalesce(string_agg(row_json, ','), '') AS "joinedRows", coalesce(max(rev), $3) AS checkpoint
-      FROM candidates WHERE row_count = 1 OR byte_count <= ${PULL_BATCH_BYTES}
+      SELECT coalesce(string_agg(row_json, ','), '') AS "joinedRows", coalesce(max(rev), $3) AS checkpoint FROM pulled
     )
     SELECT batch.*, users.mark, ${IS_MARK_KNOWN_COLUMN},
            checkpoint < (SELECT coalesce(max(rev), 0) FROM ${table} WHERE user_id = $1 AND rev > 0) AS "hasMore"

@@ -37,7 +37,10 @@ async function readStoredRows(client: PoolClient, push: Push): Promise<Map<strin
   // An id with a NUL would fail the whole statement.
   const ids = push.rows.map((row) => row.id).filter((id) => recordIdSchema.safeParse(id).success);
   const { rows } = await client.query<[string, string]>({
-    text: `SELECT id, row_json FROM ${TABLE_NAMES[push.collection]} WHERE user_id = $1 AND id = ANY($2)`,
+    // LIMIT forces one index look-up per id. With `id = ANY`, the planner scans all of the account's rows.
+    text: `SELECT id, row_json FROM unnest($2::text[]) AS pushed_id, LATERAL (
+             SELECT id, row_json FROM ${TABLE_NAMES[push.collection]} WHERE user_id = $1 AND id = pushed_id LIMIT 1
+           ) AS stored`,
     values: [push.userId, ids],
     rowMode: 'array',
   });
