@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { fileURLToPath, URL } from 'node:url';
-import { describeStartError } from '../server/error-log';
+import { describeStartError } from '../server/log';
 import { reportStartFailure, stopOnSignal } from '../server/run-process';
 import { readServerSettings } from '../server/settings';
 import { startServer } from '../server/start-server';

@@ -30,7 +30,7 @@ function closeConnectionsOnShutdown(api: Api): void {
 export async function buildApp(dependencies: Dependencies): Promise<Api> {
   const { pool, settings, logError } = dependencies;
   const api = Fastify({
-    // Fastify's and its plugins' logs hold IP addresses and error messages. `logError` is the only log.
+    // Fastify's and its plugins' logs hold IP addresses and error messages. See log.ts.
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers';
-import { describeStartError } from './error-log';
+import { describeStartError } from './log';
 import type { RunningServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;

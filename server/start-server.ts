@@ -4,7 +4,7 @@ import { deleteExpiredSessions } from './auth/sessions';
 import { deleteExpiredCodes } from './auth/sign-in-codes';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
-import { createErrorLogger } from './error-log';
+import { createLoggers } from './log';
 import type { Dependencies } from './http/api';
 import type { Mailer } from './mail/mailer';
 import type { ServerSettings } from './settings';
@@ -36,15 +36,16 @@ async function deleteExpiredRows({ pool, logError }: Dependencies): Promise<void
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, mailer } = options;
   await migrateDatabase(settings.databaseUrl, options.migrationsDirectory);
-  const logError = createErrorLogger(options.writeLogLine);
-  const dependencies = { settings, mailer, logError, pool: createPool(settings.databaseUrl, logError) };
+  const loggers = createLoggers(options.writeLogLine);
+  const pool = createPool(settings.databaseUrl, loggers.logError);
+  const dependencies = { settings, mailer, pool, ...loggers };
   const app = await buildApp(dependencies);
 
   await deleteExpiredRows(dependencies);
   const cleanupTimer = setInterval(() => void deleteExpiredRows(dependencies), CLEANUP_INTERVAL_MS);
   app.addHook('onClose', async () => {
     clearInterval(cleanupTimer);
-    await dependencies.pool.end();
+    await pool.end();
   });
 
   try {

@@ -6,10 +6,12 @@ const schema = {
   response: NO_CONTENT_REPLIES,
 };
 
-export function registerAccountRoutes(api: Api, { pool }: Dependencies): void {
+export function registerAccountRoutes(api: Api, { pool, logAccountDeletion }: Dependencies): void {
   api.delete('/account', { schema }, async (request, reply) => {
+    const { userId } = getSession(request);
     // Every table of account data cascades from users, so this one statement is the whole transaction.
-    await pool.query('DELETE FROM users WHERE id = $1', [getSession(request).userId]);
+    await pool.query('DELETE FROM users WHERE id = $1', [userId]);
+    logAccountDeletion(userId);
     return reply.code(204).send();
   });
 }

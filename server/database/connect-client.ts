@@ -1,5 +1,5 @@
 import { Client } from 'pg';
-import { describeStartError } from '../error-log';
+import { describeStartError } from '../log';
 
 export const CONNECT_TIMEOUT_MS = 5000;
 

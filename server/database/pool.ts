@@ -1,5 +1,5 @@
 import { Pool, TypeOverrides, types, type PoolClient, type QueryResult, type QueryResultRow } from 'pg';
-import type { ErrorLogger } from '../error-log';
+import type { ErrorLogger } from '../log';
 import { CONNECT_TIMEOUT_MS } from './connect-client';
 
 const STATEMENT_TIMEOUT_MS = 8000;

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { STATUS_BY_ERROR_CODE, type ErrorCode } from '../../src/domain/sync/error-reply';
-import type { ErrorLogger } from '../error-log';
+import type { ErrorLogger } from '../log';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalidRequest: 'The request is malformed.',

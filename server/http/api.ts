@@ -2,18 +2,17 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import * as z from 'zod';
 import { errorReplySchema } from '../../src/domain/sync/error-reply';
-import type { ErrorLogger } from '../error-log';
+import type { Loggers } from '../log';
 import type { Mailer } from '../mail/mailer';
 import type { ServerSettings } from '../settings';
 
 /** A Fastify instance whose routes take zod schemas. */
 export type Api = Parameters<FastifyPluginCallbackZod>[0];
 
-export interface Dependencies {
+export interface Dependencies extends Loggers {
   pool: Pool;
   mailer: Mailer;
   settings: ServerSettings;
-  logError: ErrorLogger;
 }
 
 export const ERROR_REPLIES = { '4xx': errorReplySchema, '5xx': errorReplySchema };

@@ -63,6 +63,13 @@ describe('batch sizes', () => {
     expect(response.statusCode).toBe(expectedStatus);
   });
 
+  it('refuses too many rows with one message', async () => {
+    const { accessToken } = await (await signInDevice(backend)).readCredentials();
+    const rows = buildList(MAX_BATCH_ROWS + 1, () => null);
+    const reply = await callApi(backend, 'POST /sync/push', { token: accessToken, body: { rows } });
+    expect(reply.body.message).toBe('body/rows Too big: expected array to have <=5000 items');
+  });
+
   it('names the smaller body limit of the other routes', async () => {
     const reply = await callApi(backend, 'POST /auth/otp', { body: { email: 'x'.repeat(16_000) } });
     expect(reply.body).toEqual({

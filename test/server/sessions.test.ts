@@ -123,6 +123,12 @@ it('leaves no row of a deleted account', async () => {
   );
 });
 
+it('logs a deleted account by its random id alone', async () => {
+  const { syncClient, userId } = await signInDevice(backend);
+  await syncClient.deleteAccount();
+  expect(JSON.parse(backend.logLines.at(-1))).toEqual({ time: expect.any(String), deletedUserId: userId });
+});
+
 it('deletes expired codes and sessions at start, and keeps active ones', async () => {
   await createCredentials();
   await advanceTime(database, '91 days');

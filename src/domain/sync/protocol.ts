@@ -41,7 +41,10 @@ export const pullReplySchema = z.object({
 
 export const pushQuerySchema = pullQuerySchema.pick({ collection: true, mark: true });
 
-export const pushRequestSchema = z.object({ rows: z.array(wireRowSchema).max(MAX_BATCH_ROWS) });
+/** The length is checked first, so that an oversized array does not produce an issue for each item. */
+export const pushRequestSchema = z.object({
+  rows: z.array(z.unknown()).max(MAX_BATCH_ROWS).pipe(z.array(wireRowSchema)),
+});
 
 const refusalSchema = z.object({
   id: z.string(),

@@ -49,7 +49,10 @@ export function toWireRow(collection: CollectionName, record: Stored): WireRow {
     row[COLUMN_BY_FIELD.get(field) ?? toSnakeCase(field)] = fields[field];
   }
   if (collection === 'pages' && 'flavors' in row) row.flavors = toFlavorList(row.flavors);
-  if (!isTombstone(record)) row[UPDATE_TIME_COLUMN] = new Date(getUpdateTime(record)).toJSON();
+  // A damaged record may lack its edit times, and must be refused by the server rather than throw here.
+  if (!isTombstone(record) && record.editTimes) {
+    row[UPDATE_TIME_COLUMN] = new Date(getUpdateTime(record)).toJSON();
+  }
   return row;
 }
 

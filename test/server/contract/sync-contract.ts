@@ -70,9 +70,10 @@ export function describeSyncContract({ signIn, mailbox }) {
     });
 
     it.each([
-      { reason: 'invalid', fields: { rating: 9 } },
-      { reason: 'tooLarge', fields: { sketch: 'x'.repeat(MAX_ROW_BYTES) } },
-    ])('refuses a record alone as $reason', async ({ reason, fields }) => {
+      { name: 'an invalid', reason: 'invalid', fields: { rating: 9 } },
+      { name: 'a damaged', reason: 'invalid', fields: { editTimes: null, flavors: null } },
+      { name: 'an oversized', reason: 'tooLarge', fields: { sketch: 'x'.repeat(MAX_ROW_BYTES) } },
+    ])('refuses $name record alone', async ({ reason, fields }) => {
       const { pushRecords, pullAllRecords } = await signIn();
       const [refusedPage, validPage] = [buildPage(fields), buildPage()];
       const { refusals } = await pushRecords('pages', [refusedPage, validPage]);
