@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { fileURLToPath, URL } from 'node:url';
 import { describeStartError } from '../server/log';
 import { reportStartFailure, stopOnSignal } from '../server/run-process';
-import { readServerSettings } from '../server/settings';
+import { readServerSettings, type Environment } from '../server/settings';
 import { startServer } from '../server/start-server';
 import { prepareDevDatabase } from './server/dev-database';
 import { terminalMailer } from './server/terminal-mailer';
@@ -17,13 +17,13 @@ function reportSyncOff(error: unknown): void {
 }
 
 /** Does not read .env, which may name a production database. */
-async function main(): Promise<void> {
-  const databaseUrl = await prepareDevDatabase().catch(reportSyncOff);
+async function main(environment: Environment): Promise<void> {
+  const databaseUrl = await prepareDevDatabase(environment.DATABASE_URL).catch(reportSyncOff);
   if (!databaseUrl) return;
   const settings = readServerSettings({
     DATABASE_URL: databaseUrl,
     AUTH_SECRET: randomBytes(SECRET_BYTES).toString('hex'),
-    PORT: process.env.DEV_SERVER_PORT,
+    PORT: environment.DEV_SERVER_PORT,
   });
   const server = await startServer({
     settings: { ...settings, corsOrigins: [LOCALHOST_ORIGIN] },
@@ -35,4 +35,4 @@ async function main(): Promise<void> {
   console.log(`Listening on ${server.url} for sync. Sign-in codes are printed here.`);
 }
 
-main().catch(reportStartFailure);
+main(process.env).catch(reportStartFailure);

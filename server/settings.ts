@@ -5,7 +5,7 @@ const MIN_SECRET_LENGTH = 32;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 const countSchema = z.coerce.number().int().positive();
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));

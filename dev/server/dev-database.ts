@@ -3,9 +3,8 @@ import { connectClient } from '../../server/database/connect-client';
 const LOCAL_SERVER_URL = 'postgres://postgres@127.0.0.1:5432';
 const DATABASE_NAME = 'pipe_journal_dev';
 
-/** Returns `DATABASE_URL`, or else the URL of a local database, created if missing. Rejects if it cannot connect. */
-export async function prepareDevDatabase(): Promise<string> {
-  const configuredUrl = process.env.DATABASE_URL;
+/** Returns `configuredUrl`, or else the URL of a local database, created if missing. Rejects if it cannot connect. */
+export async function prepareDevDatabase(configuredUrl: string | undefined): Promise<string> {
   const client = await connectClient(configuredUrl || `${LOCAL_SERVER_URL}/postgres`);
   try {
     if (configuredUrl) return configuredUrl;

@@ -19,8 +19,6 @@ export async function startInProcessServer(environment: Environment) {
   return { ...server, logLines };
 }
 
-export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
-
 /** An in-process server with a database and an SMTP listener of its own. `stop` removes all three. */
 export async function startTestBackend(overrides: Environment = {}) {
   const [database, smtp] = await Promise.all([createTemporaryDatabase(), startSmtpListener()]);

@@ -5,8 +5,6 @@ import { CODE_LENGTH } from '../../../src/domain/account/protocol';
 
 const CODE_LINE = new RegExp(`^\\d{${CODE_LENGTH}}$`, 'm');
 
-export type SmtpListener = Awaited<ReturnType<typeof startSmtpListener>>;
-
 /** A real SMTP server on an ephemeral loopback port that keeps what it receives. */
 export async function startSmtpListener(options: SMTPServerOptions = {}) {
   const messages: { recipients: string[]; source: string }[] = [];
