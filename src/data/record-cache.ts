@@ -1,7 +1,7 @@
 import { getHeightOfRevision } from 'rxdb/plugins/core';
 import { Subject } from 'rxjs';
 import { mergeSortedLists, type Comparator } from '../domain/lists';
-import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
+import { isActive, type BaseRecord, type Stored } from '../domain/records/record';
 import type { RecordCollection } from './record-document';
 import type { RecordReader } from './record-reader';
 
@@ -33,7 +33,7 @@ function patchSnapshot<T extends BaseRecord>(
   const replaced = new Set(records.map((record) => byId.get(record.id)));
   for (const record of records) byId.set(record.id, record);
   const unchanged = snapshot.active.filter((record) => !replaced.has(record));
-  const added = records.filter((record): record is T => !isTombstone(record) && !record.isDeleted);
+  const added = records.filter(isActive);
   return {
     isLoaded: snapshot.isLoaded,
     byId,

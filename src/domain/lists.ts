@@ -38,3 +38,8 @@ export function mergeSortedLists<T>(left: readonly T[], right: readonly T[], com
   }
   return merged.concat(right.slice(rightIndex));
 }
+
+/** Adds `item`, or removes it if it is present. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

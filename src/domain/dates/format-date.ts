@@ -1,4 +1,4 @@
-import { getFirstDay, getPrecision, type WallClockTime } from './calendar-date';
+import { getFirstDay, getPrecision, getTimePart, type WallClockTime } from './calendar-date';
 
 const FORMAT_OPTIONS = {
   year: { year: 'numeric' },
@@ -50,6 +50,12 @@ export function formatDate(time: WallClockTime, locale: string, dayFormat: DayFo
 /** Formats `HH:mm` with the locale's 12- or 24-hour clock. */
 export function formatTimeOfDay(timeOfDay: string, locale: string): string {
   return formatUtc(`1970-01-01T${timeOfDay}:00Z`, locale, 'time');
+}
+
+/** "Nov 18, 2027, 9:41 PM", or the date alone when `time` has no time of day. */
+export function formatDateTime(time: WallClockTime, locale: string): string {
+  const timeOfDay = getTimePart(time);
+  return formatDate(time, locale) + (timeOfDay ? `, ${formatTimeOfDay(timeOfDay, locale)}` : '');
 }
 
 /** The parts of "18 NOV 2027", which is the same in every locale. An unknown part is empty. */

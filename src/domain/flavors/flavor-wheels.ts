@@ -86,6 +86,18 @@ export function getFamilyIntensity(family: FlavorFamily, flavors: Flavors): numb
   return Math.max(...family.notes.map((note) => flavors[note.id] ?? 0));
 }
 
+/** One intensity per family, in wheel order. */
+export function getWheelIntensities(wheel: WheelId, flavors: Flavors): number[] {
+  return FAMILIES[wheel].map((family) => getFamilyIntensity(family, flavors));
+}
+
+/** The scored notes of `family`, strongest first. */
+export function listScoredNotes(family: FlavorFamily, flavors: Flavors): FlavorNote[] {
+  return family.notes
+    .filter((note) => flavors[note.id])
+    .sort((left, right) => (flavors[right.id] ?? 0) - (flavors[left.id] ?? 0));
+}
+
 /** The families of `wheel` that have a scored note, strongest first. */
 export function listScoredFamilies(wheel: WheelId, flavors: Flavors): FlavorFamily[] {
   return FAMILIES[wheel]

@@ -3,7 +3,7 @@ import type { BaseRecord, EditTimes } from './record';
 import {
   getText,
   isTextField,
-  listTextVersions,
+  replaceTexts,
   type RecordWithText,
   type TextField,
   type VersionedText,
@@ -50,12 +50,7 @@ function diffText(
   versionId: string,
 ): Fields {
   const baseText = getText(base, field);
-  if (text === baseText) return {};
-  const changes: VersionedText = { [versionId]: text };
-  for (const version of listTextVersions(base, field)) {
-    if (version.text === baseText) changes[version.versionId] = null;
-  }
-  return changes;
+  return text === baseText ? {} : replaceTexts(base[field], [baseText], versionId, text);
 }
 
 function diffEntries(baseEntries: Fields, entries: Fields, emptyEntry: unknown): Fields {

@@ -33,6 +33,10 @@ export function isTombstone(record: Stored): record is Tombstone {
   return 'isPurged' in record;
 }
 
+export function isActive<T extends BaseRecord>(record: Stored<T>): record is T & { isDeleted: false } {
+  return !isTombstone(record) && !record.isDeleted;
+}
+
 export function createTombstone(id: string, label: string): Tombstone {
   return { id, isPurged: true, label };
 }

@@ -7,7 +7,7 @@ import type { EditTimes } from './record';
  */
 export type VersionedText = Record<string, string | null>;
 
-export const TEXT_FIELDS = ['notes', 'story'] as const;
+const TEXT_FIELDS = ['notes', 'story'] as const;
 export type TextField = (typeof TEXT_FIELDS)[number];
 export type RecordWithText<F extends TextField> = Record<F, VersionedText> & { editTimes: EditTimes };
 
@@ -26,7 +26,7 @@ export function isTextField(field: string): field is TextField {
 }
 
 /** The versions that no save has replaced, newest first. */
-export function listTextVersions<F extends TextField>(record: RecordWithText<F>, field: F): TextVersion[] {
+function listTextVersions<F extends TextField>(record: RecordWithText<F>, field: F): TextVersion[] {
   return Object.entries<string | null>(record[field])
     .flatMap(([versionId, text]) =>
       text === null ? [] : { versionId, text, editTime: record.editTimes[`${field}.${versionId}`] ?? 0 },
@@ -43,4 +43,18 @@ export function getText<F extends TextField>(record: RecordWithText<F>, field: F
 export function listOtherVersions<F extends TextField>(record: RecordWithText<F>, field: F): TextVersion[] {
   const [current, ...others] = listTextVersions(record, field);
   return others.filter(({ text }) => text !== '' && text !== current?.text);
+}
+
+/** The changed entries that store `text` under `versionId` in place of every version that holds one of `oldTexts`. */
+export function replaceTexts(
+  versions: VersionedText,
+  oldTexts: string[],
+  versionId: string,
+  text: string,
+): VersionedText {
+  const changes: VersionedText = { [versionId]: text };
+  for (const [oldVersionId, oldText] of Object.entries(versions)) {
+    if (oldText !== null && oldTexts.includes(oldText)) changes[oldVersionId] = null;
+  }
+  return changes;
 }

@@ -4,24 +4,22 @@ import { Chip } from '../primitives/chip';
 import type { ChoiceProps } from './option';
 
 interface MenuChipProps<T> extends ChoiceProps<T> {
-  /** Replaces the chosen option's label on the chip. */
-  text?: string;
-  /** Draws attention to a filter that is in effect. */
-  isHighlighted?: boolean;
+  /** Highlights the chip while its value is not null. */
+  isFilter?: boolean;
 }
 
-/** A chip that shows the current choice and opens the options in a sheet. */
-export function MenuChip<T>({ text, isHighlighted, ...choice }: MenuChipProps<T>): ReactElement {
+/** A chip that shows the current choice, or `label` while that is null, and opens the options in a sheet. */
+export function MenuChip<T>({ isFilter, ...choice }: MenuChipProps<T>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const chipText =
-    text ?? choice.options.find((option) => option.value === choice.value)?.label ?? choice.label;
+  const { label, options, value } = choice;
+  const text = options.find((option) => option.value === value && value !== null)?.label ?? label;
   return (
     <>
       <Chip
         kind="menu"
-        label={chipText}
-        accessibleLabel={chipText.startsWith(choice.label) ? chipText : `${choice.label}: ${chipText}`}
-        isSelected={isHighlighted}
+        label={text}
+        accessibleLabel={text.startsWith(label) ? text : `${label}: ${text}`}
+        isSelected={isFilter && value !== null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}

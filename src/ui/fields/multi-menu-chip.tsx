@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { toggleItem } from '../../domain/lists';
 import { Sheet } from '../overlays/sheet';
 import { Chip } from '../primitives/chip';
 import type { Option } from './option';
@@ -21,10 +22,6 @@ export function MultiMenuChip({ label, options, values, onChange }: MultiMenuChi
     .filter((value) => !options.some((option) => option.value === value))
     .map((value): Option<string> => ({ value, label: value }));
 
-  function toggleValue(value: string): void {
-    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
-  }
-
   return (
     <>
       <Chip
@@ -43,7 +40,7 @@ export function MultiMenuChip({ label, options, values, onChange }: MultiMenuChi
                 label={option.label}
                 description={option.description}
                 isChecked={values.includes(option.value)}
-                onPress={() => toggleValue(option.value)}
+                onPress={() => onChange(toggleItem(values, option.value))}
               />
             ))}
           </View>

@@ -1,3 +1,5 @@
+import { capitalizeText } from '../../domain/text/format-text';
+
 export interface Option<T> {
   value: T;
   label: string;
@@ -10,4 +12,9 @@ export interface ChoiceProps<T> {
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
+}
+
+/** Options whose labels are their capitalized values. */
+export function createOptions<T extends string>(values: readonly T[]): Option<T>[] {
+  return values.map((value) => ({ value, label: capitalizeText(value) }));
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { ScrollView, TextInput, type TextInputProps } from 'react-native';
+import { Chip } from '../primitives/chip';
 import { createStylesHook, useTheme } from '../theme/theme-context';
 import { FONTS, RADII, SIZES, SPACING } from '../theme/tokens';
 import { Field, type FieldProps } from './field';
@@ -12,6 +13,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   onChange: (text: string) => void;
   /** Shows a counter near and past the limit. Text is never cut; the form's validation refuses it. */
   lengthLimit?: number;
+  /** Common values, each one tap away. */
+  suggestions?: string[];
   ref?: Ref<TextInput>;
 }
 
@@ -25,6 +28,7 @@ export function TextField({
   hint,
   error,
   lengthLimit,
+  suggestions = [],
   onChange,
   onBlur,
   ...inputProps
@@ -55,6 +59,23 @@ export function TextField({
           Boolean(shownError) && styles.invalid,
         ]}
       />
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={suggestion === inputProps.value}
+              onPress={() => onChange(suggestion)}
+            />
+          ))}
+        </ScrollView>
+      )}
     </Field>
   );
 }
@@ -73,6 +94,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontFamily: FONTS.serif,
     fontSize: 18,
   },
+  suggestions: { gap: SPACING.sm },
   multiline: { minHeight: 164, fontSize: 17, lineHeight: 24, textAlignVertical: 'top' },
   empty: { fontFamily: FONTS.serifItalic },
   focused: {

@@ -14,21 +14,24 @@ import { SIZES, SPACING } from '../theme/tokens';
 
 interface ScreenProps {
   children: ReactNode;
-  background?: ColorName;
+  /** The color behind the status bar. */
+  statusBarColor?: ColorName;
   /** The tab bar already clears the home indicator. */
   isTab?: boolean;
 }
 
 /** The root of every screen: keeps its content clear of the system bars and the keyboard. */
-export function Screen({ children, background = 'paper', isTab }: ScreenProps): ReactElement {
+export function Screen({ children, statusBarColor = 'paper', isTab }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const frameStyle = {
-    backgroundColor: useTheme().colors[background],
-    paddingTop: insets.top,
+  const { colors } = useTheme();
+  const padding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <View style={[styles.fill, frameStyle]}>
+    <View style={[styles.fill, padding, { backgroundColor: colors.paper }]}>
+      <View style={{ height: insets.top, backgroundColor: colors[statusBarColor] }} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {children}
       </KeyboardAvoidingView>

@@ -1,0 +1,21 @@
+import { getYear } from '../domain/dates/calendar-date';
+import { createStampCode, getNextStampSequence } from '../domain/journal/stamp';
+import type { RecordInput } from '../domain/records/edit';
+import { isTombstone } from '../domain/records/record';
+import type { Page } from '../domain/records/schemas';
+import type { Database } from './database';
+
+export type UnstampedPage = Omit<RecordInput<Page>, 'stampCode'>;
+
+/** Every code issued so far, those of deleted pages included. */
+export async function listStampCodes(database: Database): Promise<string[]> {
+  const { byId } = await database.pages.load();
+  return Array.from(byId.values(), (page) => (isTombstone(page) ? page.label : page.stampCode));
+}
+
+/** Saves a new page with the next stamp number of its year. */
+export async function createPage(database: Database, page: UnstampedPage, house: string): Promise<Page> {
+  const year = getYear(page.tastedAt);
+  const sequence = getNextStampSequence(await listStampCodes(database), year);
+  return database.pages.create({ ...page, stampCode: createStampCode(house, year, sequence) });
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { SIZES } from '../theme/tokens';
+
+interface RowLayout {
+  length: number;
+  offset: number;
+}
+
+interface LongListProps<T> extends Pick<FlatListProps<T>, 'ListEmptyComponent' | 'ListFooterComponent'> {
+  rows: readonly T[];
+  getKey: (row: T) => string;
+  /** A row's height and offset at the default text size. Both grow with the system's text size. */
+  getRowLayout: (index: number) => RowLayout;
+  /** The row must fill the height that it is given. */
+  renderRow: (row: T) => ReactElement;
+}
+
+/** A virtualized list whose rows have known heights, so that its cost does not depend on its length. */
+export function LongList<T>({
+  rows,
+  getKey,
+  getRowLayout,
+  renderRow,
+  ...listProps
+}: LongListProps<T>): ReactElement {
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+
+  function getItemLayout(_rows: unknown, index: number): RowLayout & { index: number } {
+    const { length, offset } = getRowLayout(index);
+    return { index, length: length * scale, offset: offset * scale };
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      data={rows}
+      keyExtractor={getKey}
+      getItemLayout={getItemLayout}
+      renderItem={({ item, index }) => (
+        <View style={{ height: getItemLayout(rows, index).length }}>{renderRow(item)}</View>
+      )}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, width: '100%', maxWidth: SIZES.column, alignSelf: 'center' },
+});

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { useAction } from '../data/hooks/use-action';
+import { usePreferences } from '../data/hooks/use-preferences';
+import { useToday } from '../data/hooks/use-today';
+import { DISPOSAL_LABELS } from '../domain/disposal';
+import { createDateField } from '../domain/forms/typed-fields';
+import { DISPOSAL_KINDS, type Disposal } from '../domain/records/schemas';
+import { FormTextField } from '../ui/fields/form-text-field';
+import { SegmentedControl } from '../ui/fields/segmented-control';
+import { Sheet } from '../ui/overlays/sheet';
+import { Button } from '../ui/primitives/button';
+import { Notice } from '../ui/primitives/notice';
+import { Text } from '../ui/primitives/text';
+
+const KIND_OPTIONS = DISPOSAL_KINDS.map((kind) => ({ value: kind, label: DISPOSAL_LABELS[kind] }));
+
+interface DisposalSheetProps {
+  onSave: (disposal: Disposal) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Marks a tin or a pipe as sold, traded or given away. */
+export function DisposalSheet({ onSave, onClose }: DisposalSheetProps): ReactElement {
+  const today = useToday();
+  const dateField = createDateField(usePreferences(), today);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ kind: z.enum(DISPOSAL_KINDS), date: dateField.schema })),
+    defaultValues: { kind: 'sold' as const, date: dateField.toText(today) },
+  });
+  const save = useAction(
+    'Save disposal',
+    handleSubmit(async (disposal) => {
+      await onSave(disposal);
+      onClose();
+    }),
+  );
+  return (
+    <Sheet title="Part with it" closeLabel="Cancel" onClose={onClose}>
+      <Text color="ink2">It leaves your totals and stays in your history, with its pages.</Text>
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <SegmentedControl
+            label="How"
+            options={KIND_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="date"
+        label="Date"
+        hint="A day, a month or just a year. Leave it empty if unknown."
+      />
+      <Notice isError message={save.error} />
+      <Button label="Save" onPress={save.run} />
+    </Sheet>
+  );
+}

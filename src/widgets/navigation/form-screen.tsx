@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useAction } from '../../data/hooks/use-action';
+import { HeaderBar } from '../../ui/layout/header-bar';
+import { Screen, ScreenFooter, ScrollColumn } from '../../ui/layout/screen';
+import { Button } from '../../ui/primitives/button';
+import { Notice } from '../../ui/primitives/notice';
+import { DiscardGuard } from './discard-guard';
+import { useAppNavigation } from './use-app-navigation';
+
+interface FormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The screen closes once this resolves. If it rejects, the form stays filled and says why. */
+  onSave: (output: Output) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A form with Cancel and Save that saves once and asks before discarding. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  onSave,
+  children,
+}: FormScreenProps<Values, Output>): ReactElement {
+  const navigation = useAppNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [isSaved, setIsSaved] = useState(false);
+  const save = useAction(
+    title,
+    form.handleSubmit(async (output) => {
+      await onSave(output);
+      setIsSaved(true);
+    }),
+  );
+
+  // An effect, so that the guard is off before the screen closes.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen>
+      <HeaderBar
+        title={title}
+        left={<Button variant="plain" label="Cancel" onPress={() => navigation.goBack()} />}
+      />
+      <ScrollColumn>{children}</ScrollColumn>
+      <ScreenFooter>
+        <Notice isError message={save.error} />
+        <Button label="Save" isDisabled={isSaved} onPress={save.run} />
+      </ScreenFooter>
+      <DiscardGuard hasChanges={isDirty && !isSaved} />
+    </Screen>
+  );
+}
