@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FAMILIES,
+  getWheelIntensities,
+  NOTES_BY_ID,
+  WHEEL_IDS,
+  WHEEL_LABELS,
+  type FamilyId,
+  type Flavors,
+  type WheelId,
+} from '../../../domain/flavors/flavor-wheels';
+import { WheelPicker } from '../../../ui/drawings/wheel-picker';
+import { SegmentedControl } from '../../../ui/fields/segmented-control';
+import { HeaderBar } from '../../../ui/layout/header-bar';
+import { Screen, ScrollColumn } from '../../../ui/layout/screen';
+import { useIsWide } from '../../../ui/layout/use-is-wide';
+import { Button } from '../../../ui/primitives/button';
+import { SPACING } from '../../../ui/theme/tokens';
+import { FamilyNotes } from './family-notes';
+
+const MAX_WHEEL_SIZE = 358;
+const WHEEL_OPTIONS = WHEEL_IDS.map((wheel) => ({ value: wheel, label: WHEEL_LABELS[wheel] }));
+
+interface FlavorPickerProps {
+  initialWheel: WheelId;
+  flavors: Flavors;
+  onChange: (flavors: Flavors) => void;
+  onDone: () => void;
+}
+
+export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: FlavorPickerProps): ReactElement {
+  const isWide = useIsWide();
+  const wheelSize = Math.min(MAX_WHEEL_SIZE, useWindowDimensions().width - 2 * SPACING.lg);
+  const [wheel, setWheel] = useState(initialWheel);
+  const [familyIds, setFamilyIds] = useState<Record<WheelId, FamilyId>>({
+    aroma: 'smoky',
+    tasteFeel: 'sweetness',
+  });
+  const [flavorsBeforeClear, setFlavorsBeforeClear] = useState<Flavors | null>(null);
+  const family = FAMILIES[wheel].find(({ id }) => id === familyIds[wheel]);
+
+  function changeFlavors(changedFlavors: Flavors): void {
+    setFlavorsBeforeClear(null);
+    onChange(changedFlavors);
+  }
+
+  function setIntensity(noteId: string, intensity: number): void {
+    const { [noteId]: _previousIntensity, ...otherFlavors } = flavors;
+    changeFlavors(intensity === 0 ? otherFlavors : { ...otherFlavors, [noteId]: intensity });
+  }
+
+  function clearWheel(): void {
+    setFlavorsBeforeClear(flavors);
+    onChange(
+      Object.fromEntries(
+        Object.entries(flavors).filter(([noteId]) => NOTES_BY_ID.get(noteId)?.wheel !== wheel),
+      ),
+    );
+  }
+
+  const clearAction = flavorsBeforeClear
+    ? { label: 'Undo', onPress: () => changeFlavors(flavorsBeforeClear) }
+    : { label: 'Clear', onPress: clearWheel };
+  return (
+    <Screen>
+      <HeaderBar
+        title="Flavors"
+        left={<Button variant="plain" {...clearAction} />}
+        right={<Button variant="plain" label="Done" onPress={onDone} />}
+      />
+      <ScrollColumn contentContainerStyle={styles.content}>
+        <SegmentedControl label="Wheel" options={WHEEL_OPTIONS} value={wheel} onChange={setWheel} />
+        <View style={isWide && styles.sideBySide}>
+          <View style={styles.wheel}>
+            <WheelPicker
+              wheel={wheel}
+              intensities={getWheelIntensities(wheel, flavors)}
+              selectedFamilyId={familyIds[wheel]}
+              onSelectFamily={(familyId) => setFamilyIds({ ...familyIds, [wheel]: familyId })}
+              size={wheelSize}
+            />
+          </View>
+          <View style={isWide && styles.wideNotes}>
+            {family && <FamilyNotes family={family} flavors={flavors} onChange={setIntensity} />}
+          </View>
+        </View>
+      </ScrollColumn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row', gap: SPACING.xl, marginTop: SPACING.xl, marginHorizontal: -64 },
+  wheel: { alignItems: 'center' },
+  wideNotes: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { ReactElement } from 'react';
+import { Controller, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDeviceStore } from '../../../data/hooks/app-context';
+import type { WheelId } from '../../../domain/flavors/flavor-wheels';
+import { MAX_NOTES_LENGTH } from '../../../domain/records/schemas';
+import { FormTextField } from '../../../ui/fields/form-text-field';
+import { HeaderBar } from '../../../ui/layout/header-bar';
+import { Screen, ScreenFooter, ScrollColumn } from '../../../ui/layout/screen';
+import { Button } from '../../../ui/primitives/button';
+import { Notice } from '../../../ui/primitives/notice';
+import { Rule } from '../../../ui/primitives/rule';
+import { BackButton } from '../../../widgets/navigation/back-button';
+import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
+import { BlendSection } from './blend-section';
+import { saveDraft, type PageDraft } from './page-draft';
+import { PipeRow } from './pipe-row';
+import { RatingField } from './rating-field';
+import { RestoredDraftNotice } from './restored-draft-notice';
+import { TinRow } from './tin-row';
+import { usePageForm } from './use-page-form';
+import { useSavePage } from './use-save-page';
+import { WheelButtons } from './wheel-buttons';
+import { WhenRow } from './when-row';
+
+interface PageEditorProps {
+  draft: PageDraft;
+  /** Given when `draft` was restored from storage. */
+  onDiscardDraft?: () => void;
+}
+
+export function PageEditor({ draft, onDiscardDraft }: PageEditorProps): ReactElement {
+  const { base } = draft;
+  const navigation = useAppNavigation();
+  const deviceStore = useDeviceStore();
+  const { form, isDraftSafe } = usePageForm(draft);
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const save = useSavePage(form, base);
+  // Repeated beside Save, because the field may be scrolled out of view.
+  const formError = errors.blend || errors.rating ? 'A page needs a blend and a rating.' : null;
+
+  function openFlavors(wheel: WheelId): void {
+    saveDraft(deviceStore, { base, values: form.getValues() });
+    navigation.navigate('Flavors', base ? { pageId: base.id, wheel } : { wheel });
+  }
+
+  return (
+    <Screen>
+      <HeaderBar title={base ? 'Edit page' : 'New page'} left={<BackButton />} />
+      <ScrollColumn>
+        {onDiscardDraft && <RestoredDraftNotice onDiscard={onDiscardDraft} />}
+        <BlendSection form={form} />
+        <View>
+          <Rule />
+          <Controller
+            control={control}
+            name="tastedAt"
+            render={({ field }) => <WhenRow tastedAt={field.value} onChange={field.onChange} />}
+          />
+          <Controller
+            control={control}
+            name="pipeId"
+            render={({ field }) => <PipeRow pipeId={field.value} onChange={field.onChange} />}
+          />
+          <TinRow form={form} />
+          <Controller
+            control={control}
+            name="rating"
+            render={({ field }) => (
+              <RatingField rating={field.value} error={errors.rating?.message} onChange={field.onChange} />
+            )}
+          />
+          <Rule />
+          <WheelButtons form={form} onOpen={openFlavors} />
+          <Rule />
+        </View>
+        <FormTextField
+          multiline
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="What did you notice?"
+          lengthLimit={MAX_NOTES_LENGTH}
+        />
+      </ScrollColumn>
+      <ScreenFooter>
+        {!isDraftSafe && (
+          <Notice
+            isError
+            message="This device is out of storage. Keep the app open until this page is saved."
+          />
+        )}
+        <Notice isError message={save.error ?? formError} />
+        <Button icon={Stamp} label="Save" onPress={save.run} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useDatabase } from '../../../data/hooks/app-context';
+import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
+import { useRecord } from '../../../data/hooks/use-records';
+import { findDefaultTin } from '../../../domain/cellar/tin-choices';
+import { toWallClockTime } from '../../../domain/dates/calendar-date';
+import {
+  createEmptyPageForm,
+  getAutofilledFacts,
+  toPageForm,
+  type PageFormValues,
+} from '../../../domain/journal/page-form';
+import type { PageDraft } from './page-draft';
+
+/** Returns a function that builds what the editor starts from, or null when the page to edit does not exist. */
+export function useDraftFactory({
+  pageId,
+  blendId,
+  cellarItemId,
+}: StackParams['PageEditor'] = {}): () => PageDraft | null {
+  const database = useDatabase();
+  const { findBlend } = useBlendLookup();
+  const page = useRecord('pages', pageId);
+  const requestedTin = useRecord('cellarItems', cellarItemId);
+
+  function findLastUsedPipeId(): string | null {
+    const lastPipeId = database.pages.getSnapshot().active[0]?.pipeId;
+    return (
+      database.pipes.getSnapshot().active.find((pipe) => pipe.id === lastPipeId && !pipe.disposal)?.id ?? null
+    );
+  }
+
+  function createNewPageForm(): PageFormValues {
+    const values = { ...createEmptyPageForm(toWallClockTime(new Date())), pipeId: findLastUsedPipeId() };
+    const blend = findBlend(requestedTin?.blendId ?? blendId ?? '');
+    if (!blend) return values;
+    const reference = { blendId: blend.id, formerName: requestedTin?.formerName ?? null };
+    const tin = requestedTin ?? findDefaultTin(database.cellarItems.getSnapshot().active, reference);
+    return { ...values, blend: reference, facts: getAutofilledFacts(blend), cellarItemId: tin?.id ?? null };
+  }
+
+  return () => {
+    if (pageId === undefined) return { base: null, values: createNewPageForm() };
+    return page ? { base: page, values: toPageForm(page) } : null;
+  };
+}

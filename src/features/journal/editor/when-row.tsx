@@ -1,0 +1,57 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { usePreferences } from '../../../data/hooks/use-preferences';
+import {
+  getDatePart,
+  getPrecision,
+  getTimePart,
+  type WallClockTime,
+} from '../../../domain/dates/calendar-date';
+import { formatDateTime } from '../../../domain/dates/format-date';
+import { DateTimeField } from '../../../ui/fields/date-time-field';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { ListRow } from '../../../ui/primitives/list-row';
+
+export function WhenRow({
+  tastedAt,
+  onChange,
+}: {
+  tastedAt: WallClockTime;
+  onChange: (tastedAt: WallClockTime) => void;
+}): ReactElement {
+  const { locale } = usePreferences();
+  const [isOpen, setIsOpen] = useState(false);
+  // An imported page may lack its day or time.
+  const date = getPrecision(tastedAt) === 'day' ? getDatePart(tastedAt) : null;
+  const time = getTimePart(tastedAt);
+  return (
+    <>
+      <ListRow
+        icon={Calendar}
+        label="When"
+        value={formatDateTime(tastedAt, locale)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="When" onClose={() => setIsOpen(false)}>
+          <DateTimeField
+            label="Date"
+            mode="date"
+            locale={locale}
+            value={date}
+            onChange={(newDate) => onChange(time ? `${newDate}T${time}` : newDate)}
+          />
+          {date !== null && (
+            <DateTimeField
+              label="Time"
+              mode="time"
+              locale={locale}
+              value={time}
+              onChange={(newTime) => onChange(`${date}T${newTime}`)}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  getWheelIntensities,
+  listScoredFamilies,
+  WHEEL_IDS,
+  WHEEL_LABELS,
+  type Flavors,
+  type WheelId,
+} from '../../../domain/flavors/flavor-wheels';
+import { describeWheel, FlavorWheel } from '../../../ui/drawings/flavor-wheel';
+import { Sheet } from '../../../ui/overlays/sheet';
+import { FamilyLegend } from '../../../ui/primitives/family-legend';
+import { Text } from '../../../ui/primitives/text';
+import { Touchable } from '../../../ui/primitives/touchable';
+import { SPACING } from '../../../ui/theme/tokens';
+import { WheelDetail } from './wheel-detail';
+
+/** Both wheels, small. A tap opens the labelled wheel and its notes. */
+export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
+  const [openWheel, setOpenWheel] = useState<WheelId | null>(null);
+  return (
+    <View style={styles.wheels}>
+      {WHEEL_IDS.map((wheel) => {
+        const intensities = getWheelIntensities(wheel, flavors);
+        return (
+          <Touchable
+            key={wheel}
+            label={describeWheel({ wheel, intensities })}
+            onPress={() => setOpenWheel(wheel)}
+            style={styles.wheel}
+          >
+            <Text variant="label" color="ink2">
+              {WHEEL_LABELS[wheel]}
+            </Text>
+            <FlavorWheel wheel={wheel} intensities={intensities} size={116} />
+            <FamilyLegend isCentered families={listScoredFamilies(wheel, flavors).slice(0, 2)} />
+          </Touchable>
+        );
+      })}
+      {openWheel && (
+        <Sheet title={WHEEL_LABELS[openWheel]} onClose={() => setOpenWheel(null)}>
+          <WheelDetail wheel={openWheel} flavors={flavors} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { flexDirection: 'row' },
+  wheel: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+});

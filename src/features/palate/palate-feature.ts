@@ -1,0 +1,3 @@
+import type { Feature } from '../../widgets/navigation/feature';
+
+export const palateFeature: Feature = { screens: {} };

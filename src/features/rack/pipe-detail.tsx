@@ -1,0 +1,83 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { usePhoto } from '../../data/hooks/use-photo';
+import { usePreferences } from '../../data/hooks/use-preferences';
+import { useRecords } from '../../data/hooks/use-records';
+import { formatDate } from '../../domain/dates/format-date';
+import { formatCompactMoney } from '../../domain/quantities/money';
+import type { Pipe } from '../../domain/records/schemas';
+import { getText } from '../../domain/records/versioned-text';
+import { capitalizeText } from '../../domain/text/format-text';
+import { HeaderBar } from '../../ui/layout/header-bar';
+import { ScrollColumn } from '../../ui/layout/screen';
+import { ToolbarActions } from '../../ui/layout/toolbar-actions';
+import { Fact, FactList } from '../../ui/primitives/fact';
+import { RecordHeading } from '../../ui/primitives/record-heading';
+import { Text } from '../../ui/primitives/text';
+import { DeleteSheet } from '../../widgets/delete-sheet';
+import { LinkedPages } from '../../widgets/linked-pages';
+import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
+import { OtherVersions } from '../../widgets/other-versions';
+import { BestBlends } from './best-blends';
+import { PipeDisposal } from './pipe-disposal';
+import { PipePlate } from './pipe-plate';
+
+interface PipeDetailProps {
+  pipe: Pipe;
+  toolbarStart?: ReactNode;
+  onDeleted?: () => void;
+}
+
+export function PipeDetail({ pipe, toolbarStart, onDeleted }: PipeDetailProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { locale } = usePreferences();
+  const photoBase64 = usePhoto(pipe.photoId);
+  const allPages = useRecords('pages').active;
+  const pages = useMemo(() => allPages.filter((page) => page.pipeId === pipe.id), [allPages, pipe.id]);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const model = pipe.name || pipe.shape;
+  const story = getText(pipe, 'story');
+  const actions = [
+    {
+      label: 'Edit',
+      icon: PencilLine,
+      onPress: () => navigation.navigate('PipeEditor', { pipeId: pipe.id }),
+    },
+    { label: 'Delete', icon: Trash, onPress: () => setIsDeleting(true) },
+  ];
+  return (
+    <>
+      <HeaderBar left={toolbarStart} right={<ToolbarActions actions={actions} />} />
+      <ScrollColumn>
+        <RecordHeading overline={model && pipe.maker} title={model || pipe.maker || 'Unnamed pipe'} />
+        <PipePlate shape={pipe.shape} material={pipe.material} photoBase64={photoBase64} />
+        <FactList>
+          <Fact label="Shape" value={pipe.shape} />
+          <Fact label="Material" value={pipe.material && capitalizeText(pipe.material)} />
+          <Fact label="Provenance" value={pipe.provenance && capitalizeText(pipe.provenance)} />
+          <Fact label="Acquired" value={pipe.acquiredAt && formatDate(pipe.acquiredAt, locale)} />
+          <Fact label="Price" value={pipe.price && formatCompactMoney(pipe.price, locale)} />
+        </FactList>
+        {story !== '' && (
+          <Text selectable variant="subtitle">
+            {story}
+          </Text>
+        )}
+        <OtherVersions collection="pipes" record={pipe} field="story" />
+        <PipeDisposal pipe={pipe} />
+        <BestBlends pages={pages} />
+        <LinkedPages title="Its pages" pages={pages} emptyMessage="Pages that name this pipe appear here." />
+      </ScrollColumn>
+      {isDeleting && (
+        <DeleteSheet
+          title="Delete this pipe?"
+          collection="pipes"
+          ids={[pipe.id]}
+          onDeleted={() => onDeleted?.()}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
+    </>
+  );
+}

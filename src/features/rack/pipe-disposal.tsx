@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useDatabase } from '../../data/hooks/app-context';
+import { useAction } from '../../data/hooks/use-action';
+import { usePreferences } from '../../data/hooks/use-preferences';
+import { describeDisposal } from '../../domain/disposal';
+import type { Pipe } from '../../domain/records/schemas';
+import { Row } from '../../ui/layout/stack';
+import { Button } from '../../ui/primitives/button';
+import { Notice } from '../../ui/primitives/notice';
+import { DisposalSheet } from '../../widgets/disposal-sheet';
+
+/** Marks the pipe as sold, traded or given away, or takes that back. */
+export function PipeDisposal({ pipe }: { pipe: Pipe }): ReactElement {
+  const { pipes } = useDatabase();
+  const { locale } = usePreferences();
+  const [isOpen, setIsOpen] = useState(false);
+  const undo = useAction('Undo pipe disposal', () => pipes.update(pipe, { disposal: null }));
+
+  if (pipe.disposal) {
+    return (
+      <Notice
+        isError={undo.error !== null}
+        message={undo.error ?? describeDisposal(pipe.disposal, locale)}
+        action={{ label: 'Undo', onPress: undo.run }}
+      />
+    );
+  }
+  return (
+    <Row>
+      <Button variant="plain" label="Sold, traded or given away" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DisposalSheet
+          onSave={(disposal) => pipes.update(pipe, { disposal })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
