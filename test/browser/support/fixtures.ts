@@ -1,0 +1,60 @@
+import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { buildServerEnvironment } from '../../support/server/server-environment';
+import { startServerProcess } from '../../support/server/server-process';
+import { startSmtpListener, type SmtpListener } from '../../support/server/smtp-listener';
+import { createTemporaryDatabase, type TemporaryDatabase } from '../../support/server/temporary-database';
+
+interface Backend {
+  url: string;
+  database: TemporaryDatabase;
+  smtp: SmtpListener;
+}
+
+/** Collects console warnings, page errors, and requests to any origin but the app's. */
+export function watchForProblems(context: BrowserContext, appUrl: string) {
+  const problems: string[] = [];
+  context.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) problems.push(message.text());
+  });
+  context.on('weberror', (webError) => problems.push(String(webError.error())));
+  context.on('request', (request) => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol !== 'data:' && origin !== appUrl)
+      problems.push(`Request to another origin: ${request.url()}`);
+  });
+  return problems;
+}
+
+/**
+ * Runs against the production build, served by the production server. A test fails on any problem that does not
+ * match its `allowedProblems` option.
+ */
+export const test = baseTest.extend<
+  { allowedProblems: RegExp | null; problemCheck: void },
+  { backend: Backend }
+>({
+  backend: [
+    // Playwright requires the empty pattern.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const [database, smtp] = await Promise.all([createTemporaryDatabase(), startSmtpListener()]);
+      const server = await startServerProcess(buildServerEnvironment(database, smtp), {
+        entryPath: 'dist/server/main.mjs',
+      });
+      await provide({ url: server.url, database, smtp });
+      await server.stop();
+      await Promise.all([database.drop(), smtp.stop()]);
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ backend }, provide) => provide(backend.url),
+  allowedProblems: [null, { option: true }],
+  problemCheck: [
+    async ({ context, backend, allowedProblems }, provide) => {
+      const problems = watchForProblems(context, backend.url);
+      await provide();
+      expect(problems.filter((problem) => !allowedProblems?.test(problem))).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
