@@ -13,10 +13,10 @@ export async function seedJournal(page: Page, journal: JournalRecords) {
     entryPoints: [join(__dirname, 'seed-script.ts')],
     bundle: true,
     write: false,
-    globalName: 'globalThis.seedScript',
+    globalName: 'seedScript',
   }).outputFiles[0]?.text;
   // Any document of the app's origin that does not start the app.
   await page.goto('/health');
-  await page.evaluate(`${seedScriptSource}; undefined`);
+  await page.evaluate(`${seedScriptSource}; void (globalThis.seedScript = seedScript)`);
   await page.evaluate((journalJson) => seedScript.seedBrowser(journalJson), JSON.stringify(journal));
 }
