@@ -14,7 +14,8 @@ interface Backend {
 export function watchForProblems(context: BrowserContext, appUrl: string) {
   const problems: string[] = [];
   context.on('console', (message) => {
-    if (['warning', 'error'].includes(message.type())) problems.push(message.text());
+    const isFromTestRunner = message.text().includes('blocked by Playwright');
+    if (['warning', 'error'].includes(message.type()) && !isFromTestRunner) problems.push(message.text());
   });
   context.on('weberror', (webError) => problems.push(String(webError.error())));
   context.on('request', (request) => {

@@ -1,0 +1,2 @@
+/** A phone app is installed whole, so it has nothing to cache. */
+export function installOfflineCache(): void {}
