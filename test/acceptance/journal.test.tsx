@@ -1,14 +1,270 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildPageInput } from '../support/record-builders';
-import { createTestApp, setClock } from './support/test-app';
-import { writePage } from './support/user-actions';
+import { createTombstone } from '../../src/domain/records/record';
+import { buildCustomBlendInput, buildPageInput } from '../support/record-builders';
+import { pickDateTime } from './support/pick-date-time';
+import { createTestApp, launchApp, setClock } from './support/test-app';
+import { enterText, pickBlend, pressControl, writePage } from './support/user-actions';
 
-test('Stamping: the 14th page of 2025 shows a stamp ending "-2025-014"', async () => {
-  setClock('2025-06-01T12:00');
+const FLAKE = 'Samuel Gawith Full Virginia Flake';
+const FLAKE_ID = 'cat-0003';
+
+async function launchWithPages(...overrides) {
   const app = await createTestApp();
-  await app.getDatabase().pages.create(buildPageInput({ stampCode: 'PET-2025-013' }));
+  const pages = await app.getDatabase().pages.saveMany({ creations: overrides.map(buildPageInput) });
   await app.launch();
-  await writePage('Peterson Nightcap');
-  expect(screen.getByLabelText(/^Stamp PET-2025-014/)).toBeOnTheScreen();
+  return { app, pages };
+}
+
+function listShownBlends() {
+  return screen
+    .queryAllByRole('button', { name: /, rated \d of 5$/ })
+    .map((row) => row.props.accessibilityLabel.split(',')[0]);
+}
+
+describe('Autofill', () => {
+  test('a catalog flake fills in leaf, country, cut and strength, and each can still be edited', async () => {
+    const app = await launchApp();
+    await pressControl('New Page');
+    await pickBlend(FLAKE);
+
+    await pressControl('Leaf: Virginia');
+    await pressControl('Perique', 'checkbox');
+    await pressControl('Done');
+    await pressControl('Country: United Kingdom');
+    await pressControl('Denmark', 'radio');
+    await pressControl('Cut: Flake');
+    await pressControl('Plug', 'radio');
+    await pressControl('Strength 3 of 5');
+    await pressControl('Strength 5 of 5', 'radio');
+    await pressControl('4 of 5', 'radio');
+    await pressControl('Save');
+
+    await screen.findByLabelText(/^Stamp /);
+    expect(await app.getDatabase().pages.readAll()).toMatchObject([
+      { leaf: ['Virginia', 'Perique'], country: 'DK', cut: 'plug', strength: 5 },
+    ]);
+  });
+});
+
+describe('Stamping', () => {
+  test('the 14th page of 2025 shows a stamp ending "-2025-014"', async () => {
+    setClock('2025-06-01T12:00');
+    await launchWithPages(
+      ...Array.from({ length: 13 }, (_, index) => ({
+        stampCode: `PET-2025-${String(index + 1).padStart(3, '0')}`,
+      })),
+    );
+
+    await writePage(FLAKE);
+
+    expect(screen.getByLabelText(/^Stamp SAM-2025-014/)).toBeOnTheScreen();
+  });
+
+  test('the number of a page deleted forever is not reused', async () => {
+    setClock('2025-06-01T12:00');
+    const app = await createTestApp();
+    await app.getDatabase().pages.merge([createTombstone('purged', 'PET-2025-007')]);
+    await app.launch();
+
+    await writePage(FLAKE);
+
+    expect(screen.getByLabelText(/^Stamp SAM-2025-008/)).toBeOnTheScreen();
+  });
+
+  test('a blend picked by its former name is stamped with that house', async () => {
+    await launchApp();
+
+    await writePage('Dunhill Nightcap');
+
+    expect(screen.getByLabelText(/^Stamp DUN-\d{4}-001, Dunhill/)).toBeOnTheScreen();
+  });
+});
+
+describe('Editing', () => {
+  test('a changed date and wheels persist, and the stamp code is unchanged', async () => {
+    const { app } = await launchWithPages({ tastedAt: '2025-03-02T20:15', stampCode: 'PET-2025-001' });
+    await pressControl(/^Nightcap/);
+    await pressControl('Edit');
+
+    await pressControl(/^When: /);
+    await pickDateTime('Date', new Date(2024, 11, 31));
+    await pressControl('Done');
+    await pressControl(/^Aroma: /);
+    await pressControl(/^Tar 3/, 'radio');
+    await pressControl('Taste & feel', 'radio');
+    await pressControl('Body', 'tab');
+    await pressControl(/^Full 2/, 'radio');
+    await pressControl('Done');
+    await pressControl('Save');
+    await screen.findByLabelText(/^Stamp PET-2025-001.*31 DEC 2024/);
+    await app.launch();
+
+    expect(await app.getDatabase().pages.readAll()).toMatchObject([
+      {
+        tastedAt: '2024-12-31T20:15',
+        flavors: { 'smoky.tar': 3, 'body.full': 2 },
+        stampCode: 'PET-2025-001',
+      },
+    ]);
+  });
+});
+
+describe('the page editor', () => {
+  test('asks for a rating before saving', async () => {
+    const app = await launchApp();
+    await pressControl('New Page');
+    await pickBlend(FLAKE);
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Choose a rating.')).toBeOnTheScreen();
+    expect(await app.getDatabase().pages.readAll()).toEqual([]);
+  });
+
+  test('counts notes over the limit and keeps them whole', async () => {
+    const notes = 'x'.repeat(4001);
+    await launchApp();
+    await pressControl('New Page');
+
+    await enterText('Notes', notes);
+
+    expect(screen.getByText('Too long: 4,001 of 4,000 characters')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue(notes);
+  });
+
+  test('keeps a draft when the app is killed', async () => {
+    const app = await launchApp();
+    await pressControl('New Page');
+    await enterText('Notes', 'Half a thou');
+
+    await app.launch();
+    await pressControl('Continue');
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thou');
+  });
+
+  test('discards a draft on request', async () => {
+    await launchApp();
+    await pressControl('New Page');
+    await enterText('Notes', 'Half a thou');
+    await pressControl('Back');
+    await pressControl('Continue');
+
+    await pressControl('Start over');
+    await pressControl('Discard');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  test("finds a custom Mélange d’Été by melange d'ete", async () => {
+    await launchApp();
+    await pressControl('New Page');
+    await enterText('Search for a blend', 'Mélange d’Été');
+    await pressControl('Add as a custom blend');
+    await pressControl('Add blend');
+    await pressControl('Change blend');
+
+    await enterText('Search for a blend', "melange d'ete");
+
+    expect(screen.getByRole('button', { name: 'Mélange d’Été' })).toBeOnTheScreen();
+  });
+});
+
+describe('the journal list', () => {
+  const flakePage = { blendId: FLAKE_ID, rating: 5, notes: 'Crème brûlée', flavors: { 'driedFruit.fig': 2 } };
+
+  test.each(['full virginia', 'gawith', 'fig', 'CREME'])('finds a page by "%s"', async (query) => {
+    await launchWithPages({}, flakePage);
+
+    await enterText('Search blends, flavors, notes', query);
+
+    expect(listShownBlends()).toEqual(['Full Virginia Flake']);
+  });
+
+  test.each([
+    ['Rating', 'Rated 4'],
+    ['Style', 'English'],
+  ])('filters by %s', async (filterName, optionName) => {
+    await launchWithPages({}, flakePage);
+
+    await pressControl('Filters');
+    await pressControl(filterName);
+    await pressControl(optionName, 'radio');
+
+    expect(listShownBlends()).toEqual(['Nightcap']);
+  });
+});
+
+describe('deleting', () => {
+  async function deletePageAndOpenTrash() {
+    const { app, pages } = await launchWithPages({ notes: 'Private words' }, { blendId: FLAKE_ID });
+    await pressControl(/^Nightcap/);
+    await pressControl('Delete');
+    await pressControl('Delete');
+    await screen.findByRole('heading', { name: 'Journal' });
+    expect(listShownBlends()).toEqual(['Full Virginia Flake']);
+    await pressControl('Recently deleted');
+    return { app, pageId: pages[0].id };
+  }
+
+  test('a deleted page can be restored', async () => {
+    await deletePageAndOpenTrash();
+
+    await pressControl('Restore Peterson Nightcap');
+    await screen.findByText('Nothing deleted');
+    await pressControl('Back');
+
+    expect(listShownBlends()).toContain('Nightcap');
+  });
+
+  test('Delete forever keeps only the stamp code', async () => {
+    const { app, pageId } = await deletePageAndOpenTrash();
+
+    await pressControl('Delete forever: Peterson Nightcap');
+    await pressControl('Delete forever');
+
+    await screen.findByText('Nothing deleted');
+    expect(await app.getDatabase().pages.readByIds([pageId])).toEqual([
+      createTombstone(pageId, 'PET-2025-001'),
+    ]);
+  });
+
+  test('a page keeps the name of its deleted custom blend', async () => {
+    const app = await createTestApp();
+    const blend = await app.getDatabase().customBlends.create(buildCustomBlendInput({ name: 'Jar Ends' }));
+    await app.getDatabase().pages.create(buildPageInput({ blendId: blend.id }));
+    await app.getDatabase().customBlends.setDeleted([blend.id], true);
+
+    await app.launch();
+
+    expect(listShownBlends()).toEqual(['Jar Ends']);
+  });
+});
+
+describe('blend detail', () => {
+  test('shows where the blend is made, its estimated profile and the owner’s pages', async () => {
+    await launchWithPages({ notes: 'Tar and cedar.' });
+    await pressControl(/^Nightcap/);
+
+    await pressControl('About Peterson Nightcap', 'link');
+
+    expect(await screen.findByText('By Scandinavian Tobacco Group')).toBeOnTheScreen();
+    expect(screen.getByText('Estimated profile')).toBeOnTheScreen();
+    expect(listShownBlends()).toEqual(['Nightcap']);
+  });
+
+  test('renames a custom blend', async () => {
+    const app = await createTestApp();
+    await app.getDatabase().customBlends.create(buildCustomBlendInput({ name: 'Jar Ends' }));
+    await app.launch();
+    await writePage('Jar Ends');
+    await pressControl('About Jar Ends', 'link');
+
+    await pressControl('Edit blend');
+    await enterText('Name', 'Jar Ends No. 2');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Jar Ends No. 2' })).toBeOnTheScreen();
+  });
 });

@@ -9,8 +9,10 @@ export interface TextMatcher {
 
 /** Holds initials both apart and joined, so that "G.L. Pease" is found by "g l" and by "gl". */
 export function toSearchText(text: string): string {
-  const joinedWords = text.match(/\b\w(?:[.&-]\w\b)+/g)?.map((word) => word.replace(/\W/g, '')) ?? [];
-  return foldText([text, ...joinedWords].join(' '));
+  const foldedText = foldText(text);
+  const joinedInitials =
+    foldedText.match(/\b\w(?: \w\b)+/g)?.map((initials) => initials.replace(/ /g, '')) ?? [];
+  return [foldedText, ...joinedInitials].join(' ');
 }
 
 /** Matches without regard to case, accents, apostrophes and punctuation. An empty query matches everything. */

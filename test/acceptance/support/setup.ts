@@ -1,4 +1,4 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterEach, beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -6,11 +6,18 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
+// The picker is native; as a host component, it takes events from a test.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The database and timers are real, so state also changes outside `act`, as it does on a phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 afterEach(() => {
   jest.useRealTimers();

@@ -1,0 +1,117 @@
+import { describe, expect, test } from '@jest/globals';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { createFakeDevice } from '../support/stand-ins/fake-device';
+import { launchApp, setClock } from './support/test-app';
+import { enterText, pressControl } from './support/user-actions';
+
+async function enterBirthDate(year, month, day) {
+  await enterText('Year', year);
+  await enterText('Month', month);
+  await enterText('Day', day);
+  await pressControl('Continue');
+}
+
+async function drawStroke(...points) {
+  const pad = screen.getByLabelText('Signature pad');
+  for (const [index, [locationX, locationY]] of points.entries()) {
+    await fireEventAsync(pad, index === 0 ? 'responderGrant' : 'responderMove', {
+      nativeEvent: { locationX, locationY },
+    });
+  }
+  await fireEventAsync(pad, 'responderRelease');
+}
+
+function launchAtGate(region = 'US') {
+  setClock('2025-06-01T12:00');
+  return launchApp({ stopAt: 'ageGate', overrides: { device: createFakeDevice(region) } });
+}
+
+describe('Age gate', () => {
+  test('an age of 20 with a US region is blocked', async () => {
+    await launchAtGate('US');
+
+    await enterBirthDate('2005', '1', '15');
+    await pressControl('Yes, that is right');
+
+    expect(await screen.findByText(/you cannot use this journal/)).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button')).toEqual([]);
+  });
+
+  test('a refusal survives a restart', async () => {
+    const app = await launchAtGate();
+    await enterBirthDate('2005', '1', '15');
+    await pressControl('Yes, that is right');
+
+    await app.launch();
+
+    expect(screen.getByText(/you cannot use this journal/)).toBeOnTheScreen();
+  });
+
+  test('a slip is shown in words and can be corrected', async () => {
+    await launchAtGate();
+    await enterBirthDate('2015', '4', '23');
+    expect(screen.getByText(/April 23, 2015/)).toBeOnTheScreen();
+
+    await pressControl('Change it');
+    await enterBirthDate('1975', '4', '23');
+
+    expect(await screen.findByText('Your signature')).toBeOnTheScreen();
+  });
+
+  test('an age of 20 passes in Germany', async () => {
+    await launchAtGate('DE');
+
+    await enterBirthDate('2005', '1', '15');
+
+    expect(await screen.findByText('Your signature')).toBeOnTheScreen();
+  });
+
+  test('an impossible date is a form error', async () => {
+    await launchAtGate();
+
+    await enterBirthDate('1978', '2', '30');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/does not exist/);
+  });
+});
+
+describe('Signature', () => {
+  test('saving an empty pad is refused', async () => {
+    const app = await launchApp({ stopAt: 'signature' });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Sign on the pad before saving/)).toBeOnTheScreen();
+    expect(await app.getDatabase().profile.readAll()).toEqual([]);
+  });
+
+  test('a drawn signature leads to the Journal tab', async () => {
+    await launchApp({ stopAt: 'signature' });
+
+    await drawStroke([20, 100], [60, 30], [140, 90]);
+    await pressControl('Save');
+
+    expect(await screen.findByText('Your first page awaits')).toBeOnTheScreen();
+  });
+
+  test('Clear empties the pad', async () => {
+    await launchApp({ stopAt: 'signature' });
+    await drawStroke([20, 100], [60, 30], [140, 90]);
+
+    await pressControl('Clear');
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Sign on the pad before saving/)).toBeOnTheScreen();
+  });
+
+  test('a name can be typed instead', async () => {
+    const app = await launchApp({ stopAt: 'signature' });
+
+    await pressControl('Type a name instead');
+    await enterText('Your name', 'A Collector');
+    await pressControl('Save');
+
+    await screen.findByText('Your first page awaits');
+    expect(await app.getDatabase().profile.readAll()).toMatchObject([{ signature: { name: 'A Collector' } }]);
+  });
+});
