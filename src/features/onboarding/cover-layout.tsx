@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Emblem } from '../../ui/drawings/emblem';
+import { FormScrollView } from '../../ui/layout/form-scroll-view';
 import { Column, Screen } from '../../ui/layout/screen';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/primitives/text';
@@ -19,11 +20,7 @@ export function CoverLayout({ children }: { children: ReactNode }): ReactElement
   return (
     <Screen statusBarColor="cover">
       <StatusBar style="light" />
-      <ScrollView
-        role="main"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.layout, isWide && styles.wideLayout]}
-      >
+      <FormScrollView role="main" contentContainerStyle={[styles.layout, isWide && styles.wideLayout]}>
         <ThemeContext value={COVER_THEME}>
           <View style={[styles.cover, isWide && styles.half]}>
             <Emblem size={isWide ? 240 : phoneEmblemSize} />
@@ -38,7 +35,7 @@ export function CoverLayout({ children }: { children: ReactNode }): ReactElement
         <View style={isWide && styles.half}>
           <Column style={styles.content}>{children}</Column>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { MAX_INTENSITY, WHEEL_LABELS, type FamilyId, type WheelId } from '../../domain/flavors/flavor-wheels';
+import { Touchable } from '../primitives/touchable';
 import { useTheme } from '../theme/theme-context';
 import { RADII } from '../theme/tokens';
 import { CrossFade } from './cross-fade';
@@ -86,10 +87,10 @@ export function WheelPicker({ onSelectFamily, ...faceProps }: WheelPickerProps):
         style={[StyleSheet.absoluteFill, styles.passThrough]}
       >
         {wedges.map(({ family, angle }, index) => (
-          <Pressable
+          <Touchable
             key={family.id}
             role="tab"
-            aria-label={family.label}
+            label={family.label}
             aria-selected={family.id === selectedFamilyId}
             accessibilityHint={`Scored ${getIntensityLevel(intensities, index)} of ${MAX_INTENSITY}`}
             onPressIn={() => setPressedFamilyId(family.id)}

@@ -44,6 +44,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.ink2}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        scrollEnabled={inputProps.multiline ? false : undefined}
         {...inputProps}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
@@ -95,7 +96,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontSize: 18,
   },
   suggestions: { gap: SPACING.sm },
-  multiline: { minHeight: 164, fontSize: 17, lineHeight: 24, textAlignVertical: 'top' },
+  // `fieldSizing` makes a browser's text area grow with its text, as a phone's does.
+  multiline: {
+    fieldSizing: 'content',
+    minHeight: 132,
+    fontSize: 17,
+    lineHeight: 24,
+    textAlignVertical: 'top',
+  },
   empty: { fontFamily: FONTS.serifItalic },
   focused: {
     borderColor: colors.action,

@@ -1,16 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type ViewProps,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme-context';
 import type { ColorName } from '../theme/themes';
 import { SIZES, SPACING } from '../theme/tokens';
+import { FormScrollView } from './form-scroll-view';
 
 interface ScreenProps {
   children: ReactNode;
@@ -45,13 +39,9 @@ export function Column({ style, ...props }: ViewProps): ReactElement {
 }
 
 /** A scrolling `Column`. */
-export function ScrollColumn({
-  contentContainerStyle,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ScrollColumn({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       {...props}
       contentContainerStyle={[styles.column, styles.scrollContent, contentContainerStyle]}
     />

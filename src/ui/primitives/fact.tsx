@@ -37,5 +37,5 @@ export function FactList({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, maxWidth: '100%' },
-  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.sm },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gutter, rowGap: SPACING.sm },
 });

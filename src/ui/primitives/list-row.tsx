@@ -10,7 +10,7 @@ interface ListRowProps {
   label: string;
   onPress: () => void;
   icon?: IconComponent;
-  /** The current choice, shown after the label as on a form. */
+  /** The current choice. */
   value?: string;
   /** Secondary text at the right end. */
   hint?: string;
@@ -24,14 +24,14 @@ export function ListRow({ label, onPress, icon, value, hint, isDestructive }: Li
   return (
     <Touchable label={details ? `${label}: ${details}` : label} onPress={onPress} style={styles.row}>
       {icon && <Icon icon={icon} color={isDestructive ? 'red' : 'ink2'} />}
+      <Text color={isDestructive ? 'red' : 'ink'} style={styles.label}>
+        {label}
+      </Text>
       {value !== undefined && (
-        <Text color="ink2" style={styles.fieldLabel}>
-          {label}
+        <Text color="ink2" align="right" style={styles.value}>
+          {value}
         </Text>
       )}
-      <Text color={isDestructive ? 'red' : 'ink'} style={styles.main}>
-        {value ?? label}
-      </Text>
       {hint !== undefined && (
         <Text variant="meta" color="ink2" align="right" style={styles.hint}>
           {hint}
@@ -52,7 +52,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  fieldLabel: { minWidth: 48 },
-  main: { flex: 1 },
+  label: { flex: 1 },
+  value: { maxWidth: '62%' },
   hint: { maxWidth: '45%' },
 }));

@@ -11,7 +11,11 @@ export const FONTS = {
 } as const;
 
 /** Newsreader sits high in its line box, so its styles are padded at the top. */
-function createSerifStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+function createSerifStyle(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle & { fontSize: number } {
   return { fontFamily, fontSize, lineHeight, paddingTop: Math.round(fontSize / 6) };
 }
 

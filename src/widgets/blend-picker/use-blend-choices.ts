@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useBlendLookup } from '../../data/hooks/use-blend-lookup';
 import { useRecords } from '../../data/hooks/use-records';
 import { listSuggestedBlends } from '../../domain/blends/suggested-blends';
@@ -7,6 +7,7 @@ import { isCatalogBlend } from '../../domain/catalog/catalog';
 import { createBlendSearch } from '../../domain/catalog/search/blend-search';
 
 const MAX_RESULT_COUNT = 8;
+const INDEX_BUILD_DELAY_MS = 100;
 
 export interface BlendChoice {
   reference: BlendReference;
@@ -22,6 +23,12 @@ export function useBlendChoices(query: string): BlendChoice[] {
   const pages = useRecords('pages').active;
   const cellarItems = useRecords('cellarItems').active;
   const search = useMemo(() => createBlendSearch(customBlends), [customBlends]);
+
+  // Builds the index while the keyboard opens, instead of on the first keystroke.
+  useEffect(() => {
+    const timeout = setTimeout(() => search.searchBlends('', 1), INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [search]);
 
   if (query.trim() !== '') {
     return search

@@ -69,7 +69,7 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
         left={<Button variant="plain" {...clearAction} />}
         right={<Button variant="plain" label="Done" onPress={onDone} />}
       />
-      <ScrollColumn contentContainerStyle={styles.content}>
+      <ScrollColumn contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         <SegmentedControl label="Wheel" options={WHEEL_OPTIONS} value={wheel} onChange={setWheel} />
         <View style={isWide && styles.sideBySide}>
           <View style={styles.wheel}>
@@ -92,7 +92,8 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
-  sideBySide: { flexDirection: 'row', gap: SPACING.xl, marginTop: SPACING.xl, marginHorizontal: -64 },
+  wideContent: { maxWidth: 800 },
+  sideBySide: { flexDirection: 'row', gap: SPACING.xl, marginTop: SPACING.xl },
   wheel: { alignItems: 'center' },
   wideNotes: { flex: 1 },
 });

@@ -11,10 +11,12 @@ import type { Page } from '../../../domain/records/schemas';
 import { joinDetails } from '../../../domain/text/format-text';
 import { GuillocheRosette } from '../../../ui/drawings/guilloche';
 import { RatingDiamonds } from '../../../ui/drawings/rating-diamonds';
+import { measureText } from '../../../ui/drawings/text-layout';
 import { Stack } from '../../../ui/layout/stack';
+import { useMeasuredWidth } from '../../../ui/layout/use-measured-width';
 import { Text } from '../../../ui/primitives/text';
 import { Touchable } from '../../../ui/primitives/touchable';
-import { SPACING, type TextVariant } from '../../../ui/theme/tokens';
+import { SPACING, TEXT_STYLES, type TextVariant } from '../../../ui/theme/tokens';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
 import { getStampFacts } from '../../../widgets/page-stamp-facts';
 import { AnimatedStamp } from './animated-stamp';
@@ -24,16 +26,22 @@ const ROSETTE_SIZE = 216;
 /** In a narrower window, at the default text size, the stamp moves above the name. */
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
-/** The largest type in which the longest word of `name` fits beside the stamp. */
-function getNameVariant(name: string): TextVariant {
-  if (name.length <= 7) return 'hero';
-  const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
-  return longestWordLength <= 10 && name.length <= 30 ? 'heroSmall' : 'section';
+const MAX_HERO_NAME_LENGTH = 8;
+const MAX_LARGE_NAME_LENGTH = 30;
+
+/** The largest type in which the longest word of `name` fits in `width`. */
+function getNameVariant(name: string, width: number): TextVariant {
+  const maxFontSize = width / Math.max(...name.split(' ').map((word) => measureText(word)));
+  if (name.length <= MAX_HERO_NAME_LENGTH && maxFontSize >= TEXT_STYLES.hero.fontSize) return 'hero';
+  return name.length <= MAX_LARGE_NAME_LENGTH && maxFontSize >= TEXT_STYLES.heroSmall.fontSize
+    ? 'heroSmall'
+    : 'section';
 }
 
 export function PageHeading({ page }: { page: Page }): ReactElement {
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const [nameWidth, measureProps] = useMeasuredWidth();
   const { locale } = usePreferences();
   const { active: pages, isLoaded } = useRecords('pages');
   const blendName = useBlendLookup().getBlendName(page);
@@ -47,7 +55,7 @@ export function PageHeading({ page }: { page: Page }): ReactElement {
         </View>
         <AnimatedStamp pageId={page.id} facts={getStampFacts(page, blendName)} size={STAMP_SIZE} />
       </View>
-      <Stack gap="sm" style={isSideBySide && styles.details}>
+      <Stack {...measureProps} gap="sm" style={isSideBySide && styles.details}>
         <Text variant="label" color="ink2" style={styles.pageLabel}>
           {isLoaded && getPageLabel(pages, page)}
         </Text>
@@ -59,7 +67,11 @@ export function PageHeading({ page }: { page: Page }): ReactElement {
           <Text variant="subtitle" color="ink2">
             {getDisplayHouse(blendName)}
           </Text>
-          <Text variant={getNameVariant(blendName.name)} headingLevel={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={getNameVariant(blendName.name, nameWidth / fontScale)}
+            headingLevel={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {blendName.name}
           </Text>
         </Touchable>
@@ -76,7 +88,7 @@ export function PageHeading({ page }: { page: Page }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row-reverse' },
+  sideBySide: { flexDirection: 'row-reverse', marginBottom: SPACING.sm },
   stamp: {
     width: STAMP_SIZE,
     height: STAMP_SIZE,

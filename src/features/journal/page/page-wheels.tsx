@@ -23,6 +23,7 @@ export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
     <View style={styles.wheels}>
       {WHEEL_IDS.map((wheel) => {
         const intensities = getWheelIntensities(wheel, flavors);
+        const families = listScoredFamilies(wheel, flavors).slice(0, 2);
         return (
           <Touchable
             key={wheel}
@@ -34,7 +35,13 @@ export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
               {WHEEL_LABELS[wheel]}
             </Text>
             <FlavorWheel wheel={wheel} intensities={intensities} size={116} />
-            <FamilyLegend isCentered families={listScoredFamilies(wheel, flavors).slice(0, 2)} />
+            {families.length > 0 ? (
+              <FamilyLegend isCentered families={families} />
+            ) : (
+              <Text variant="meta" color="ink2">
+                Nothing noted
+              </Text>
+            )}
           </Touchable>
         );
       })}
