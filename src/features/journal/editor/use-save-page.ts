@@ -1,6 +1,7 @@
 import { useRef } from 'react';
+import { enqueueWheel } from '../../../data/community/wheel-queue';
 import { createPage } from '../../../data/create-page';
-import { useDatabase, useDeviceStore } from '../../../data/hooks/app-context';
+import { useDatabase, useDeviceStore, useServices } from '../../../data/hooks/app-context';
 import { useAction, type Action } from '../../../data/hooks/use-action';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
 import type { ValidPageForm } from '../../../domain/journal/page-form';
@@ -15,6 +16,7 @@ import type { PageForm } from './use-page-form';
 export function useSavePage(form: PageForm, base: Page | null): Action<[]> {
   const database = useDatabase();
   const deviceStore = useDeviceStore();
+  const services = useServices();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { getBlendName } = useBlendLookup();
@@ -35,6 +37,7 @@ export function useSavePage(form: PageForm, base: Page | null): Action<[]> {
     if (base) await database.pages.update(base, input);
     else requestStampAnimation(page.id);
     isSaved.current = true;
+    if (!base) enqueueWheel(page, database, deviceStore, services);
     deviceStore.remove(definePageDraft(base?.id));
     showPage(page.id);
   }
