@@ -1,22 +1,17 @@
 import * as z from 'zod';
 import { createQueuedWheel, queuedWheelSchema, type QueuedWheel } from '../../domain/community/sharing';
-import { isActive } from '../../domain/records/record';
-import { DEFAULT_PROFILE, PROFILE_ID, type Page, type Profile } from '../../domain/records/schemas';
+import type { Page } from '../../domain/records/schemas';
 import type { Services } from '../../ports/services';
 import type { Database } from '../database';
 import { defineDeviceValue, type DeviceStore } from '../device-store';
 import { logError } from '../error-log';
+import { getProfile } from '../current-profile';
 
 /** Keeps a server that never answers from slowing Save or using up the storage that drafts need. */
 export const MAX_QUEUED_WHEELS = 500;
 
 /** Oldest first. */
 export const WHEEL_QUEUE = defineDeviceValue('wheelQueue', z.array(queuedWheelSchema), []);
-
-export function getProfile(database: Database): Profile {
-  const profile = database.profile.getSnapshot().byId.get(PROFILE_ID);
-  return profile && isActive(profile) ? profile : DEFAULT_PROFILE;
-}
 
 /** Call once, after the first save of `page`. Never throws, because the page is already saved. */
 export function enqueueWheel(

@@ -4,9 +4,10 @@ import { isTombstone, type Stored } from '../../domain/records/record';
 import type { Profile } from '../../domain/records/schemas';
 import type { RequestResult } from '../../ports/request-result';
 import type { ServerClients } from '../../ports/services';
+import { getProfile } from '../current-profile';
 import type { Database } from '../database';
 import type { DeviceStore } from '../device-store';
-import { getProfile, removeWheels, WHEEL_QUEUE } from './wheel-queue';
+import { removeWheels, WHEEL_QUEUE } from './wheel-queue';
 
 const INITIAL_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 900_000;

@@ -19,6 +19,7 @@ export function startEntitlementWatcher(
 ): EntitlementWatcher {
   const enqueue = pLimit(1);
   let transactionCount = 0;
+  let isStopped = false;
 
   function saveInOrder(entitlement: Entitlement): Promise<void> {
     return enqueue(saveEntitlement, database, deviceStore, entitlement).catch((error) =>
@@ -36,9 +37,12 @@ export function startEntitlementWatcher(
       const initialTransactionCount = transactionCount;
       const result = await purchaseClient.getEntitlement();
       // Closing the payment sheet starts a check, whose answer can be older than the purchase.
-      if (transactionCount !== initialTransactionCount) return;
+      if (isStopped || transactionCount !== initialTransactionCount) return;
       if (result.kind === 'active' || result.kind === 'none') await saveInOrder(result);
     },
-    stop: unsubscribe,
+    stop() {
+      isStopped = true;
+      unsubscribe();
+    },
   };
 }

@@ -2,7 +2,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, type ReactElement } from 'react';
+import { WHEEL_QUEUE } from '../../data/community/wheel-queue';
 import { useServices } from '../../data/hooks/app-context';
+import { useDeviceValue } from '../../data/hooks/use-device-value';
 import { useRemoteResult } from '../../data/hooks/use-remote-result';
 import { useActiveSubscription } from '../../data/premium/use-active-subscription';
 import { MIN_COMMUNITY_PAGE_COUNT } from '../../domain/community/protocol';
@@ -56,8 +58,14 @@ export function CommunitySection(props: CommunitySectionProps): ReactElement | n
   const navigation = useAppNavigation();
   const { server } = useServices();
   const subscription = useActiveSubscription();
+  const queuedCount = useDeviceValue(WHEEL_QUEUE).filter(
+    ({ wheel }) => wheel.blendId === props.blendId,
+  ).length;
   if (!server) return null;
-  if (subscription) return <UnlockedSection {...props} communityClient={server.communityClient} />;
+  if (subscription) {
+    // The key reloads the chart once the collector's own wheel has been sent.
+    return <UnlockedSection key={queuedCount} {...props} communityClient={server.communityClient} />;
+  }
   return (
     <ChartPlaceholder
       icon={Lock}

@@ -8,7 +8,7 @@ import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { Text } from '../../ui/primitives/text';
 import { describeRenewal, describeTrial, formatPrice } from './offer-text';
-import { usePurchase, type Purchase } from './use-purchase';
+import type { Purchase } from './use-purchase';
 
 function OfferDetails({ storeOffer, purchase }: { storeOffer: Offer; purchase: Purchase }): ReactElement {
   const { store } = useServices().purchaseClient;
@@ -40,6 +40,7 @@ function OfferDetails({ storeOffer, purchase }: { storeOffer: Offer; purchase: P
         isDisabled={purchase.isRunning}
         onPress={() => purchase.subscribe({ hasTrial: offer.trial?.isAutomatic ?? false })}
       />
+      {purchase.notice && <Notice {...purchase.notice} />}
       <Text variant="meta" color="ink2" align="center">
         {describeRenewal(offer, store)}
       </Text>
@@ -47,23 +48,22 @@ function OfferDetails({ storeOffer, purchase }: { storeOffer: Offer; purchase: P
   );
 }
 
-/** The store's price and trial, with Subscribe and Restore. */
-export function OfferPanel(): ReactElement {
+/** The store's price and trial, and the outcome of the last purchase or restore. */
+export function OfferPanel({ purchase }: { purchase: Purchase }): ReactElement {
   const { purchaseClient } = useServices();
-  const purchase = usePurchase();
   const { result, retry } = useRemoteResult(useCallback(() => purchaseClient.getOffer(), [purchaseClient]));
+  if (result?.kind === 'available') return <OfferDetails storeOffer={result.offer} purchase={purchase} />;
   return (
     <Stack gap="sm">
-      {result === null && <Notice message="Asking the store for the price…" />}
-      {result?.kind === 'unreachable' && (
+      {result ? (
         <Notice
           message="The price needs a connection to the store."
           action={{ label: 'Try again', onPress: retry }}
         />
+      ) : (
+        <Notice message="Asking the store for the price…" />
       )}
-      {result?.kind === 'available' && <OfferDetails storeOffer={result.offer} purchase={purchase} />}
       {purchase.notice && <Notice {...purchase.notice} />}
-      <Button variant="plain" label="Restore" isDisabled={purchase.isRunning} onPress={purchase.restore} />
     </Stack>
   );
 }

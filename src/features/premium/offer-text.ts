@@ -14,7 +14,7 @@ export function formatPrice({ price, period }: Offer): string {
 export function describeTrial({ period, isAutomatic }: NonNullable<Offer['trial']>): string {
   return isAutomatic
     ? `Subscribing starts with a one-time free trial of ${formatPeriod(period)}.`
-    : `You can start with a one-time free trial of ${formatPeriod(period)}.`;
+    : `Try it free for ${formatPeriod(period)}, once.`;
 }
 
 /** The disclosure that both stores require beside the purchase buttons. */

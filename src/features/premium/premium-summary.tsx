@@ -34,7 +34,7 @@ export function PremiumSummary(): ReactElement {
               The community palate
             </Text>
             <Text variant="excerpt" align="center">
-              What other collectors found in the same blend
+              What other collectors found
             </Text>
           </View>
         </View>

@@ -35,7 +35,7 @@ function SharingSetting(): ReactElement {
         description={
           queuedCount > 0
             ? `${formatCount(queuedCount, 'wheel')} waiting to be sent`
-            : 'Anonymous. It needs no account and no Premium.'
+            : 'Anonymous, and needs no account.'
         }
         isOn={communityOptIn}
         onChange={toggle.run}
@@ -61,7 +61,7 @@ function PremiumStatus(): ReactElement {
     <Stack gap="sm">
       <View>
         <ListRow
-          label="Premium"
+          label="Subscription"
           hint={subscription ? 'Active' : 'Not subscribed'}
           onPress={() => navigation.navigate('Paywall')}
         />
@@ -80,11 +80,15 @@ function PremiumStatus(): ReactElement {
 export function PremiumSection(): ReactElement {
   const { server } = useServices();
   return (
-    <SettingsSection title="Community">
-      <Stack gap="xs">
-        {server && <SharingSetting />}
+    <>
+      {server && (
+        <SettingsSection title="Community">
+          <SharingSetting />
+        </SettingsSection>
+      )}
+      <SettingsSection title="Premium">
         <PremiumStatus />
-      </Stack>
-    </SettingsSection>
+      </SettingsSection>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { useId, type ReactElement } from 'react';
-import { Circle, ClipPath, Defs, G, Path, Polygon } from 'react-native-svg';
+import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { MAX_INTENSITY } from '../../domain/flavors/flavor-wheels';
 import { useTheme } from '../theme/theme-context';
 import { Drawing } from './drawing';
@@ -16,7 +16,7 @@ const HOLE_RADIUS = 0.28 * OUTER_RADIUS;
 const toRadius = scaleLinear([0, MAX_INTENSITY], [HOLE_RADIUS, OUTER_RADIUS]).clamp(true);
 
 const ILLUSTRATION_FILL_VALUES = [3, 2, 2, 3, 1, 1, 1, 2, 1, 2, 3, 2, 1, 1, 2, 2, 1];
-const ILLUSTRATION_LINE_VALUES = [2.5, 2.6, 1.6, 2, 2, 1.4, 1.5, 2.5, 1.6, 1.5, 2, 2.6, 2, 1.4, 1.5, 2.4, 2];
+const ILLUSTRATION_OUTLINE_VALUES = [3, 3, 2, 2, 1, 1, 1, 3, 1, 1, 2, 2, 2, 1, 1, 2, 2];
 
 /** The cell in which a fractional `value` ends, filled up to that value. */
 function PartialCell({ wedge, value }: { wedge: Wedge; value: number }): ReactElement | null {
@@ -39,31 +39,22 @@ function PartialCell({ wedge, value }: { wedge: Wedge; value: number }): ReactEl
   );
 }
 
-/** A closed line through one value per family. Its paper-colored edge keeps it visible on every fill. */
-function OverlayLine({ values }: { values: readonly number[] }): ReactElement {
+/** A stepped outline at one value per family. Its paper-colored edge keeps it visible on every fill. */
+function Outline({ values }: { values: readonly number[] }): ReactElement {
   const { colors } = useTheme();
-  const vertices = getWedges('aroma').map(({ family, angle }, index) => {
-    const value = values[index] ?? 0;
-    return { familyId: family.id, value, ...getPolarPoint(toRadius(value), angle) };
+  const wedges = getWedges('aroma');
+  const halfSpan = 180 / wedges.length;
+  const arcs = wedges.map(({ angle }, index) => {
+    const radius = toRadius(values[index] ?? 0);
+    const start = getPolarPoint(radius, angle - halfSpan);
+    const end = getPolarPoint(radius, angle + halfSpan);
+    return `${start.x} ${start.y}A${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
   });
-  const points = vertices.map(({ x, y }) => `${x},${y}`).join(' ');
+  const path = `M${arcs.join('L')}Z`;
   return (
-    <G>
-      <Polygon {...LINE_PROPS} points={points} stroke={colors.paper} strokeWidth={2} />
-      <Polygon {...LINE_PROPS} points={points} stroke={colors.ink} strokeWidth={0.9} />
-      {vertices
-        .filter(({ value }) => value > 0)
-        .map(({ familyId, x, y }) => (
-          <Circle
-            key={familyId}
-            cx={x}
-            cy={y}
-            r={2}
-            fill={colors.ink}
-            stroke={colors.paper}
-            strokeWidth={0.7}
-          />
-        ))}
+    <G {...LINE_PROPS}>
+      <Path d={path} stroke={colors.paper} strokeWidth={2.2} />
+      <Path d={path} stroke={colors.ink} strokeWidth={0.9} />
     </G>
   );
 }
@@ -71,17 +62,17 @@ function OverlayLine({ values }: { values: readonly number[] }): ReactElement {
 interface ComparisonWheelProps {
   label: string;
   width: number;
-  /** From 0 to 3, one per aroma family in wheel order, as are `lineValues`. */
+  /** From 0 to 3, one per aroma family in wheel order, as are `outlineValues`. */
   fillValues: readonly number[];
-  lineValues: readonly number[] | null;
+  outlineValues: readonly number[] | null;
 }
 
-/** A labelled aroma wheel filled to exact values, with a second set of values drawn over it as a line. */
+/** A labelled aroma wheel filled to exact values, with a second set of values drawn over it as an outline. */
 export function ComparisonWheel({
   label,
   width,
   fillValues,
-  lineValues,
+  outlineValues,
 }: ComparisonWheelProps): ReactElement {
   const height = LAYOUT.height * width;
   const placement = { x: width / 2, y: height / 2, size: LAYOUT.diameter * width };
@@ -97,7 +88,7 @@ export function ComparisonWheel({
         {getWedges('aroma').map((wedge, index) => (
           <PartialCell key={wedge.family.id} wedge={wedge} value={fillValues[index] ?? 0} />
         ))}
-        {lineValues && <OverlayLine values={lineValues} />}
+        {outlineValues && <Outline values={outlineValues} />}
       </G>
     </Drawing>
   );
@@ -110,7 +101,7 @@ export function ComparisonIllustration({ size }: { size: number }): ReactElement
     <Drawing width={size} height={size}>
       <FlavorWheelGraphic {...placement} wheel="aroma" intensities={ILLUSTRATION_FILL_VALUES} />
       <G transform={buildPlacementTransform(placement, WHEEL_BOX_SIZE)}>
-        <OverlayLine values={ILLUSTRATION_LINE_VALUES} />
+        <Outline values={ILLUSTRATION_OUTLINE_VALUES} />
       </G>
     </Drawing>
   );

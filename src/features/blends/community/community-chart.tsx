@@ -42,14 +42,14 @@ export function CommunityChart({ means, pageCount, ownPages }: CommunityChartPro
             label="Community aroma chart. Its values follow."
             width={Math.min(width, MAX_WHEEL_WIDTH)}
             fillValues={comparisons.map(({ communityMean }) => communityMean)}
-            lineValues={hasOwnMeans ? comparisons.map(({ ownMean }) => ownMean ?? 0) : null}
+            outlineValues={hasOwnMeans ? comparisons.map(({ ownMean }) => ownMean ?? 0) : null}
           />
         )}
       </View>
       <Text variant="meta" color="ink2" align="center">
         {hasOwnMeans
-          ? 'The colors are the community’s. The line is yours.'
-          : 'Aromas from your own pages will be laid over this chart.'}
+          ? 'The community in color, your pages in outline.'
+          : 'Your own aromas will be laid over this chart.'}
       </Text>
       <ComparisonTable comparisons={rankComparisons(comparisons)} hasOwnMeans={hasOwnMeans} />
     </Stack>
