@@ -13,3 +13,10 @@ export function formatNumber(value: number, locale: string, options: Intl.Number
 export function getDecimalSeparator(locale: string): DecimalSeparator {
   return formatNumber(1.5, locale).includes(',') ? ',' : '.';
 }
+
+/** Text that `parseNumber` reads alike under either separator: 1.125 becomes "1.1250". */
+export function formatUnambiguousNumber(value: number, decimalSeparator: DecimalSeparator): string {
+  return String(value)
+    .replace(/\.\d{3}$/, '$&0')
+    .replace('.', decimalSeparator);
+}

@@ -1,0 +1,123 @@
+import { groupBy } from '../../lists';
+import { detectDecimalSeparator, type DecimalSeparator, parseNumber } from '../../quantities/parse-number';
+import { parseWeight } from '../../quantities/weight';
+import { listFilledCells, type TableRow } from '../files/table';
+import { findColumn, getCell, type Layout } from '../layout/detect-layout';
+import type { Field } from '../layout/fields';
+import { findHeaderUnit, foldHeader, PER_CONTAINER_PATTERN } from '../layout/match-header';
+import type { RowSelection } from '../layout/select-rows';
+
+/** Whether an amount is for one container or for its whole row. */
+export type Basis = 'each' | 'row';
+export const TOTAL_FIELDS = { weight: 'totalWeight', cost: 'totalCost', value: 'totalValue' } as const;
+export type AmountField = keyof typeof TOTAL_FIELDS;
+
+/** How a file writes its values. Null means that the file does not show it. */
+export interface Conventions {
+  decimalSeparator: DecimalSeparator | null;
+  dateOrder: 'dmy' | 'mdy' | null;
+  bases: Record<AmountField, Basis | null>;
+  ratingScale: number;
+  /** Whether most rows fill several cells, so that a row with only one may be a section heading. */
+  hasDetailedRows: boolean;
+}
+
+export const NUMERIC_DATE_PATTERN = /^\D{0,11}(\d{1,2}) ?([./ –-]) ?(\d{1,2}) ?[./ –-] ?\d{2,4}\b/;
+export const RATING_SCALES = [5, 10, 100];
+/** Their cells say nothing of how the file writes decimals and dates. */
+const UNINFORMATIVE_FIELDS: Field[] = [
+  'count',
+  'house',
+  'blend',
+  'name',
+  'maker',
+  'shape',
+  'pipe',
+  'location',
+  'notes',
+];
+const NUMERIC_CELL_PATTERN = /^\D{0,4}\d[\d.,\s-]*\D{0,7}$/;
+const MIN_TIN_GRAMS = 40;
+const CLEAR_MAJORITY = 0.75;
+
+/** A clear majority decides, since a price from abroad may be written the other way. */
+function chooseDecimalSeparator(numbers: string[]): DecimalSeparator | null {
+  const separators = numbers.map(detectDecimalSeparator).filter((separator) => separator !== null);
+  const groups = [...groupBy(separators, (separator) => separator)];
+  return groups.find(([, group]) => group.length >= separators.length * CLEAR_MAJORITY)?.[0] ?? null;
+}
+
+function detectDateOrder(cells: string[]): Conventions['dateOrder'] {
+  const dates = cells.map((cell) => NUMERIC_DATE_PATTERN.exec(cell)).filter((match) => match !== null);
+  const hasDayFirst = dates.some(([, first]) => Number(first) > 12);
+  const hasDaySecond = dates.some(([, , , second]) => Number(second) > 12);
+  if (hasDaySecond) return hasDayFirst ? null : 'mdy';
+  // No region prints month-first dates with points.
+  return hasDayFirst || dates.every(([, , separator]) => separator === '.') ? 'dmy' : null;
+}
+
+/** The number in `cell` without its currency sign or unit, or 0. */
+function extractNumber(cell: string, decimalSeparator: DecimalSeparator): number {
+  const result = parseNumber(cell.replace(/[^\d.,]/g, ''), decimalSeparator);
+  return result.isValid ? result.value : 0;
+}
+
+function detectBasis(
+  field: AmountField,
+  layout: Layout,
+  { dataRows, totalsRow }: RowSelection,
+  decimalSeparator: DecimalSeparator,
+): Basis | null {
+  const header = foldHeader(findColumn(layout, field)?.header ?? '');
+  const isStatedPerContainer = header.search(PER_CONTAINER_PATTERN) >= 0 || /\b(size|tin)\b/.test(header);
+  if (layout.format.id !== 'sheet' || isStatedPerContainer || findColumn(layout, TOTAL_FIELDS[field]))
+    return 'each';
+
+  const getNumber = (row: TableRow, numberField: Field): number =>
+    extractNumber(getCell(layout, row, numberField), decimalSeparator);
+  const getCount = (row: TableRow): number => getNumber(row, 'count') || 1;
+  if (field === 'weight') {
+    const isTooLightToShare = (row: TableRow): boolean => {
+      const grams = parseWeight(getCell(layout, row, field), {
+        defaultUnit: findHeaderUnit(header),
+        decimalSeparator,
+      });
+      return grams.isValid && getCount(row) > 1 && grams.value / getCount(row) < MIN_TIN_GRAMS;
+    };
+    const sharedRows = dataRows.filter((row) => getCount(row) > 1);
+    if (sharedRows.filter(isTooLightToShare).length >= sharedRows.length / 2) return 'each';
+  }
+  // A plain sum of the column proves nothing, since people also add up prices that are per tin.
+  const sumOfProducts = dataRows.reduce((sum, row) => sum + getNumber(row, field) * getCount(row), 0);
+  return totalsRow && Math.abs(sumOfProducts - getNumber(totalsRow, field)) < 0.005 ? 'each' : null;
+}
+
+function detectRatingScale(layout: Layout, rows: TableRow[]): number {
+  const [, statedScale] = /(\d+)\D*$/.exec(findColumn(layout, 'rating')?.header ?? '') ?? [];
+  if (Number(statedScale) > 1) return Number(statedScale);
+  const ratings = rows.map((row) => parseNumber(getCell(layout, row, 'rating'), '.'));
+  return (
+    RATING_SCALES.find((scale) => ratings.every((rating) => !rating.isValid || rating.value <= scale)) ?? 5
+  );
+}
+
+export function detectConventions(layout: Layout, selection: RowSelection): Conventions {
+  const cells = layout.columns
+    .filter(({ field }) => !UNINFORMATIVE_FIELDS.includes(field))
+    .flatMap(({ index }) => [...new Set(selection.dataRows.map((row) => row.cells[index]?.trim() ?? ''))]);
+  // "03.2021" is a month, not a decimal.
+  const numbers = cells.filter(
+    (cell) => NUMERIC_CELL_PATTERN.test(cell) && !/^\d\d?\.(19|20)\d\d$/.test(cell),
+  );
+  const decimalSeparator = chooseDecimalSeparator(numbers);
+  const detailedRows = selection.dataRows.filter((row) => listFilledCells(row.cells).length > 1);
+  const getBasis = (field: AmountField): Basis | null =>
+    detectBasis(field, layout, selection, decimalSeparator ?? '.');
+  return {
+    decimalSeparator,
+    dateOrder: detectDateOrder(cells),
+    bases: { weight: getBasis('weight'), cost: getBasis('cost'), value: getBasis('value') },
+    ratingScale: detectRatingScale(layout, selection.dataRows),
+    hasDetailedRows: detailedRows.length >= selection.dataRows.length / 2,
+  };
+}

@@ -1,0 +1,138 @@
+import { findCurrency } from '../../quantities/currencies';
+import { getDecimalSeparator } from '../../quantities/format-number';
+import { parseMoney } from '../../quantities/money';
+import { type DecimalSeparator, parseNumber } from '../../quantities/parse-number';
+import { acceptValue, rejectInput } from '../../quantities/parse-result';
+import { findWeightUnit, parseWeight, type WeightUnit } from '../../quantities/weight';
+import type { Money } from '../../records/schemas';
+import type { Field } from '../layout/fields';
+import { findHeaderUnit } from '../layout/match-header';
+import type { AmountField, Basis } from './conventions';
+import { quoteCell, readCell } from './read-cell';
+import type { RowReader } from './row-reader';
+import { findInWords } from './vocabulary';
+
+/** "1,250" or "1.250", with nothing else to say which separator it uses. */
+const AMBIGUOUS_NUMBER_PATTERN = /^\D*([1-9]\d{0,2})([.,])(\d{3})[^\d.,]*$/;
+const ZERO_WEIGHT_PATTERN = /^0+([.,]0+)?(e\+?0+)? ?[a-z]*$/i;
+const BASIS_WORD_PATTERN = /(each|ea\.?|(?:\/|per )tin|total)$/i;
+const NO_COST_PATTERN = /^(a )?(gift|gifted|free|present|geschenk|gratis)$/i;
+/** Bare weights on either side are asked about separately, as one sheet may mix 2 (ounces) and 50 (grams). */
+const MIN_LIKELY_GRAMS = 20;
+
+function chooseSeparator(row: RowReader, text: string, isTyped: boolean): DecimalSeparator {
+  if (isTyped) return getDecimalSeparator(row.context.locale);
+  const [, whole, separator, digits] = AMBIGUOUS_NUMBER_PATTERN.exec(text) ?? [];
+  if (!separator) return '.';
+  const { decimalSeparator } = row.conventions;
+  const otherSeparator = separator === '.' ? ',' : '.';
+  const reply = row.askQuestion({
+    id: 'decimalSeparator',
+    prompt: `How much is ${quoteCell(text)}? Numbers like it are read the same way.`,
+    mode: decimalSeparator ? 'settled' : 'required',
+    choices: [
+      { value: otherSeparator, label: `${whole}${digits}` },
+      { value: separator, label: `About ${Math.round(Number(`${whole}.${digits}`))}` },
+    ],
+    fallback: decimalSeparator ?? getDecimalSeparator(row.context.locale),
+  });
+  return reply === ',' ? ',' : '.';
+}
+
+export function readCount(row: RowReader, field: Field, text?: string): number | null {
+  return readCell(
+    row,
+    field,
+    (cell, isTyped) => {
+      const count = parseNumber(cell, chooseSeparator(row, cell, isTyped));
+      return count.isValid && Number.isInteger(count.value) ? count : rejectInput('Enter a whole number');
+    },
+    text,
+  );
+}
+
+export function findStatedUnit(row: RowReader, field: Field): WeightUnit | null {
+  return findInWords(row.getText('weightUnit'), findWeightUnit) ?? findHeaderUnit(row.getHeader(field));
+}
+
+function askUnit(row: RowReader, field: Field, text: string): WeightUnit | null {
+  const amount = parseNumber(text, row.conventions.decimalSeparator ?? '.');
+  if (!amount.isValid) return null;
+  const reply = row.askQuestion({
+    id: `unit:${field}:${amount.value < MIN_LIKELY_GRAMS ? 'small' : 'large'}`,
+    prompt: `What unit is ${quoteCell(text)} under ${row.getHeader(field)} in?`,
+    mode: 'optional',
+    choices: [
+      { value: 'g', label: 'Grams' },
+      { value: 'oz', label: 'Ounces' },
+      { value: 'lb', label: 'Pounds' },
+      { value: 'kg', label: 'Kilograms' },
+      { value: '', label: 'Not sure' },
+    ],
+    fallback: '',
+  });
+  return findWeightUnit(reply);
+}
+
+/** Reads grams. Other apps export an unknown weight as 0. */
+export function readWeight(row: RowReader, field: Field, text = row.getText(field)): number | null {
+  if (text === '' || ZERO_WEIGHT_PATTERN.test(text)) return null;
+  const defaultUnit = findStatedUnit(row, field) ?? askUnit(row, field, text);
+  if (!defaultUnit && parseNumber(text, '.').isValid) {
+    row.keepInNotes(field);
+    return null;
+  }
+  return readCell(
+    row,
+    field,
+    (cell, isTyped) =>
+      parseWeight(cell, { defaultUnit, decimalSeparator: chooseSeparator(row, cell, isTyped) }),
+    text,
+  );
+}
+
+/** The currency of a bare amount: the row's currency cell, else the one in the heading, else the collector's. */
+function getColumnCurrency(row: RowReader, field: Field): string {
+  const { defaultCurrency } = row.context;
+  const currencyField = field === 'value' && row.getText('valueCurrency') ? 'valueCurrency' : 'currency';
+  const rowCurrency = readCell(row, currencyField, (text) => {
+    const currency = findCurrency(text, defaultCurrency);
+    return currency
+      ? acceptValue(currency)
+      : rejectInput(`Enter a currency code, such as ${defaultCurrency}`);
+  });
+  const headerSymbols = row.getHeader(field).match(/[A-Z]{0,2}[$€£¥]|\b[A-Z]{3}\b|\b(usd|eur|gbp)\b/g) ?? [];
+  return (
+    rowCurrency ??
+    headerSymbols.map((symbol) => findCurrency(symbol, defaultCurrency)).find(Boolean) ??
+    defaultCurrency
+  );
+}
+
+export function readMoney(row: RowReader, field: Field): Money | null {
+  return readCell(row, field, (text, isTyped) =>
+    parseMoney(NO_COST_PATTERN.test(text) ? '0' : text.replace(/^~/, '').replace(BASIS_WORD_PATTERN, ''), {
+      defaultCurrency: getColumnCurrency(row, field),
+      decimalSeparator: chooseSeparator(row, text, isTyped),
+    }),
+  );
+}
+
+/** Whether the amount under `field` is for each of the row's `count` containers or for all of them. */
+export function askBasis(row: RowReader, field: AmountField, count: number): Basis {
+  if (count === 1 || row.layout.format.id !== 'sheet') return 'each';
+  const [basisWord] = BASIS_WORD_PATTERN.exec(row.getText(field)) ?? [];
+  if (basisWord) return basisWord.toLowerCase() === 'total' ? 'row' : 'each';
+  const basis = row.conventions.bases[field];
+  const reply = row.askQuestion({
+    id: `basis:${field}`,
+    prompt: `Is ${quoteCell(row.getText(field))} under ${row.getHeader(field)} for one container, or for all ${count} in its row?`,
+    mode: basis ? 'settled' : 'required',
+    choices: [
+      { value: 'each', label: 'One container' },
+      { value: 'row', label: 'The whole row' },
+    ],
+    fallback: basis ?? 'each',
+  });
+  return reply === 'row' ? 'row' : 'each';
+}

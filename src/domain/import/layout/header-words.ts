@@ -1,0 +1,122 @@
+import type { Field, ImportKind } from './fields';
+
+/** Comma-separated headers by field, beside the field's own label. Of two matching columns the earlier word wins. */
+export type HeaderWords = Partial<Record<Field, string>>;
+
+const MAKER_WORDS =
+  'brand, blender, maker, manufacturer, make, mfg, mfr, company, producer, marke, hersteller';
+const PURCHASE_WORDS =
+  'purchase, purchased, bought, acquired, acquisition, buy, order, ordered, received, added, gekauft, kaufdatum';
+
+const BLEND_WORDS: HeaderWords = {
+  house: `${MAKER_WORDS}, blending house, tobacco brand`,
+  blend:
+    'tobacco, tobacco blend, pipe tobacco, brand blend, name, product, item, item description, mixture, tabak, sorte, mischung',
+  style: 'blend type, type, genre, category, family, tobacco type',
+  substyle: 'subgenre, sub genre',
+  cut: 'schnitt',
+  leaf: 'components, tobacco components, contents, leaves',
+  flavorings: 'flavouring, topping',
+  strength: 'stärke',
+  country: 'made, origin',
+};
+
+const OWNERSHIP_WORDS: HeaderWords = {
+  cost: 'paid, price paid, purchase price, amount paid, price, purchase cost, tin price, spent, preis, einzelpreis, kaufpreis',
+  currency: 'währung',
+  status: 'state, sealed open, open sealed, zustand',
+  disposedAt: '',
+};
+
+const COMMON_WORDS: HeaderWords = {
+  notes:
+    'note, comments, comment, remarks, tasting notes, review, thoughts, impressions, story, description, bemerkung, bemerkungen, notizen',
+  recordId: '',
+  // Listed so that their cells are never taken for a count, a weight or a cost.
+  extra:
+    'id, no, nr, row, index, rating, score, stars, rank, bowls, msrp, retail, shipping, remaining, left, sale price',
+  ignored: '',
+};
+
+export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
+  cellarItems: {
+    ...BLEND_WORDS,
+    count:
+      'no tins, number tins, tins, qty, count, quantity, tin count, total tins, qty tins, units, containers, stock, hand, qty hand, owned, number, amount, anzahl, menge, stück',
+    openCount: 'tins open, open tins, qty open, tins opened',
+    sealedCount: 'tins sealed, sealed tins, qty sealed, unopened, tins cellared',
+    weight:
+      'size, tin size, tin weight, net weight, wt, package size, container size, pack size, gewicht, inhalt, größe',
+    totalWeight: 'weight total, total wt, gesamtgewicht',
+    headedCount: 'jars, pouches, bags',
+    totalBulkWeight: 'bulk, bulk weight',
+    weightUnit: 'uom, einheit',
+    container: 'container type, packaging, package, pkg, pack, format, form, tin bulk, gebinde, verpackung',
+    location: 'where, storage, stored, storage location, shelf, box, bin, place, lagerort, ort',
+    tinDate:
+      'tinned, vintage, manufacture, manufactured, production, produced, mfg date, year made, year, jahrgang, jahr',
+    purchasedAt: PURCHASE_WORDS,
+    cellaredAt: 'cellar, jarred, jar date, sealed, date stored, aging since, eingelagert',
+    openedAt: 'open, geöffnet',
+    finishedAt: 'finish date, emptied, empty, aufgeraucht',
+    ...OWNERSHIP_WORDS,
+    totalCost:
+      'total price, total paid, total spent, cost total, price total, line total, subtotal, gesamtpreis',
+    value: 'worth, current value, market value, estimated value, est value, value now, current price, wert',
+    valueCurrency: '',
+    totalValue: 'total worth, value total, gesamtwert',
+    buyAgain: 'rebuy, would buy again, repurchase, reorder',
+    ...COMMON_WORDS,
+    // The app derives age, and a sheet's own is soon stale.
+    ignored: 'age, aged, years aged, age years, alter',
+  },
+  pipes: {
+    name: 'pipe, model, nickname, line, series, pfeife, modell',
+    maker: `${MAKER_WORDS}, carver, pipe maker, artisan`,
+    shape: 'pipe shape, model shape, shape model',
+    material: 'bowl material, wood',
+    provenance: 'new estate, estate new, how acquired, source, herkunft',
+    condition: '',
+    acquiredAt: PURCHASE_WORDS,
+    ...OWNERSHIP_WORDS,
+    ...COMMON_WORDS,
+  },
+  pages: {
+    tastedAt: 'date time, tasted, smoked, tasting, session, when, timestamp, day, datum',
+    time: 'time day, uhrzeit, zeit',
+    ...BLEND_WORDS,
+    pipe: 'pipe used, pfeife',
+    rating: 'score, stars, overall, overall rating, grade, bewertung',
+    flavors:
+      'flavours, flavor, flavour, flavor notes, flavour notes, aromas, aroma, taste, aromen, geschmack',
+    stampCode: '',
+    pipeId: '',
+    cellarItemId: '',
+    ...COMMON_WORDS,
+  },
+};
+
+const PURCHASE_PATTERN = /\b(purchased?|bought|acquired)\b|^(date|datum)$/;
+
+/** For headings that HEADER_WORDS lacks. The first pattern that matches the folded heading decides. */
+export const HEADER_KEYWORDS: [Field, RegExp][] = [
+  [
+    'extra',
+    /\b(from|source|vendor|store|shop|retail(er)?|seller|days|months|years|age|room|stem|sale|sold|shipping|tax|last|order (no|number)|per (oz|ounce|lb|pound|k?g|gram|\d+g?))\b|^where (bought|purchased)|^(purchase (place|location)|place of purchase)/,
+  ],
+  ['headedCount', /^(tins )?[\d ]+(g|oz|lb)( (tin|jar|bag|pouche?)s?)?$/],
+  ['totalValue', /\btotal\b.*\b(value|worth)\b/],
+  ['value', /\b(value|worth)\b/],
+  ['totalCost', /\btotal\b.*\b(cost|price|paid)\b/],
+  ['cost', /\b(cost|price|paid)\b/],
+  ['totalWeight', /\btotal\b.*\bweight\b/],
+  ['weight', /\b(weight|size)\b/],
+  ['openedAt', /\b(opened|open)\b/],
+  ['count', /\b(qty|quantity|count|how many|number of|no of)\b/],
+  ['location', /\b(location|where)\b/],
+  ['purchasedAt', PURCHASE_PATTERN],
+  ['acquiredAt', PURCHASE_PATTERN],
+  ['cellaredAt', /\b(cellared|jarred)\b/],
+  ['shape', /\bshape\b|^(style|form)$/],
+  ['rating', /\b(rating|score)\b/],
+];

@@ -1,0 +1,86 @@
+import type { BlendSearch } from '../../catalog/search/blend-search';
+import { isDittoMark, isUnknown } from '../cells/vocabulary';
+import { cleanCell, type TableRow } from '../files/table';
+import type { Field, ImportKind } from './fields';
+import { guessField, guessNameField, refineCellarField } from './guess-from-cells';
+import { HEADER_WORDS } from './header-words';
+import { createHeaderMatcher, findKeywordMatch, type HeaderMatch } from './match-header';
+import type { Format } from './known-formats';
+
+export interface Column {
+  index: number;
+  /** The heading, or "Column C" when there is none. */
+  header: string;
+  field: Field;
+  /** False when neither the heading, the cells nor the collector said what the column holds. */
+  isRecognized: boolean;
+  /** The first filled cells. */
+  samples: string[];
+}
+
+interface MappingOptions {
+  kind: ImportKind;
+  format: Format;
+  /** The collector's corrections, by column index. */
+  chosenFields: Record<number, Field>;
+  matchBlend: BlendSearch['matchBlend'];
+}
+
+const SAMPLE_COUNT = 30;
+const CHOSEN_RANK = -1;
+const GUESSED_RANK = 100;
+/** The fields that several columns may share. */
+export const REPEATABLE_FIELDS: Field[] = ['headedCount', 'notes', 'extra', 'ignored'];
+
+function getColumnLetters(index: number): string {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
+  return index < 26 ? letter : getColumnLetters(Math.floor(index / 26) - 1) + letter;
+}
+
+/** The first filled cells of each column, by column index. */
+function collectSamples(headers: string[], rows: TableRow[]): string[][] {
+  const samples = headers.map((): string[] => []);
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      const columnSamples = (samples[index] ??= []);
+      if (columnSamples.length < SAMPLE_COUNT && !isUnknown(cell.trim()) && !isDittoMark(cell))
+        columnSamples.push(cleanCell(cell));
+    });
+  }
+  return samples;
+}
+
+/** Gives each column a field. Where several columns claim one field, all but the closest go to the notes. */
+export function mapColumns(headers: string[], rows: TableRow[], options: MappingOptions): Column[] {
+  const { kind, format, chosenFields, matchBlend } = options;
+  const headerWords = { ...HEADER_WORDS[kind], ...format.headerWords };
+  const matchHeader = createHeaderMatcher(headerWords);
+  const hasNameHeader = kind === 'pipes' || headers.some((header) => matchHeader(header)?.field === 'blend');
+  const samplesByIndex = collectSamples(headers, rows);
+
+  const matches = samplesByIndex.map((samples, index): HeaderMatch | null => {
+    const header = headers[index] ?? '';
+    if (chosenFields[index]) return { field: chosenFields[index], rank: CHOSEN_RANK };
+    const match = matchHeader(header) ?? findKeywordMatch(header, headerWords);
+    if (match)
+      return kind === 'cellarItems' ? { ...match, field: refineCellarField(match.field, samples) } : match;
+    const field =
+      guessField(kind, header, samples) ?? (hasNameHeader ? null : guessNameField(samples, matchBlend));
+    return field && { field, rank: GUESSED_RANK };
+  });
+
+  const closestMatches = new Map<Field, HeaderMatch>();
+  for (const match of matches) {
+    if (match && match.rank < (closestMatches.get(match.field)?.rank ?? Infinity))
+      closestMatches.set(match.field, match);
+  }
+
+  return samplesByIndex.flatMap((samples, index) => {
+    const match = matches[index];
+    if (!headers[index] && samples.length === 0) return [];
+    const isUsed =
+      match && (REPEATABLE_FIELDS.includes(match.field) || closestMatches.get(match.field) === match);
+    const header = headers[index] || `Column ${getColumnLetters(index)}`;
+    return { index, header, field: isUsed ? match.field : 'extra', isRecognized: Boolean(match), samples };
+  });
+}

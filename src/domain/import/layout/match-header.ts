@@ -1,0 +1,64 @@
+import { findWeightUnit, type WeightUnit } from '../../quantities/weight';
+import { foldText } from '../../text/fold-text';
+import { type Field, FIELD_LABELS } from './fields';
+import { HEADER_KEYWORDS, type HeaderWords } from './header-words';
+
+export interface HeaderMatch {
+  field: Field;
+  /** 0 is the closest match. */
+  rank: number;
+}
+
+const KEYWORD_RANK = 50;
+export const PER_CONTAINER_PATTERN =
+  /\b(each|ea|je|unit(?= )|per (tin|jar|container|item|unit|pack)|pro (dose|stuck))\b/g;
+const CONNECTIVE_PATTERN = /\b(out of|of|the|my|in|on|or|and|\d+)\b/g;
+const MEASURE_PATTERN = /\b(g|gr|grams?|kg|oz|ounces?|lbs?|pounds|usd|eur|gbp|cad|aud|chf)\b/g;
+const QUALIFIER_PATTERN = /\b(date|year|month|name)\b/g;
+
+/** Folds `header`, reading "Price/tin" as "price per tin". */
+export function foldHeader(header: string): string {
+  return foldText(header.replace(/\/ ?(?=(tin|jar|unit|oz|lb|g|kg)\b)/i, ' per '));
+}
+
+export function findHeaderUnit(header: string): WeightUnit | null {
+  return foldText(header).split(' ').map(findWeightUnit).find(Boolean) ?? null;
+}
+
+/** `header`, then with ever more words removed: "Date of purchase" ends as "purchase". */
+function listSpellings(header: string): string[] {
+  let spelling = foldHeader(header.normalize('NFKC').replace(/\((?!total|per (?!tin))[^)]*\)/gi, ''));
+  const spellings = [spelling];
+  for (const pattern of [CONNECTIVE_PATTERN, PER_CONTAINER_PATTERN, MEASURE_PATTERN, QUALIFIER_PATTERN]) {
+    spelling = spelling.replace(pattern, '').replace(/ +/g, ' ').trim();
+    spellings.push(spelling);
+  }
+  return spellings.filter(Boolean);
+}
+
+export function findKeywordMatch(header: string, headerWords: HeaderWords): HeaderMatch | undefined {
+  const foldedHeader = foldHeader(header);
+  const [field] =
+    HEADER_KEYWORDS.find(([name, pattern]) => name in headerWords && pattern.test(foldedHeader)) ?? [];
+  return field && { field, rank: KEYWORD_RANK };
+}
+
+export function createHeaderMatcher(headerWords: HeaderWords): (header: string) => HeaderMatch | undefined {
+  const matchesByWord = new Map<string, HeaderMatch>();
+  for (const [field, words] of Object.entries(headerWords) as [Field, string][]) {
+    const spellings = new Set([...listSpellings(FIELD_LABELS[field]), ...words.split(',').map(foldText)]);
+    [...spellings].forEach((word, rank) => {
+      if (!matchesByWord.has(word)) matchesByWord.set(word, { field, rank });
+    });
+  }
+  const findMatch = (text: string): HeaderMatch | undefined =>
+    listSpellings(text)
+      .map((spelling) => matchesByWord.get(spelling))
+      .find(Boolean);
+
+  return (header) => {
+    // "Brand / Maker" names one field twice.
+    const [first, second] = header.includes('/') ? header.split('/', 2).map(findMatch) : [];
+    return findMatch(header) ?? (first?.field === second?.field ? first : undefined);
+  };
+}

@@ -1,0 +1,65 @@
+import { MAX_NAME_LENGTH } from '../catalog/blend-facts';
+import { MAX_NOTES_LENGTH, MAX_STORY_LENGTH } from '../records/schemas';
+import { quoteCell } from './cells/read-cell';
+import { createRowReader, type RowReader, type Sheet } from './cells/row-reader';
+import type { Draft, RowReading } from './drafts';
+import { listFilledCells } from './files/table';
+import type { ImportKind } from './layout/fields';
+import type { DataRow } from './layout/select-rows';
+import { readCellarRow } from './readers/read-cellar-row';
+import { readPageRow } from './readers/read-page-row';
+import { readPipeRow } from './readers/read-pipe-row';
+
+export interface ReadRow {
+  reader: RowReader;
+  title: string;
+  drafts: Draft[];
+  /** Set when the row gives no record. */
+  skipReason: string | null;
+}
+
+const READERS: Record<ImportKind, (row: RowReader) => RowReading> = {
+  cellarItems: readCellarRow,
+  pipes: readPipeRow,
+  pages: readPageRow,
+};
+
+const MAX_LENGTH_BY_FIELD: Record<string, number> = { notes: MAX_NOTES_LENGTH, story: MAX_STORY_LENGTH };
+
+/** Text is never cut to fit, so a row with too much is skipped until it is shortened. */
+function findLengthError(drafts: Draft[]): string | null {
+  for (const [field, value] of drafts.flatMap(({ input }) => Object.entries(input))) {
+    const maxLength = MAX_LENGTH_BY_FIELD[field] ?? MAX_NAME_LENGTH;
+    if (typeof value !== 'string' || value.length <= maxLength) continue;
+    const subject = field in MAX_LENGTH_BY_FIELD ? 'Notes' : 'A name';
+    return `${subject} of over ${maxLength} characters; shorten the text and import again`;
+  }
+  return null;
+}
+
+function isSectionHeading(row: RowReader): boolean {
+  const [text = '', ...otherCells] = listFilledCells(row.cells);
+  if (otherCells.length > 0 || row.isExported || !row.conventions.hasDetailedRows) return false;
+  if (row.context.matchBlend({ house: '', name: text }).kind === 'certain') return false;
+  const reply = row.askQuestion({
+    id: 'sectionHeadings',
+    prompt: `Some rows have only a name, like ${quoteCell(text)}. What are they?`,
+    mode: 'required',
+    choices: [
+      { value: 'skip', label: 'Headings: skip them' },
+      { value: 'add', label: 'Part of my collection' },
+    ],
+    fallback: 'skip',
+  });
+  return reply === 'skip';
+}
+
+export function readRow(sheet: Sheet, row: DataRow): ReadRow {
+  const reader = createRowReader(sheet, row);
+  const reading = isSectionHeading(reader)
+    ? { skipReason: 'A section heading' }
+    : READERS[sheet.layout.kind](reader);
+  if ('skipReason' in reading) return { reader, title: '', drafts: [], ...reading };
+  const skipReason = findLengthError([...reader.relatedDrafts, ...reading.drafts.slice(0, 1)]);
+  return { reader, title: reading.title, drafts: skipReason ? [] : reading.drafts, skipReason };
+}

@@ -1,0 +1,84 @@
+import { askBasis, readCount, readWeight } from '../cells/read-amount';
+import { quoteCell, readWord } from '../cells/read-cell';
+import { readDate } from '../cells/read-date';
+import type { RowReader } from '../cells/row-reader';
+import { findBoolean, findContainer, findInWords, isUnknown } from '../cells/vocabulary';
+import type { Field } from '../layout/fields';
+import { askMissingWeight, countSealed, type Lot } from './lots';
+import { readColumnLots, readPipeKeeperLots } from './read-column-lots';
+import { type Quantity, splitQuantity } from './split-quantity';
+
+const MAIN_COUNT_FIELDS: Field[] = ['count', 'openCount', 'sealedCount'];
+const TIN_DETAIL_FIELDS: Field[] = ['container', 'weight', 'tinDate', 'cellaredAt', 'openedAt'];
+
+/** Tobacco Cellar repeats a blend's number of tins on the row of each tin. */
+function isSingleTinRow(row: RowReader): boolean {
+  if (row.layout.format.id !== 'tobaccoCellarTins') return false;
+  const hasDetails = TIN_DETAIL_FIELDS.some((field) => row.getText(field) !== '');
+  return hasDetails || findBoolean(row.getText('finishedAt')) === true || row.isNameRepeated;
+}
+
+function readTotalCount(row: RowReader, text: string): number | null {
+  if (isSingleTinRow(row)) return 1;
+  if (text === '' || !isUnknown(text)) return readCount(row, 'count', text);
+  row.keepInNotes('count');
+  const reply = row.askQuestion({
+    id: `unknownCount:${text}`,
+    prompt: `How many containers is ${quoteCell(text)} under ${row.getHeader('count')}?`,
+    mode: 'required',
+    choices: [
+      { value: '1', label: 'Count it as one' },
+      { value: '0', label: 'None' },
+    ],
+    fallback: '1',
+  });
+  return Number(reply);
+}
+
+function readGramsEach(
+  row: RowReader,
+  count: number,
+  { weightText, weightField, isEach }: Quantity,
+): number | null {
+  const grams = readWeight(row, weightField, weightText);
+  if (grams !== null) return isEach || askBasis(row, 'weight', count) === 'each' ? grams : grams / count;
+  const totalGrams = readWeight(row, 'totalWeight');
+  if (totalGrams !== null) return totalGrams / count;
+  const hasUnreadWeight = /[1-9]/.test(weightText + row.getText('totalWeight'));
+  return hasUnreadWeight ? null : askMissingWeight(row);
+}
+
+function readMainLots(row: RowReader, isGone: boolean): Lot[] {
+  const quantity = splitQuantity(row);
+  const total = readTotalCount(row, quantity.countText);
+  const open = readCount(row, 'openCount') ?? 0;
+  const sealed = countSealed(row, {
+    total: isGone && total === 0 ? 1 : total,
+    open,
+    sealed: readCount(row, 'sealedCount'),
+  });
+  if (open + sealed === 0) return [];
+
+  const container =
+    readWord(row, 'container', (text) => findInWords(text, findContainer)) ?? quantity.container;
+  const details = {
+    grams: readGramsEach(row, open + sealed, quantity),
+    container,
+    cellaredAt: readDate(row, 'cellaredAt'),
+  };
+  return [
+    { count: sealed, isOpen: false, ...details },
+    { count: open, isOpen: true, ...details },
+  ];
+}
+
+/** `isGone` says that the row is history, where a count of 0 still stands for one container. */
+export function readLots(row: RowReader, isGone: boolean): Lot[] {
+  const columnLots = readColumnLots(row);
+  if (row.layout.format.id === 'pipeKeeperTobacco') {
+    return [...readPipeKeeperLots(row, 'tin'), ...columnLots, ...readPipeKeeperLots(row, 'pouch')];
+  }
+  const hasMainCount = MAIN_COUNT_FIELDS.some((field) => row.getText(field) !== '');
+  const hasOtherCount = columnLots.length > 0 || row.getText('headedCount') !== '';
+  return hasMainCount || !hasOtherCount ? [...readMainLots(row, isGone), ...columnLots] : columnLots;
+}
