@@ -1,5 +1,7 @@
 /** Published as plain ES modules. esbuild converts these hundreds of files far faster than Babel. */
 const ES_MODULE_PACKAGES = [
+  '@e965',
+  '@exodus',
   '@react-navigation',
   'country-to-currency',
   'd3-',

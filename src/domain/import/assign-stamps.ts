@@ -12,9 +12,7 @@ export const UNASSIGNED_SEQUENCE = 0;
 /** Numbers `inputs` in place, in date order. An exported page keeps its stamp unless the journal has it already. */
 export function assignStamps(inputs: RecordInput<Page>[], storedPages: readonly Stored<Page>[]): void {
   const takenCodes = new Set(omitTombstones(storedPages).map(({ stampCode }) => stampCode));
-  const spentCodes = storedPages
-    .map((page) => (isTombstone(page) ? page.label : page.stampCode))
-    .filter(Boolean);
+  const spentCodes = storedPages.map((page) => (isTombstone(page) ? page.label : page.stampCode));
   const allCodes = spentCodes.concat(inputs.map(({ stampCode }) => stampCode));
   const unnumberedInputs = inputs
     .filter(

@@ -17,7 +17,7 @@ export type JournalRecords = { [C in ImportedCollection]: readonly Stored<Record
 
 export const EMPTY_JOURNAL: JournalRecords = { customBlends: [], pipes: [], cellarItems: [], pages: [] };
 
-export interface ImportSettings {
+interface ImportSettings {
   today: CalendarDate;
   /** For typed replies and month names. The file's own cells decide its date order and decimal separator. */
   locale: string;

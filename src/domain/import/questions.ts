@@ -7,7 +7,7 @@ export interface ImportAnswers {
   /** Corrected fields by column index. */
   fields: Record<number, Field>;
   /** A choice's value or typed text, by question id. */
-  replies: Record<string, string>;
+  replies: Record<string, string | null>;
 }
 
 export const NO_ANSWERS: ImportAnswers = { kind: null, fields: {}, replies: {} };

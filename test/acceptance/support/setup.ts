@@ -9,6 +9,15 @@ jest.mock(
 // The picker is native; as a host component, it takes events from a test.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
+// Loaded without Node's Buffer, as on a phone. With it, the library takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer: nodeBuffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
+
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 

@@ -36,7 +36,8 @@ const UNINFORMATIVE_FIELDS: Field[] = [
   'location',
   'notes',
 ];
-const NUMERIC_CELL_PATTERN = /^\D{0,4}\d[\d.,\s-]*\D{0,7}$/;
+const AMOUNT_FIELDS = Object.entries(TOTAL_FIELDS).flat();
+const DECIMAL_CELL_PATTERN = /^\d+[.,]\d\d?$/;
 const MIN_TIN_GRAMS = 40;
 const CLEAR_MAJORITY = 0.75;
 
@@ -102,14 +103,17 @@ function detectRatingScale(layout: Layout, rows: TableRow[]): number {
 }
 
 export function detectConventions(layout: Layout, selection: RowSelection): Conventions {
-  const cells = layout.columns
-    .filter(({ field }) => !UNINFORMATIVE_FIELDS.includes(field))
-    .flatMap(({ index }) => [...new Set(selection.dataRows.map((row) => row.cells[index]?.trim() ?? ''))]);
-  // "03.2021" is a month, not a decimal.
-  const numbers = cells.filter(
-    (cell) => NUMERIC_CELL_PATTERN.test(cell) && !/^\d\d?\.(19|20)\d\d$/.test(cell),
+  const listCells = (isIncluded: (field: Field) => boolean): string[] =>
+    layout.columns
+      .filter(({ field }) => isIncluded(field))
+      .flatMap(({ index }) => [...new Set(selection.dataRows.map((row) => row.cells[index]?.trim() ?? ''))]);
+  const cells = listCells((field) => !UNINFORMATIVE_FIELDS.includes(field));
+  const amountCells = listCells((field) => AMOUNT_FIELDS.includes(field));
+  const decimalSeparator = chooseDecimalSeparator(
+    amountCells.some(detectDecimalSeparator)
+      ? amountCells
+      : cells.filter((cell) => DECIMAL_CELL_PATTERN.test(cell)),
   );
-  const decimalSeparator = chooseDecimalSeparator(numbers);
   const detailedRows = selection.dataRows.filter((row) => listFilledCells(row.cells).length > 1);
   const getBasis = (field: AmountField): Basis | null =>
     detectBasis(field, layout, selection, decimalSeparator ?? '.');

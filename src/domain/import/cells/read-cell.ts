@@ -1,5 +1,5 @@
 import type { ParseResult } from '../../quantities/parse-result';
-import { type Field, FIELD_LABELS } from '../layout/fields';
+import type { Field } from '../layout/fields';
 import type { RowReader } from './row-reader';
 import { isUnknown, type WordFinder } from './vocabulary';
 
@@ -31,7 +31,7 @@ export function readCell<T>(
     mode: 'optional',
     choices: [{ value: '', label: 'Keep it in the notes' }],
     fallback: '',
-    input: { label: FIELD_LABELS[field], parse: (typedText) => parse(typedText, true) },
+    input: { label: `Or correct ${quoteCell(text)} to`, parse: (typedText) => parse(typedText, true) },
   });
   const correction = parse(reply, true);
   return correction.isValid ? correction.value : null;

@@ -80,5 +80,7 @@ export function readDelimitedText(source: string): ParseResult<Table[]> {
       if (errorMessage) parser.abort();
     },
   });
-  return errorMessage ? rejectInput(errorMessage) : acceptValue([{ name: '', rows }]);
+  return errorMessage
+    ? rejectInput(errorMessage)
+    : acceptValue([{ name: '', rows, isDelimited: delimiter !== '\t' }]);
 }

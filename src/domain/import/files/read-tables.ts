@@ -9,7 +9,7 @@ export type Tables = [Table, ...Table[]];
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const UNREADABLE_MESSAGE =
-  'This file is not saved in a way that keeps every letter. In your spreadsheet, choose Save As, then “Excel Workbook (.xlsx)” or “CSV UTF-8”, and import that file.';
+  'This file could not be read letter for letter. In your spreadsheet, choose Save As, then “Excel Workbook (.xlsx)” or “CSV UTF-8”, and import that file.';
 
 function omitEmptyTables(result: ParseResult<Table[]>): ParseResult<Tables> {
   if (!result.isValid) return result;

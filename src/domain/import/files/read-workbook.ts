@@ -53,7 +53,7 @@ function readSheet(workbook: WorkBook, name: string): Table {
     const cells = Array.from(gridRow, (cell) => formatWorkbookCell(cell, date1904));
     return listFilledCells(cells).length > 0 ? { rowNumber: index + 1, cells } : [];
   });
-  return { name, rows };
+  return { name, rows, isDelimited: false };
 }
 
 function openWorkbook(bytes: Uint8Array): ParseResult<WorkBook> {

@@ -8,6 +8,8 @@ export interface TableRow {
 export interface Table {
   name: string;
   rows: TableRow[];
+  /** True for CSV, where an unquoted delimiter in a cell shifts the cells after it. */
+  isDelimited: boolean;
 }
 
 export function listFilledCells(cells: string[]): string[] {

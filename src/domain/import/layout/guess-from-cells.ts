@@ -34,6 +34,8 @@ export function refineCellarField(field: Field, cells: string[]): Field {
   if (field === 'count' && isMostly(cells, /^(g|oz|lbs?)$/i)) return 'weightUnit';
   if (field === 'totalBulkWeight' && !isMostly(cells, /\d/)) return 'extra';
   if (field === 'openedAt' && hasCounts) return 'openCount';
+  // A 1 may be a yes or a count, so it is asked about like a status word.
+  if (field === 'finishedAt' && hasCounts) return 'status';
   if (field === 'cellaredAt' && hasCounts) return 'sealedCount';
   if (field === 'cellaredAt' && isMostly(cells, /^\D+$/)) return 'status';
   const mayHoldContainers = field === 'style' || field === 'location' || field === 'weightUnit';

@@ -19,6 +19,7 @@ describe('guessing columns', () => {
     ['Date Jarred', '2020', 'cellaredAt'],
     ['Open', '1', 'openCount'],
     ['Open?', 'Y', 'openedAt'],
+    ['Finished', '1', 'status'],
     ['Type', 'jar', 'container'],
     ['Brand / Maker', 'Peterson', 'house'],
     ['Age', '2 years', 'ignored'],
@@ -74,6 +75,7 @@ describe('rows that are not records', () => {
     ['Blend,Qty,Size', 'Repeats the headings'],
     ['Example Blend,1,50g', 'An example from the template'],
     ['Escudo,0,50g', 'None in stock'],
+    ['Escudo,1,1,76 oz', expect.stringMatching(/^More cells than headings/)],
   ])('skips %s as "%s"', (line, reason) => {
     expect(previewLines(['Blend,Qty,Size', 'Escudo,2,50g', line]).skippedRows).toEqual([
       { rowNumber: 3, reason },

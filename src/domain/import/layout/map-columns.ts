@@ -1,6 +1,7 @@
 import type { BlendSearch } from '../../catalog/search/blend-search';
 import { isDittoMark, isUnknown } from '../cells/vocabulary';
 import { cleanCell, type TableRow } from '../files/table';
+import type { ImportAnswers } from '../questions';
 import type { Field, ImportKind } from './fields';
 import { guessField, guessNameField, refineCellarField } from './guess-from-cells';
 import { HEADER_WORDS } from './header-words';
@@ -27,10 +28,11 @@ interface MappingOptions {
 }
 
 const SAMPLE_COUNT = 30;
+const EXPORT_ONLY_FIELDS: Field[] = ['recordId', 'pipeId', 'cellarItemId', 'stampCode'];
 const CHOSEN_RANK = -1;
 const GUESSED_RANK = 100;
 /** The fields that several columns may share. */
-export const REPEATABLE_FIELDS: Field[] = ['headedCount', 'notes', 'extra', 'ignored'];
+const REPEATABLE_FIELDS: Field[] = ['headedCount', 'notes', 'extra', 'ignored'];
 
 function getColumnLetters(index: number): string {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
@@ -83,4 +85,18 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
     const header = headers[index] || `Column ${getColumnLetters(index)}`;
     return { index, header, field: isUsed ? match.field : 'extra', isRecognized: Boolean(match), samples };
   });
+}
+
+/** The fields that the collector may give a column. */
+export function listAssignableFields(kind: ImportKind, format: Format): Field[] {
+  const fields = Object.keys({ ...HEADER_WORDS[kind], ...format.headerWords }) as Field[];
+  return fields.filter((field) => format.id === 'own' || !EXPORT_ONLY_FIELDS.includes(field));
+}
+
+/** Records a corrected column. An earlier correction that gave `field` to another column is withdrawn. */
+export function assignField(answers: ImportAnswers, index: number, field: Field): ImportAnswers {
+  const otherEntries = Object.entries(answers.fields).filter(
+    ([, other]) => other !== field || REPEATABLE_FIELDS.includes(field),
+  );
+  return { ...answers, fields: { ...Object.fromEntries(otherEntries), [index]: field } };
 }

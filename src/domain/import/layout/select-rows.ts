@@ -32,6 +32,7 @@ export const NAME_FIELDS: Record<ImportKind, Field[]> = {
 };
 
 const SUMMED_FIELDS: Field[] = ['count', 'totalWeight', 'cost', 'totalCost'];
+const SHIFTED_REASON = 'More cells than headings; put quotation marks around any cell that has a comma';
 const TOTALS_REASON = 'Totals';
 const MAX_LISTED_EMPTY_ROW_COUNT = 1000;
 const TOTALS_PATTERN =
@@ -89,6 +90,8 @@ export function selectRows(table: Table, layout: Layout): RowSelection {
   const getName = (row: TableRow): string =>
     `${getCell(layout, row, 'house')}\n${getCell(layout, row, 'blend')}`;
   const rowsByName = groupBy(table.rows, getName);
+  const headerWidth =
+    table.rows.find(({ rowNumber }) => rowNumber === layout.headerRowNumber)?.cells.length ?? Infinity;
   const dataRows: DataRow[] = [];
   const totalsRows: DataRow[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -100,7 +103,9 @@ export function selectRows(table: Table, layout: Layout): RowSelection {
     if (tableRow.rowNumber > layout.headerRowNumber)
       houseAbove = getCell(layout, filledRow, 'house') || houseAbove;
     const row = { ...filledRow, houseAbove, isNameRepeated: rowsByName.get(getName(tableRow))?.length !== 1 };
-    const reason = findSkipReason(row, layout, index === table.rows.length - 1);
+    const isShifted = table.isDelimited && listFilledCells(row.cells.slice(headerWidth)).length > 0;
+    const reason =
+      findSkipReason(row, layout, index === table.rows.length - 1) ?? (isShifted ? SHIFTED_REASON : null);
     if (reason === TOTALS_REASON) totalsRows.push(row);
     if (reason) skippedRows.push({ rowNumber: row.rowNumber, reason });
     else dataRows.push(row);

@@ -1,4 +1,5 @@
 import { getFirstDay, type PartialDate } from '../../dates/calendar-date';
+import { DISPOSAL_LABELS } from '../../disposal';
 import { type Disposal, DISPOSAL_KINDS, UNDATED } from '../../records/schemas';
 import { foldText } from '../../text/fold-text';
 import { quoteCell } from '../cells/read-cell';
@@ -8,9 +9,7 @@ import { findBoolean, findStatus, isUnknown, type Status } from '../cells/vocabu
 import type { Choice } from '../questions';
 
 const DISPOSAL_CHOICES: Choice[] = [
-  { value: 'sold', label: 'Sold' },
-  { value: 'traded', label: 'Traded' },
-  { value: 'given', label: 'Given away' },
+  ...DISPOSAL_KINDS.map((kind) => ({ value: kind, label: DISPOSAL_LABELS[kind] })),
   { value: 'skip', label: 'Skip these rows' },
 ];
 const TIN_CHOICES: Choice[] = [

@@ -1,0 +1,62 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactElement } from 'react';
+import { TextField } from '../../ui/fields/text-field';
+import { Stack } from '../../ui/layout/stack';
+import { Button } from '../../ui/primitives/button';
+import { Notice } from '../../ui/primitives/notice';
+import { Rule } from '../../ui/primitives/rule';
+import { Text } from '../../ui/primitives/text';
+import { DetailScreen } from '../../widgets/navigation/detail-screen';
+import { RecentImports } from './recent-imports';
+import { type ImportSource, useImportSource } from './use-import-source';
+
+interface SourceStepProps {
+  pastedText: string;
+  onPaste: (text: string) => void;
+  onRead: (source: ImportSource) => void;
+}
+
+export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): ReactElement {
+  const reader = useImportSource(onRead);
+  const hasPastedText = pastedText.trim() !== '';
+  return (
+    <DetailScreen title="Import">
+      <Stack gap="sm">
+        <Text variant="heroSmall" headingLevel={2}>
+          Bring your collection
+        </Text>
+        <Text variant="prose" color="ink2">
+          Your cellar, pipes or tasting log, from your own spreadsheet, Tobacco Cellar or PipeKeeper. You
+          check everything before it is added.
+        </Text>
+      </Stack>
+      <Stack gap="sm">
+        <Button
+          variant={hasPastedText ? 'outline' : 'primary'}
+          icon={FileSpreadsheet}
+          label={reader.isReading ? 'Opening…' : 'Choose a file'}
+          onPress={reader.chooseFile}
+        />
+        <Text variant="meta" color="ink2" align="center">
+          Excel (.xlsx), CSV or TSV. It is read on this device.
+        </Text>
+      </Stack>
+      <Notice isError message={reader.error} />
+      <Rule />
+      <TextField
+        multiline
+        numberOfLines={4}
+        label="Or paste cells"
+        hint="Copy the rows in your spreadsheet, with their headings."
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={pastedText}
+        onChange={onPaste}
+      />
+      {hasPastedText && (
+        <Button label="Preview pasted cells" onPress={() => reader.readPastedText(pastedText)} />
+      )}
+      <RecentImports />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { UNFINISHED_IMPORT_ID } from '../../src/data/sync-hold';
+import { readImportFixture } from '../support/import-previews';
+import { buildCellarItemInput, buildPipeInput } from '../support/record-builders';
+import { createTestApp, launchApp } from './support/test-app';
+import { enterText, pressControl } from './support/user-actions';
+
+async function chooseFile(name: string, bytes: Uint8Array = readImportFixture(name)) {
+  const app = await launchApp();
+  app.files.selectedFile = { name, bytes: Uint8Array.from(bytes) };
+  await pressControl('Import a spreadsheet');
+  await pressControl('Choose a file');
+  return app;
+}
+
+test('a tasting log is imported once its required question is answered', async () => {
+  const app = await chooseFile('sheet-tasting-log.csv');
+  expect(await screen.findByRole('button', { name: 'Answer 1 question to import' })).toBeDisabled();
+  await pressControl('Halves go up', 'radio');
+  await pressControl('Import 7 pages and 2 pipes');
+  await screen.findByText('Added 7 pages and 2 pipes');
+  expect(app.getDatabase().pages.getSnapshot().active).toHaveLength(7);
+});
+
+test('a column and a status word of pasted cells can be corrected', async () => {
+  const app = await launchApp();
+  await pressControl('Import a spreadsheet');
+  await enterText('Or paste cells', 'Blend\tSize\tÉtat\nEscudo\t50g\touverte');
+  await pressControl('Preview pasted cells');
+  await pressControl('État: Add to notes');
+  await pressControl('Status', 'radio');
+  await pressControl('Open', 'radio');
+  await pressControl('Import 1 container');
+  await screen.findByText('Added 1 container');
+  expect(app.getDatabase().cellarItems.getSnapshot().active).toMatchObject([
+    { grams: 50, openedAt: 'undated' },
+  ]);
+});
+
+test('another sheet of a workbook can be chosen', async () => {
+  await chooseFile('workbook.xlsx');
+  await pressControl(/^Sheet: /);
+  await pressControl('Read me', 'radio');
+  expect(await screen.findByText('Choose the column that names the blend.')).toBeOnTheScreen();
+});
+
+test('Unicode Text is read with the TextDecoder that phones have', async () => {
+  await chooseFile('cellar.txt', Buffer.from('\ufeffBlend\tQty\nW.Ø. Larsen Old Fashioned\t1', 'utf16le'));
+  expect(await screen.findByRole('button', { name: 'Import 1 container' })).toBeEnabled();
+});
+
+test('a file in a legacy code page gets advice on how to save it', async () => {
+  await chooseFile('cellar.csv', Buffer.from('Blend\nW.Ø. Larsen 1864', 'latin1'));
+  expect(await screen.findByText(/CSV UTF-8/)).toBeOnTheScreen();
+});
+
+test('an interrupted import is undone at the next launch', async () => {
+  const app = await createTestApp();
+  app.deviceStore.set(UNFINISHED_IMPORT_ID, 'import-1');
+  await app
+    .getDatabase()
+    .cellarItems.create(buildCellarItemInput({ importSource: { importId: 'import-1', rowKey: '1.1.0' } }));
+  await app.launch();
+  await screen.findByText(/last import was interrupted/);
+  expect(app.getDatabase().cellarItems.getSnapshot().active).toEqual([]);
+});
+
+test('the rack is shared as a CSV file', async () => {
+  const app = await createTestApp();
+  await app.getDatabase().pipes.create(buildPipeInput());
+  await app.launch();
+  await pressControl('Passport', 'tab');
+  await pressControl('Settings');
+  await pressControl('Export');
+  await pressControl('Export Rack');
+  expect(Buffer.from(app.files.sharedFiles[0].bytes).toString()).toContain('Stanwell,,Billiard,briar,estate');
+});
