@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { SIZES } from '../theme/tokens';
 
@@ -14,6 +14,8 @@ interface LongListProps<T> extends Pick<FlatListProps<T>, 'ListEmptyComponent' |
   getRowLayout: (index: number) => RowLayout;
   /** The row must fill the height that it is given. */
   renderRow: (row: T) => ReactElement;
+  /** Content of any height above the rows, which scrolls away with them. */
+  header?: ReactElement;
 }
 
 /** A virtualized list whose rows have known heights, so that its cost does not depend on its length. */
@@ -22,18 +24,25 @@ export function LongList<T>({
   getKey,
   getRowLayout,
   renderRow,
+  header,
   ...listProps
 }: LongListProps<T>): ReactElement {
   const scale = Math.max(1, useWindowDimensions().fontScale);
+  const [headerHeight, setHeaderHeight] = useState(0);
 
   function getItemLayout(_rows: unknown, index: number): RowLayout & { index: number } {
     const { length, offset } = getRowLayout(index);
-    return { index, length: length * scale, offset: offset * scale };
+    return { index, length: length * scale, offset: headerHeight + offset * scale };
   }
 
   return (
     <FlatList
       {...listProps}
+      ListHeaderComponent={
+        header && (
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+        )
+      }
       data={rows}
       keyExtractor={getKey}
       getItemLayout={getItemLayout}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { CheckMark } from '../fields/option-row';
 import { createStylesHook } from '../theme/theme-context';
 import { SPACING } from '../theme/tokens';
 import { Touchable } from './touchable';
@@ -8,16 +9,33 @@ interface LedgerRowProps {
   label: string;
   /** Whether the detail pane shows this row. */
   isSelected: boolean;
+  /** Makes the row a checkbox, for selecting many. */
+  isChecked?: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
   children: ReactNode;
 }
 
 /** A ruled row of a `LongList`. */
-export function LedgerRow({ label, isSelected, onPress, children }: LedgerRowProps): ReactElement {
+export function LedgerRow({
+  isSelected,
+  isChecked,
+  children,
+  ...touchableProps
+}: LedgerRowProps): ReactElement {
   const styles = useStyles();
+  const isCheckbox = isChecked !== undefined;
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
-      <View style={styles.content}>{children}</View>
+    <Touchable
+      {...touchableProps}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <View style={styles.content}>
+        {isCheckbox && <CheckMark role="checkbox" isChecked={isChecked} />}
+        {children}
+      </View>
     </Touchable>
   );
 }

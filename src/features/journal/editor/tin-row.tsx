@@ -1,4 +1,70 @@
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { usePreferences } from '../../../data/hooks/use-preferences';
+import { useRecords, useStoredRecord } from '../../../data/hooks/use-records';
+import { useToday } from '../../../data/hooks/use-today';
+import { formatBlendName } from '../../../domain/catalog/blend-name';
+import { CELLAR_STATE_LABELS, getCellarState } from '../../../domain/cellar/cellar-state';
+import type { ItemGroup } from '../../../domain/cellar/item-groups';
+import { getDatedContainerName } from '../../../domain/cellar/item-text';
+import { listBlendGroups } from '../../../domain/cellar/tin-choices';
+import type { Preferences } from '../../../domain/preferences';
+import { isTombstone, type Stored } from '../../../domain/records/record';
+import type { CellarItem } from '../../../domain/records/schemas';
+import { joinDetails } from '../../../domain/text/format-text';
+import { TinIcon } from '../../../ui/drawings/glyphs';
+import { MenuRow } from '../../../ui/fields/menu-row';
+import type { Option } from '../../../ui/fields/option';
+import { Text } from '../../../ui/primitives/text';
 import type { PageForm } from './use-page-form';
 
-export const TinRow: ComponentType<{ form: PageForm }> = () => null;
+function getTinLabel(tin: Stored<CellarItem>, preferences: Preferences): string {
+  if (isTombstone(tin)) return `${tin.label}, deleted`;
+  const state = tin.isDeleted ? 'deleted' : CELLAR_STATE_LABELS[getCellarState(tin)].toLowerCase();
+  return `${getDatedContainerName(tin, preferences)}, ${state}`;
+}
+
+/** A group is one option, represented by the tin of `linkedId` if it holds that tin. */
+function toOption(group: ItemGroup, linkedId: string | null, preferences: Preferences): Option<string> {
+  const tin = group.find(({ id }) => id === linkedId) ?? group[0];
+  return {
+    value: tin.id,
+    label: getTinLabel(tin, preferences),
+    description: joinDetails([
+      tin.formerName && formatBlendName(tin.formerName),
+      group.length > 1 && `One of ${group.length}`,
+      tin.location,
+    ]),
+  };
+}
+
+export function TinRow({ form: { control } }: { form: PageForm }): ReactElement {
+  const preferences = usePreferences();
+  const today = useToday();
+  const { active } = useRecords('cellarItems');
+  const blend = useWatch({ control, name: 'blend' });
+  const { field } = useController({ control, name: 'cellarItemId' });
+  const linkedTin = useStoredRecord('cellarItems', field.value);
+
+  const groups = blend ? listBlendGroups(active, blend.blendId, today) : [];
+  const options = groups.map((group) => toOption(group, field.value, preferences));
+  // The linked tin remains an option after it is finished, disposed of or deleted.
+  if (linkedTin && !options.some(({ value }) => value === linkedTin.id)) {
+    options.push({ value: linkedTin.id, label: getTinLabel(linkedTin, preferences) });
+  }
+  return (
+    <MenuRow
+      icon={TinIcon}
+      label="Tin"
+      options={[...options, { value: null, label: 'None' }]}
+      value={field.value}
+      onChange={field.onChange}
+    >
+      {options.length === 0 && (
+        <Text color="ink2">
+          {blend ? 'You have none of this blend in the Cellar.' : 'Choose a blend to see its tins.'}
+        </Text>
+      )}
+    </MenuRow>
+  );
+}

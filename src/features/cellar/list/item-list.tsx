@@ -1,0 +1,78 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
+import { usePreferences } from '../../../data/hooks/use-preferences';
+import { useToday } from '../../../data/hooks/use-today';
+import type { CellarItem } from '../../../domain/records/schemas';
+import { LongList } from '../../../ui/layout/long-list';
+import { Column } from '../../../ui/layout/screen';
+import { EmptyState } from '../../../ui/primitives/empty-state';
+import { RecentlyDeletedLink } from '../../../widgets/recently-deleted-link';
+import { ITEM_ROW_HEIGHT, ItemRow } from './item-row';
+import { ListToolbar } from './list-toolbar';
+import { SelectionBar } from './selection-bar';
+import { useItemSelection } from './use-item-selection';
+import type { Ledger } from './use-ledger';
+
+const NO_MATCHES = (
+  <EmptyState icon={SearchX} title="No items match" message="Try fewer words, or clear the filters." />
+);
+
+interface ItemListProps {
+  ledger: Ledger;
+  header: ReactNode;
+  /** Shown when `ledger` has no items, even before filtering. */
+  emptyState: ReactElement;
+  /** The item in the detail pane. */
+  detailItem?: CellarItem;
+  onOpenItem: (itemId: string) => void;
+}
+
+export function ItemList({
+  ledger,
+  header,
+  emptyState,
+  detailItem,
+  onOpenItem,
+}: ItemListProps): ReactElement {
+  const { getBlendName } = useBlendLookup();
+  const preferences = usePreferences();
+  const today = useToday();
+  const selection = useItemSelection(ledger.groups);
+  const hasItems = ledger.items.length > 0;
+  return (
+    <>
+      <LongList
+        header={
+          <Column>
+            {header}
+            {hasItems && (
+              <ListToolbar
+                ledger={ledger}
+                onStartSelection={selection.isActive ? undefined : selection.selectNone}
+              />
+            )}
+          </Column>
+        }
+        rows={ledger.groups}
+        getKey={([item]) => item.id}
+        getRowLayout={(index) => ({ length: ITEM_ROW_HEIGHT, offset: index * ITEM_ROW_HEIGHT })}
+        renderRow={(group) => (
+          <ItemRow
+            group={group}
+            blendName={getBlendName(group[0])}
+            preferences={preferences}
+            today={today}
+            isSelected={detailItem !== undefined && group.includes(detailItem)}
+            isChecked={selection.isActive ? selection.isChecked(group) : undefined}
+            onOpen={onOpenItem}
+            onToggle={selection.toggleGroup}
+          />
+        )}
+        ListEmptyComponent={hasItems ? NO_MATCHES : emptyState}
+        ListFooterComponent={<RecentlyDeletedLink collection="cellarItems" />}
+      />
+      {selection.isActive && <SelectionBar selection={selection} itemCount={ledger.matchingItems.length} />}
+    </>
+  );
+}
