@@ -36,19 +36,21 @@ const blendSchema = cellarItemSchema
   .nullable()
   .refine((blend) => blend !== null, 'Choose a blend.');
 
-/** An unedited weight keeps `base.grams`, which the field may show rounded and an import may lack. */
-function createItemWeightSchema(
-  preferences: Preferences,
-  base?: CellarItem,
-): z.ZodType<number | null, WeightInput> {
-  const requiredSchema = createWeightSchema(preferences).refine(
-    (grams) => grams !== null,
-    'Enter the weight',
-  );
-  return z.custom<WeightInput>().transform((weight, context) => {
-    const isUnedited = base && isDeepEqual(weight, toWeightInput(base.grams, preferences));
-    return isUnedited ? base.grams : parseWithinTransform(requiredSchema, weight, context);
-  });
+/**
+ * Yields `storedValue` unparsed while the input equals `initialInput`. The input may show that value rounded, and an
+ * imported value may break the rules of `schema`.
+ */
+function preserveUnedited<Value, Input>(
+  schema: z.ZodType<Value, Input>,
+  initialInput: Input | undefined,
+  storedValue: Value | undefined,
+): z.ZodType<Value, Input> {
+  if (storedValue === undefined) return schema;
+  return z
+    .custom<Input>()
+    .transform((input, context) =>
+      isDeepEqual(input, initialInput) ? storedValue : parseWithinTransform(schema, input, context),
+    );
 }
 
 /** `base` is the item being edited, if any. */
@@ -57,22 +59,25 @@ export function createItemFormSchema(
   today: CalendarDate,
   base?: CellarItem,
 ): z.ZodType<ValidItemForm, ItemFormValues> {
+  const initialValues = base && toItemForm(base, preferences, today);
+  const weightSchema = createWeightSchema(preferences).refine((grams) => grams !== null, 'Enter the weight');
   const moneySchema = createMoneyField(preferences).schema;
   const dateSchema = createItemDateField(preferences, today).schema;
+  const eventDateSchema = createEventDateField(preferences, today).schema;
   return z
     .object({
       blend: blendSchema,
       count: containerCountSchema,
-      weight: createItemWeightSchema(preferences, base),
       container: cellarItemSchema.shape.container,
-      cost: moneySchema,
-      value: moneySchema,
-      purchasedAt: dateSchema,
-      cellaredAt: dateSchema,
-      openedAt: createEventDateField(preferences, today).schema,
-      tinDate: dateSchema,
-      location: typedNameSchema,
       notes: z.string().max(MAX_NOTES_LENGTH),
+      weight: preserveUnedited(weightSchema, initialValues?.weight, base?.grams),
+      cost: preserveUnedited(moneySchema, initialValues?.cost, base?.cost),
+      value: preserveUnedited(moneySchema, initialValues?.value, base?.value),
+      purchasedAt: preserveUnedited(dateSchema, initialValues?.purchasedAt, base?.purchasedAt),
+      cellaredAt: preserveUnedited(dateSchema, initialValues?.cellaredAt, base?.cellaredAt),
+      openedAt: preserveUnedited(eventDateSchema, initialValues?.openedAt, base?.openedAt),
+      tinDate: preserveUnedited(dateSchema, initialValues?.tinDate, base?.tinDate),
+      location: preserveUnedited(typedNameSchema, initialValues?.location, base?.location),
     })
     .superRefine(createDateRefinement(base, today))
     .transform(({ blend, count, weight, ...fields }) => ({

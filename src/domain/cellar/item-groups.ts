@@ -11,7 +11,7 @@ const groupKeyCache = new WeakMap<CellarItem, string>();
 function buildGroupKey(item: CellarItem): string {
   return JSON.stringify([
     getReferenceKey(item),
-    // The jars of one split can differ by a floating-point rounding error.
+    // Equal weights that were entered in different units can differ by a rounding error.
     item.grams && Math.round(item.grams * MILLIGRAMS_PER_GRAM),
     item.cost?.minorUnits,
     item.cost?.currency,

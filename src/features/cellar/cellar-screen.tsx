@@ -63,7 +63,7 @@ export function CellarScreen({ route }: TabProps<'Cellar'>): ReactElement {
       <TabHeader title="Cellar">
         <Button isCompact variant="outline" icon={Plus} label="Add Item" onPress={addItem} />
       </TabHeader>
-      <Stack gap="lg">
+      <Stack gap="sm">
         <ItemFilters ledger={ledger} searchLabel="Search the cellar">
           <MenuChip
             isFilter
@@ -76,9 +76,9 @@ export function CellarScreen({ route }: TabProps<'Cellar'>): ReactElement {
         <TotalsHeader ledger={ledger}>
           <Button variant="plain" label="History" onPress={() => navigation.navigate('CellarHistory')} />
         </TotalsHeader>
+        {/* Hidden during a search, so that the first results fit above the keyboard. */}
+        {ledger.filter.query === '' && <ItemsByYear items={ledger.matchingItems} />}
       </Stack>
-      {/* Hidden during a search, so that the first results fit above the keyboard. */}
-      {ledger.filter.query === '' && <ItemsByYear items={ledger.matchingItems} />}
     </>
   );
   return (

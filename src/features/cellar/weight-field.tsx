@@ -16,6 +16,7 @@ interface WeightFieldProps extends FieldProps {
   onChange: (weight: WeightInput) => void;
   /** Weights that one tap fills in. */
   sizes?: WeightInput[];
+  placeholder?: string;
   ref?: Ref<TextInput>;
 }
 

@@ -12,9 +12,9 @@ const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.72;
 /** Up to this count, a column is drawn as a stack of single tins. */
-const MAX_STACK_COUNT = 8;
+const MAX_STACK_COUNT = 12;
 const MAX_TIN_PITCH = 11;
-const TIN_GAP = 3;
+const TIN_GAP = 2.5;
 const LABEL_WIDTH = 30;
 const YEAR_LABEL_STEPS = [1, 2, 5, 10, 20, 50];
 

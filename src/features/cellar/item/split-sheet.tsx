@@ -63,20 +63,22 @@ export function SplitSheet({ item, onClose }: { item: CellarItem; onClose: () =>
         label="How many jars"
         inputMode="numeric"
       />
-      <Controller
-        control={control}
-        name="jarWeight"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <WeightField
-            ref={ref}
-            label="In each jar"
-            hint="Empty divides it all"
-            value={value}
-            error={fieldState.error?.message}
-            onChange={onChange}
-          />
-        )}
-      />
+      {item.grams !== null && (
+        <Controller
+          control={control}
+          name="jarWeight"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <WeightField
+              ref={ref}
+              label="In each jar"
+              placeholder="Equal shares"
+              value={value}
+              error={fieldState.error?.message}
+              onChange={onChange}
+            />
+          )}
+        />
+      )}
       <Notice message={preview && describeSplit(item, preview, preferences)} />
       <Notice isError message={split.error} />
       <Button label="Split" onPress={split.run} />

@@ -88,6 +88,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
   const styles = useStyles();
   const [item] = group;
   const state = getCellarState(item);
+  const isCheckbox = isChecked !== undefined;
   const dateCell = getDateCell(item, today, preferences.locale);
   const [value, cost] = [getGroupValue(group), getGroupCost(group)];
   const valueText = value && formatCompactMoney(value, preferences.locale);
@@ -104,7 +105,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
       label={[blendName.name, ...details, ...figures].filter(Boolean).join(', ')}
       isSelected={isSelected}
       isChecked={isChecked}
-      onPress={() => (isChecked === undefined ? onOpen(item.id) : onToggle(group))}
+      onPress={() => (isCheckbox ? onToggle(group) : onOpen(item.id))}
       onLongPress={() => onToggle(group)}
     >
       <Fill style={styles.lines}>
@@ -112,13 +113,18 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
           <Text variant="row" numberOfLines={1} style={styles.text}>
             {blendName.name}
           </Text>
-          <Text maxFontSizeMultiplier={MAX_FIGURE_SCALE}>{dateCell.text}</Text>
+          {!isCheckbox && <Text maxFontSizeMultiplier={MAX_FIGURE_SCALE}>{dateCell.text}</Text>}
         </Row>
         <Row>
           <Text variant="meta" color="ink2" numberOfLines={1} style={styles.text}>
             {joinDetails(details)}
           </Text>
-          {dateCell.badge !== null && <Badge label={dateCell.badge} />}
+          {/* The checkbox narrows the row, so the age moves off the name's line. */}
+          {isCheckbox ? (
+            <Text variant="meta">{dateCell.text}</Text>
+          ) : (
+            dateCell.badge !== null && <Badge label={dateCell.badge} />
+          )}
         </Row>
       </Fill>
       <ValueCell value={valueText ?? '–'} cost={costText} />

@@ -12,7 +12,7 @@ import { formatCount, joinDetails } from '../../../domain/text/format-text';
 import { Fill, Row } from '../../../ui/layout/stack';
 import { Rule } from '../../../ui/primitives/rule';
 import { Text } from '../../../ui/primitives/text';
-import { SPACING } from '../../../ui/theme/tokens';
+import { SPACING, TEXT_STYLES } from '../../../ui/theme/tokens';
 import type { Ledger } from './use-ledger';
 
 const MAX_HERO_LENGTH = 7;
@@ -64,7 +64,7 @@ function describeStates({ countByState }: CellarTotals, locale: string): string 
 function describeUnknowns({ unvaluedCount, unweighedCount }: CellarTotals): string {
   return joinDetails([
     unvaluedCount > 0 && `${formatCount(unvaluedCount, 'item has', 'items have')} no value`,
-    unweighedCount > 0 && `${formatCount(unweighedCount, 'item has', 'items have')} no weight`,
+    unweighedCount > 0 && `${formatCount(unweighedCount, 'has', 'have')} no weight`,
   ]);
 }
 
@@ -76,6 +76,7 @@ export function TotalsHeader({ ledger, children }: { ledger: Ledger; children?: 
   // Items in the history have left the total value, so only their cost is summed.
   const amounts = isHistory ? totals.costs : totals.values;
   const costText = !isHistory && totals.costs.length > 0 && `Cost ${formatAmounts(totals.costs, locale)}`;
+  const isWeightUnknown = totals.grams === 0 && totals.unweighedCount > 0;
   const details = [joinDetails([costText, describeStates(totals, locale)]), describeUnknowns(totals)];
   return (
     <View>
@@ -84,7 +85,10 @@ export function TotalsHeader({ ledger, children }: { ledger: Ledger; children?: 
           label={isHistory ? 'Total cost' : 'Total value'}
           amounts={items.length === 0 ? [{ minorUnits: 0, currency }] : amounts}
         />
-        <QuantityTotal label="Weight" value={formatWeight(totals.grams, weightSystem, locale)} />
+        <QuantityTotal
+          label="Weight"
+          value={isWeightUnknown ? '–' : formatWeight(totals.grams, weightSystem, locale)}
+        />
         <QuantityTotal
           label={items.every((item) => item.container === 'tin') ? 'Tins' : 'Items'}
           value={formatNumber(items.length, locale)}
@@ -111,15 +115,15 @@ export function TotalsHeader({ ledger, children }: { ledger: Ledger; children?: 
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: SPACING.sm },
   money: { flexGrow: 1 },
-  mainAmount: { lineHeight: 46 },
+  mainAmount: { lineHeight: TEXT_STYLES.hero.lineHeight },
   otherAmounts: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
   quantity: {
     minWidth: 40,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    paddingBottom: SPACING.xs,
+    paddingBottom: 6,
   },
   details: { paddingVertical: SPACING.sm },
 });

@@ -1,0 +1,73 @@
+import { expect, type Page } from '@playwright/test';
+import { createSampleJournal } from '../../dev/demo/sample-journal';
+import { buildCellarItem } from '../support/record-builders';
+import { test } from './support/fixtures';
+import { completeOnboarding, enterText, pickBlend, pressControl } from './support/journeys';
+import { seedJournal } from './support/seed-journal';
+
+async function addItem(page: Page, blend: string, fields: Record<string, string>) {
+  await pressControl(page, 'Add Item');
+  await pickBlend(page, blend);
+  await pressControl(page, '50 g');
+  for (const [label, text] of Object.entries(fields)) await enterText(page, label, text);
+  await pressControl(page, 'Save');
+}
+
+function getRows(page: Page) {
+  return page.getByRole('button', { name: /, value / });
+}
+
+test('Aging badge: an item cellared 366 days ago has the badge and sorts first under "Aged longest"', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime(new Date('2027-06-15T12:00'));
+  await completeOnboarding(page);
+  await pressControl(page, 'Cellar', 'tab');
+  await addItem(page, 'Peterson Nightcap', { 'Cellared date': '14 June 2026' });
+  await addItem(page, 'SG FVF', { 'Cellared date': '16 June 2026' });
+  await expect(page.getByRole('button', { name: 'Sort: Aged longest' })).toBeVisible();
+  await expect(getRows(page)).toHaveText([/^Nightcap.*1 year\+/, /^Full Virginia Flake(?!.*1 year\+)/]);
+});
+
+test('Finishing: a finished item is out of the total and in the history after a reload', async ({ page }) => {
+  await completeOnboarding(page);
+  await pressControl(page, 'Cellar', 'tab');
+  await addItem(page, 'Peterson Nightcap', { 'How many': '6', Cost: '12' });
+  await expect(page.getByLabel('Total value: $72')).toBeVisible();
+  await getRows(page).click();
+  await pressControl(page, 'Open one');
+  await pressControl(page, 'Finish');
+  await pressControl(page, 'No');
+  await pressControl(page, 'Back');
+
+  await page.goto('/cellar');
+  await expect(page.getByLabel('Total value: $60')).toBeVisible();
+  await pressControl(page, 'History');
+  await pressControl(page, /^Nightcap, .*Finished/);
+  await expect(page.getByRole('button', { name: 'Buy again: No', exact: true })).toBeVisible();
+});
+
+test('the header scrolls away, and a cellar of 4,000 tins scrolls to its last row', async ({ page }) => {
+  const journal = createSampleJournal({ tinCount: 3999, yearCount: 26, pageCount: 0 });
+  journal.cellarItems.push(buildCellarItem({ location: 'Undated shelf' }));
+  await seedJournal(page, journal);
+  await page.goto('/cellar');
+  await getRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByRole('button', { name: /Undated shelf/ })).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(page.getByText('Total value')).not.toBeInViewport();
+});
+
+test('on a wide window, a finished item stays in the detail pane for Undo', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const cellarItems = ['2019', '2020'].map((cellaredAt) => buildCellarItem({ cellaredAt }));
+  await seedJournal(page, { ...createSampleJournal({ pageCount: 0 }), cellarItems });
+  await page.goto('/cellar');
+  await pressControl(page, 'Finish');
+  await pressControl(page, 'Yes');
+  await expect(getRows(page)).toHaveCount(1);
+  await pressControl(page, 'Undo');
+  await expect(getRows(page)).toHaveCount(2);
+});
