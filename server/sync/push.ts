@@ -12,6 +12,7 @@ const MAX_MARKS_PER_ACCOUNT = 10_000;
 
 interface Push extends SyncScope {
   rows: WireRow[];
+  since?: number;
 }
 
 interface LockedAccount {
@@ -45,6 +46,16 @@ async function readStoredRows(client: PoolClient, push: Push): Promise<Map<strin
     rowMode: 'array',
   });
   return new Map(rows);
+}
+
+/** Whether the device has pulled every row that the collection held before this push. */
+async function isDeviceUpToDate(client: PoolClient, { userId, collection, since }: Push): Promise<boolean> {
+  if (since === undefined) return false;
+  const { rows } = await client.query<{ isUpToDate: boolean }>(
+    `SELECT coalesce(max(rev), 0) <= $2 AS "isUpToDate" FROM ${TABLE_NAMES[collection]} WHERE user_id = $1 AND rev > 0`,
+    [userId, since],
+  );
+  return rows[0]?.isUpToDate === true;
 }
 
 async function writeRows(
@@ -92,7 +103,12 @@ export function pushRows(pool: Pool, push: Push, accountStorageBytes: number): P
       countBytes: (text) => Buffer.byteLength(text),
     });
     if (plan.jsonById.size === 0) return { refusals: plan.refusals, mark: account.mark };
+    const canSkipPull = !plan.hasAlteredRows && (await isDeviceUpToDate(client, push));
     await writeRows(client, push, plan, account.rev);
-    return { refusals: plan.refusals, mark: await recordPush(client, push.userId, plan) };
+    return {
+      refusals: plan.refusals,
+      mark: await recordPush(client, push.userId, plan),
+      checkpoint: canSkipPull ? account.rev + plan.jsonById.size : undefined,
+    };
   });
 }

@@ -13,10 +13,13 @@ import { getSession } from '../http/authentication';
 import { pullRows } from './pull';
 import { pushRows } from './push';
 
+/** With the default of 16 kB, one reply makes about a hundred round trips to the thread pool. */
+const COMPRESSION_CHUNK_BYTES = 512 * 1024;
+
 /** A pull is compressed once for one reader, so the fastest level is the best trade. */
 const FASTEST_COMPRESSION = {
-  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-  zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+  brotliOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: zlibConstants.Z_BEST_SPEED },
 };
 
 const pullSchema = {

@@ -29,6 +29,8 @@ export interface PulledBatch<C extends CollectionName> {
 
 export interface PushRequest<C extends CollectionName> extends SyncRequest<C> {
   records: Stored<RecordOf<C>>[];
+  /** The collection's pull checkpoint. The reply advances it when the device would only pull back `records`. */
+  since?: number;
 }
 
 export interface SyncClient {

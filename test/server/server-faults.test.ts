@@ -1,39 +1,19 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { connectClient } from '../../server/database/connect-client';
 import { createHttpClients } from '../../src/adapters/http/http-clients';
 import { applyChanges } from '../../src/domain/records/edit';
 import { buildPage } from '../support/record-builders';
-import { startServerProcess } from '../support/server/server-process';
 import { signInDevice, unwrapResult } from '../support/server/signed-in-device';
 import { createTemporaryDatabase } from '../support/server/temporary-database';
+import { startBlockedPush, startChildServer, WAIT_OPTIONS } from './child-server';
 import { buildList, callApi, listSortedIds, startSecondServer, startSharedBackend } from './helpers';
-
-const WAIT_OPTIONS = { timeout: 30_000, interval: 10 };
 
 const backend = await startSharedBackend();
 const { database } = backend;
-
-async function startChildServer() {
-  const server = await startServerProcess(backend.environment);
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
-  return { ...backend, ...server };
-}
 
 /** Pushes `records` as `device`, but through `server`. */
 function pushPages(server, device, records) {
   const { syncClient } = createHttpClients({ baseUrl: server.url, tokenStore: device.tokenStore });
   return syncClient.push({ ...device.pagesRequest, records });
-}
-
-/** Starts a push and blocks it inside its transaction, after it has written its rows. */
-async function startBlockedPush(server, device, records) {
-  const lockHolder = await connectClient(database.url);
-  onTestFinished(() => lockHolder.end());
-  await lockHolder.query('BEGIN; LOCK TABLE sync_marks IN SHARE MODE');
-  const result = pushPages(server, device, records);
-  const blockedQuery = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  await vi.waitUntil(async () => (await database.query(blockedQuery)).length > 0, WAIT_OPTIONS);
-  return { result, releaseLock: () => lockHolder.query('COMMIT') };
 }
 
 /** Pushes new pages from parallel writers, one for each of `servers`, until `stop` is called. */
@@ -55,10 +35,10 @@ function startPushLoad(servers, device) {
 }
 
 it('keeps acknowledged pages and accepts the retry after being killed mid-push', async () => {
-  const [server, device] = await Promise.all([startChildServer(), signInDevice(backend)]);
+  const [server, device] = await Promise.all([startChildServer(backend), signInDevice(backend)]);
   const [acknowledgedPage, interruptedPage] = [buildPage(), buildPage()];
   unwrapResult(await pushPages(server, device, [acknowledgedPage]));
-  const push = await startBlockedPush(server, device, [interruptedPage]);
+  const push = await startBlockedPush(database, () => pushPages(server, device, [interruptedPage]));
 
   await server.stop('SIGKILL');
   await push.releaseLock();
@@ -70,8 +50,8 @@ it('keeps acknowledged pages and accepts the retry after being killed mid-push',
 });
 
 it('finishes a push in progress on SIGTERM, then exits with 0', async () => {
-  const [server, device] = await Promise.all([startChildServer(), signInDevice(backend)]);
-  const push = await startBlockedPush(server, device, [buildPage()]);
+  const [server, device] = await Promise.all([startChildServer(backend), signInDevice(backend)]);
+  const push = await startBlockedPush(database, () => pushPages(server, device, [buildPage()]));
 
   const exitCode = server.stop('SIGTERM');
   await vi.waitFor(() => expect(callApi(server, 'GET /health')).rejects.toThrow(), WAIT_OPTIONS);
@@ -82,7 +62,7 @@ it('finishes a push in progress on SIGTERM, then exits with 0', async () => {
 });
 
 it('loses nothing acknowledged and stays up when its connections are dropped under load', async () => {
-  const [server, device] = await Promise.all([startChildServer(), signInDevice(backend)]);
+  const [server, device] = await Promise.all([startChildServer(backend), signInDevice(backend)]);
   const load = startPushLoad(
     buildList(8, () => server),
     device,
@@ -115,7 +95,7 @@ it('reports an unavailable database on /health, and recovers with it', async () 
 it('logs no address, code, token or note, even when a database error quotes the row', async () => {
   await database.query(`ALTER TABLE entries ADD CONSTRAINT fault CHECK (row_json NOT LIKE '%Private%')`);
   onTestFinished(async () => void (await database.query('ALTER TABLE entries DROP CONSTRAINT fault')));
-  const server = await startChildServer();
+  const server = await startChildServer(backend);
   const device = await signInDevice(server);
   await device.authClient.verifyOtp(device.email, '12345678');
   await device.authClient.signInWithOtp('not an address');

@@ -4,7 +4,7 @@ import { credentialsSchema, type Credentials, type Session } from '../../domain/
 import type { AuthStateListener } from '../../ports/auth-client';
 import type { RequestResult } from '../../ports/request-result';
 import type { TokenStore } from '../../ports/token-store';
-import { parseJson } from './parse-json';
+import { parseJson } from '../../domain/sync/parse-json';
 
 /** `isRefreshed` lets another tab tell a token refresh, which is no auth state change, from a sign-in. */
 const storedCredentialsSchema = credentialsSchema.extend({ isRefreshed: z.boolean().optional() });

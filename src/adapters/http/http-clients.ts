@@ -1,6 +1,4 @@
-import type { AuthClient } from '../../ports/auth-client';
-import type { CommunityClient } from '../../ports/community-client';
-import type { SyncClient } from '../../ports/sync-client';
+import type { ServerClients } from '../../ports/services';
 import type { TokenStore } from '../../ports/token-store';
 import { createAuthClient } from './auth-client';
 import { createCommunityClient } from './community-client';
@@ -13,12 +11,6 @@ interface HttpClientOptions {
   /** The server's URL. In a browser, an empty string means the page's own origin. */
   baseUrl: string;
   tokenStore: TokenStore;
-}
-
-export interface ServerClients {
-  authClient: AuthClient;
-  syncClient: SyncClient;
-  communityClient: CommunityClient;
 }
 
 export function createHttpClients({ baseUrl, tokenStore }: HttpClientOptions): ServerClients {

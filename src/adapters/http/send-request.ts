@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import { errorReplySchema, type ErrorCode } from '../../domain/sync/error-reply';
 import type { RequestFailure, RequestResult } from '../../ports/request-result';
-import { parseJson } from './parse-json';
+import { parseJson } from '../../domain/sync/parse-json';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const NO_CONTENT_STATUS = 204;

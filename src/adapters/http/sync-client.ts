@@ -6,28 +6,30 @@ import type { CredentialStore } from './credential-store';
 import { generatePushBodies } from './push-bodies';
 import type { SendAuthorized } from './send-authorized';
 
-function formatScopeQuery(collection: CollectionName, mark: string | null): string {
+function formatScopeQuery(collection: CollectionName, mark: string | null, since?: number): string {
   return new URLSearchParams({
     collection: TABLE_NAMES[collection],
     ...(mark !== null && { mark }),
+    ...(since !== undefined && { since: String(since) }),
   }).toString();
 }
 
 export function createSyncClient(sendAuthorized: SendAuthorized, store: CredentialStore): SyncClient {
   return {
     async pull({ userId, collection, mark, since, limit }) {
-      const path = `/sync/pull?${formatScopeQuery(collection, mark)}&since=${since}&limit=${limit}`;
+      const path = `/sync/pull?${formatScopeQuery(collection, mark, since)}&limit=${limit}`;
       const result = await sendAuthorized({ method: 'GET', path, replySchema: pullReplySchema }, userId);
       if (result.kind !== 'ok') return result;
       const { rows, ...position } = result.value;
       return { kind: 'ok', value: { ...position, records: rows.map((row) => fromWireRow(collection, row)) } };
     },
 
-    async push({ userId, collection, mark, records }) {
+    async push({ userId, collection, mark, since, records }) {
       const refusals: Refusal[] = [];
       let latestMark = mark;
+      let checkpoint = since;
       for (const body of generatePushBodies(collection, records, (refusal) => refusals.push(refusal))) {
-        const path = `/sync/push?${formatScopeQuery(collection, latestMark)}`;
+        const path = `/sync/push?${formatScopeQuery(collection, latestMark, checkpoint)}`;
         const result = await sendAuthorized(
           { method: 'POST', path, body, replySchema: pushReplySchema },
           userId,
@@ -35,8 +37,9 @@ export function createSyncClient(sendAuthorized: SendAuthorized, store: Credenti
         if (result.kind !== 'ok') return result;
         refusals.push(...result.value.refusals);
         latestMark = result.value.mark;
+        checkpoint = result.value.checkpoint;
       }
-      return { kind: 'ok', value: { refusals, mark: latestMark } };
+      return { kind: 'ok', value: { refusals, mark: latestMark, checkpoint } };
     },
 
     async deleteAccount() {

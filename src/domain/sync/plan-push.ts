@@ -19,6 +19,8 @@ export interface PushPlan {
   /** The JSON text to store for each accepted row, even if unchanged: each gets a new revision. */
   jsonById: Map<string, string>;
   addedBytes: number;
+  /** Whether a merge made any accepted row differ from the row that was sent. */
+  hasAlteredRows: boolean;
   refusals: Refusal[];
 }
 
@@ -26,19 +28,20 @@ export function createTooLargeRefusal(id: string, byteCount: number): Refusal {
   return { id, reason: 'tooLarge', detail: `The row has ${byteCount} bytes; the limit is ${MAX_ROW_BYTES}.` };
 }
 
-function mergeToJson(collection: CollectionName, row: WireRow, record: Stored, storedJson: string): string {
-  const json = JSON.stringify(
+function serializeRow(collection: CollectionName, row: WireRow, record: Stored): string {
+  return JSON.stringify(
     isTombstone(record) ? toWireRow(collection, createTombstone(record.id, record.label)) : row,
   );
-  // A first upload and a repeated push need no merge.
-  if (storedJson === '' || storedJson === json) return json;
+}
+
+function mergeToJson(collection: CollectionName, record: Stored, storedJson: string): string {
   const storedRecord: Stored = fromWireRow(collection, JSON.parse(storedJson) as WireRow);
   return JSON.stringify(toWireRow(collection, mergeRecords(storedRecord, record)));
 }
 
 /** Decides what a push stores. A row that is invalid or over a limit is refused alone. */
 export function planPush({ collection, rows, storedJsonById, freeBytes, countBytes }: PushInput): PushPlan {
-  const plan: PushPlan = { jsonById: new Map(), addedBytes: 0, refusals: [] };
+  const plan: PushPlan = { jsonById: new Map(), addedBytes: 0, hasAlteredRows: false, refusals: [] };
   for (const row of rows) {
     const id = typeof row.id === 'string' ? row.id : '';
     const record = fromWireRow(collection, row);
@@ -48,7 +51,10 @@ export function planPush({ collection, rows, storedJsonById, freeBytes, countByt
       continue;
     }
     const storedJson = plan.jsonById.get(id) ?? storedJsonById.get(id) ?? '';
-    const json = mergeToJson(collection, row, record, storedJson);
+    const sentJson = serializeRow(collection, row, record);
+    // A first upload and a repeated push need no merge.
+    const isMergeNeeded = storedJson !== '' && storedJson !== sentJson;
+    const json = isMergeNeeded ? mergeToJson(collection, record, storedJson) : sentJson;
     const byteCount = countBytes(json);
     const addedBytes = byteCount - countBytes(storedJson);
     if (byteCount > MAX_ROW_BYTES) {
@@ -58,6 +64,7 @@ export function planPush({ collection, rows, storedJsonById, freeBytes, countByt
     } else {
       plan.jsonById.set(id, json);
       plan.addedBytes += addedBytes;
+      plan.hasAlteredRows ||= json !== sentJson;
     }
   }
   return plan;

@@ -25,9 +25,11 @@ const wireRowSchema = z
   .custom<WireRow>((row) => typeof row === 'object' && row !== null, 'Expected an object')
   .meta({ type: 'object', description: 'A record or a tombstone, with snake_case field names.' });
 
+const sinceSchema = z.coerce.number().int().nonnegative();
+
 export const pullQuerySchema = z.object({
   collection: collectionSchema.prefault(TABLE_NAMES.pages),
-  since: z.coerce.number().int().nonnegative().default(0),
+  since: sinceSchema.default(0),
   limit: z.coerce.number().int().min(1).max(MAX_BATCH_ROWS).default(MAX_BATCH_ROWS),
   mark: markSchema.optional(),
 });
@@ -39,14 +41,16 @@ export const pullReplySchema = z.object({
   mark: markSchema.nullable(),
 });
 
-export const pushQuerySchema = pullQuerySchema.pick({ collection: true, mark: true });
+export const pushQuerySchema = pullQuerySchema
+  .pick({ collection: true, mark: true })
+  .extend({ since: sinceSchema.optional() });
 
 /** The length is checked first, so that an oversized array does not produce an issue for each item. */
 export const pushRequestSchema = z.object({
   rows: z.array(z.unknown()).max(MAX_BATCH_ROWS).pipe(z.array(wireRowSchema)),
 });
 
-const refusalSchema = z.object({
+export const refusalSchema = z.object({
   id: z.string(),
   reason: z.enum(['invalid', 'tooLarge', 'storageFull']),
   /** Technical English that names the field or limit. */
@@ -54,5 +58,10 @@ const refusalSchema = z.object({
 });
 export type Refusal = z.infer<typeof refusalSchema>;
 
-export const pushReplySchema = z.object({ refusals: z.array(refusalSchema), mark: markSchema.nullable() });
+export const pushReplySchema = z.object({
+  refusals: z.array(refusalSchema),
+  mark: markSchema.nullable(),
+  /** Present when a pull from the request's `since` would return only the pushed rows, unchanged. */
+  checkpoint: z.int().nonnegative().optional(),
+});
 export type PushReply = z.infer<typeof pushReplySchema>;

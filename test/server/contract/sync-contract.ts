@@ -35,6 +35,28 @@ export function describeSyncContract({ signIn, mailbox }) {
       expect(result.value).toEqual({ records: [], checkpoint, hasMore: false, mark });
     });
 
+    it('advances the checkpoint of a device that would pull back only what it pushed', async () => {
+      const { syncClient, pagesRequest } = await signIn();
+      const { checkpoint } = (await syncClient.push({ ...pagesRequest, records: [buildPage()] })).value;
+      expect(checkpoint).toBe((await syncClient.pull(pagesRequest)).value.checkpoint);
+    });
+
+    it("returns no checkpoint to a device that has yet to pull another device's record", async () => {
+      const { syncClient, pagesRequest, pushRecords } = await signIn();
+      await pushRecords('pages', [buildPage()]);
+      const result = await syncClient.push({ ...pagesRequest, records: [buildPage()] });
+      expect(result.value.checkpoint).toBeUndefined();
+    });
+
+    it('returns no checkpoint when the merge altered a pushed record', async () => {
+      const { syncClient, pagesRequest, pushRecords } = await signIn();
+      const page = buildPage();
+      await pushRecords('pages', [applyChanges(page, { rating: 1 }, 1000)]);
+      const since = (await syncClient.pull(pagesRequest)).value.checkpoint;
+      const result = await syncClient.push({ ...pagesRequest, since, records: [page] });
+      expect(result.value.checkpoint).toBeUndefined();
+    });
+
     it('gives an unchanged pushed record a new revision', async () => {
       const { syncClient, pagesRequest, pushRecords } = await signIn();
       const page = buildPage();

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createHttpClients, type ServerClients } from '../../../src/adapters/http/http-clients';
+import { createHttpClients } from '../../../src/adapters/http/http-clients';
 import type { Credentials } from '../../../src/domain/account/protocol';
 import type { CollectionName, RecordOf } from '../../../src/domain/records/collections';
 import type { Stored } from '../../../src/domain/records/record';
 import { MAX_BATCH_ROWS } from '../../../src/domain/sync/limits';
 import type { RequestResult } from '../../../src/ports/request-result';
+import type { ServerClients } from '../../../src/ports/services';
 import { createFakeTokenStore } from '../stand-ins/fake-token-store';
 
 interface Mailbox {

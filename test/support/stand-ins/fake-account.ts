@@ -35,9 +35,13 @@ export class FakeAccount {
     };
   }
 
-  pushRecords<C extends CollectionName>(collection: C, records: Stored<RecordOf<C>>[]): PushReply {
+  pushRecords<C extends CollectionName>(
+    collection: C,
+    records: Stored<RecordOf<C>>[],
+    since?: number,
+  ): PushReply {
     const collectionRows = this.rows.filter((row) => row.collection === collection);
-    const { jsonById, addedBytes, refusals } = planPush({
+    const { jsonById, addedBytes, hasAlteredRows, refusals } = planPush({
       collection,
       rows: records.map((record) => toWireRow(collection, record)),
       storedJsonById: new Map(collectionRows.map(({ id, json }) => [id, json])),
@@ -56,7 +60,10 @@ export class FakeAccount {
     ];
     this.freeBytes -= addedBytes;
     if (jsonById.size > 0) this.marks = [...this.marks, crypto.randomUUID()];
-    return { refusals, mark: this.marks.at(-1) ?? null };
+    const isUpToDate = since !== undefined && collectionRows.every(({ revision }) => revision <= since);
+    const canSkipPull = isUpToDate && !hasAlteredRows && jsonById.size > 0;
+    const checkpoint = canSkipPull ? this.rows.at(-1)?.revision : undefined;
+    return { refusals, mark: this.marks.at(-1) ?? null, checkpoint };
   }
 
   /** Returns a function that restores the rows and marks as they are now. */

@@ -54,8 +54,8 @@ export function createFakeClients(server = new FakeServer()) {
   const syncClient: SyncClient = {
     pull: ({ collection, since, limit, ...scope }) =>
       sendAuthorized(scope, (account) => account.pullRecords(collection, since, limit)),
-    push: ({ collection, records, ...scope }) =>
-      sendAuthorized(scope, (account) => account.pushRecords(collection, records)),
+    push: ({ collection, records, since, ...scope }) =>
+      sendAuthorized(scope, (account) => account.pushRecords(collection, records, since)),
     async deleteAccount() {
       if (!session) return { kind: 'signedOut' };
       const { userId, email } = session;
