@@ -10,6 +10,7 @@ import { createDocumentSchema, type RecordCollection } from './record-document';
 import { createRecordReader, type RecordReader } from './record-reader';
 import { createRecordWriter, type RecordWriter } from './record-writer';
 import { createRowStorage } from './storage/row-storage';
+import { createSyncStateStore, type SyncStateStore } from './sync/sync-state';
 
 export type Table<T extends BaseRecord> = RecordReader<T> &
   RecordWriter<T> & { collection: RecordCollection<T> };
@@ -23,6 +24,7 @@ export interface Database extends CachedTables {
   photos: Table<RecordOf<'photos'>>;
   /** How many stored records could not be read so far. They stay in storage untouched. */
   damagedRecordCount: BehaviorSubject<number>;
+  syncState: SyncStateStore;
   close(): Promise<void>;
 }
 
@@ -78,6 +80,7 @@ export async function openDatabase(
     pages: addCache(createTable(rxDatabase.pages), comparePages),
     photos: createTable(rxDatabase.photos),
     damagedRecordCount,
+    syncState: createSyncStateStore(rowStore, persistence.createId),
     async close() {
       await rxDatabase.close();
       await rowStore.close();

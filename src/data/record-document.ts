@@ -8,6 +8,8 @@ export interface RecordDocument<T extends BaseRecord = BaseRecord> {
   /** A page's `tastedAt`; empty for deleted pages and for other records. */
   sortKey: string;
   record: Stored<T>;
+  /** The sync epoch in which the server sent exactly this record. Any local write removes it. */
+  pullEpoch?: string;
 }
 
 export type RecordCollection<T extends BaseRecord = BaseRecord> = RxCollection<RecordDocument<T>>;
@@ -26,6 +28,7 @@ export function createDocumentSchema(collectionName: CollectionName): RxJsonSche
       id: { type: 'string', maxLength: 64 },
       sortKey: { type: 'string', maxLength: 16 },
       record: { type: 'object' },
+      pullEpoch: { type: 'string' },
     },
     required: ['id', 'sortKey', 'record'],
     indexes: collectionName === 'pages' ? ['sortKey'] : [],

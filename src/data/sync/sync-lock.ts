@@ -1,0 +1,10 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
+const queuesByDatabaseName = new Map<string, LimitFunction>();
+
+/** Runs `operation` after every earlier one for `databaseName`, including those of an engine since replaced. */
+export function runWithSyncLock(databaseName: string, operation: () => Promise<void>): Promise<void> {
+  const enqueue = queuesByDatabaseName.get(databaseName) ?? pLimit(1);
+  queuesByDatabaseName.set(databaseName, enqueue);
+  return enqueue(operation);
+}

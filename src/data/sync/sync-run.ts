@@ -1,0 +1,105 @@
+import { dequal as isDeepEqual } from 'dequal/lite';
+import type { CollectionName, RecordOf } from '../../domain/records/collections';
+import type { Stored } from '../../domain/records/record';
+import type { PushReply } from '../../domain/sync/protocol';
+import { getBatchSize } from '../../domain/sync/retry-policy';
+import type { RequestFailure, RequestResult } from '../../ports/request-result';
+import type { PulledBatch, PullRequest, SyncClient } from '../../ports/sync-client';
+import type { Database } from '../database';
+import type { DeviceStore } from '../device-store';
+import { UNFINISHED_IMPORT_ID } from '../sync-hold';
+import { getProgress, type CollectionProgress, type SyncState } from './sync-state';
+
+export type InterruptionReason = RequestFailure['kind'] | 'heldByImport' | 'cancelled';
+
+/** An expected end to a run. Its progress is stored, and the next run continues from there. */
+export class SyncInterruption extends Error {
+  override name = 'SyncInterruption';
+
+  constructor(readonly reason: InterruptionReason) {
+    super(`Sync was interrupted with reason ${reason}`);
+  }
+}
+
+interface SyncRunOptions {
+  deviceStore: DeviceStore;
+  syncClient: SyncClient;
+  userId: string;
+  timeoutCount: number;
+  signal: AbortSignal;
+}
+
+/** The requests and stored state of one sync. It must be used only while the sync lock is held. */
+export class SyncRun {
+  /** Set when a tombstone is pushed, which frees storage on the server. */
+  hasPushedTombstone = false;
+  private hasReceivedReply = false;
+
+  constructor(
+    readonly database: Database,
+    public state: SyncState,
+    private readonly options: SyncRunOptions,
+  ) {}
+
+  getProgress(collection: CollectionName): CollectionProgress {
+    return getProgress(this.state, collection);
+  }
+
+  getBatchSize(collection: CollectionName): number {
+    return getBatchSize(collection, this.options.timeoutCount);
+  }
+
+  /** Whether a reply in this run has shown that nothing was pushed since `collection` was last pulled. */
+  isUpToDate(collection: CollectionName): boolean {
+    return this.hasReceivedReply && this.getProgress(collection).pullMark === this.state.mark;
+  }
+
+  async saveState(changes: Partial<SyncState>): Promise<void> {
+    const state = { ...this.state, ...changes };
+    if (isDeepEqual(state, this.state)) return;
+    await this.database.syncState.write(state);
+    this.state = state;
+  }
+
+  saveProgress(
+    collection: CollectionName,
+    changes: Partial<CollectionProgress>,
+    mark: string | null = this.state.mark,
+  ): Promise<void> {
+    const progress = {
+      ...this.state.progress,
+      [collection]: { ...this.getProgress(collection), ...changes },
+    };
+    return this.saveState({ progress, mark });
+  }
+
+  pullBatch<C extends CollectionName>(
+    collection: C,
+    since: number,
+    mark: string | null = this.state.mark,
+  ): Promise<PulledBatch<C>> {
+    const request = { ...this.getScope(collection), since, mark, limit: this.getBatchSize(collection) };
+    return this.sendRequest(() => this.options.syncClient.pull(request));
+  }
+
+  pushBatch<C extends CollectionName>(collection: C, records: Stored<RecordOf<C>>[]): Promise<PushReply> {
+    return this.sendRequest(() => this.options.syncClient.push({ ...this.getScope(collection), records }));
+  }
+
+  private getScope<C extends CollectionName>(collection: C): Omit<PullRequest<C>, 'limit'> {
+    const since = this.getProgress(collection).pullCheckpoint;
+    return { userId: this.options.userId, collection, mark: this.state.mark, since };
+  }
+
+  private async sendRequest<T>(send: () => Promise<RequestResult<T>>): Promise<T> {
+    const { deviceStore, signal } = this.options;
+    if (signal.aborted) throw new SyncInterruption('cancelled');
+    // Checked for each request, because an import can begin during a run.
+    if (deviceStore.get(UNFINISHED_IMPORT_ID) !== null) throw new SyncInterruption('heldByImport');
+    const result = await send();
+    if (signal.aborted) throw new SyncInterruption('cancelled');
+    if (result.kind !== 'ok') throw new SyncInterruption(result.kind);
+    this.hasReceivedReply = true;
+    return result.value;
+  }
+}
