@@ -1,19 +1,30 @@
 import type { ReactElement } from 'react';
 import { useEraseDevice } from '../data/hooks/app-context';
 import { useAction } from '../data/hooks/use-action';
-import { ConfirmSheet } from '../ui/overlays/confirm-sheet';
+import { useUnsyncedCount } from '../data/sync/sync-hooks';
+import { formatCount } from '../domain/text/format-text';
+import { Sheet } from '../ui/overlays/sheet';
+import { Button } from '../ui/primitives/button';
+import { Notice } from '../ui/primitives/notice';
+import { Text } from '../ui/primitives/text';
 
 export function EraseDeviceSheet({ onCancel }: { onCancel: () => void }): ReactElement {
   const erase = useAction('Erase device', useEraseDevice());
+  const unsyncedCount = useUnsyncedCount() ?? 0;
   return (
-    <ConfirmSheet
-      isDestructive
-      title="Delete all data here?"
-      message="Every page, tin, pipe, draft and setting on this device will be erased. Whatever is not synced or backed up is lost for good."
-      confirmLabel="Delete everything"
-      error={erase.error}
-      onConfirm={erase.run}
-      onCancel={onCancel}
-    />
+    <Sheet title="Delete all data here?" closeLabel="Cancel" onClose={onCancel}>
+      <Text color="ink2">
+        Every page, tin, pipe, draft and setting on this device will be erased. Whatever is not synced or
+        backed up is lost for good.
+      </Text>
+      {unsyncedCount > 0 && (
+        <Notice
+          isError
+          message={`${formatCount(unsyncedCount, 'change has', 'changes have')} not been synced and will be lost.`}
+        />
+      )}
+      <Notice isError message={erase.error} />
+      <Button variant="danger" label="Delete everything" onPress={erase.run} />
+    </Sheet>
   );
 }

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../data/hooks/app-context';
+import { useAction } from '../../data/hooks/use-action';
+import { useUnsyncedCount } from '../../data/sync/sync-hooks';
+import { formatCount } from '../../domain/text/format-text';
+import { Sheet } from '../../ui/overlays/sheet';
+import { Button } from '../../ui/primitives/button';
+import { Notice } from '../../ui/primitives/notice';
+import { Text } from '../../ui/primitives/text';
+import { EraseDeviceSheet } from '../../widgets/erase-device-sheet';
+
+export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactElement {
+  const { server } = useServices();
+  const unsyncedCount = useUnsyncedCount() ?? 0;
+  const [isErasing, setIsErasing] = useState(false);
+  const signOut = useAction('Sign out', async () => {
+    const result = await server?.authClient.signOut();
+    if (result?.kind !== 'ok') throw new Error(`Sign-out failed with result ${result?.kind}`);
+  });
+
+  if (isErasing) return <EraseDeviceSheet onCancel={onCancel} />;
+  return (
+    <Sheet title="Sign out?" closeLabel="Cancel" onClose={onCancel}>
+      <Text color="ink2">
+        Your journal stays on this device and stops syncing. If others use this device, you can delete it from
+        here too. Your account keeps its copy.
+      </Text>
+      {unsyncedCount > 0 && (
+        <Notice
+          message={`${formatCount(unsyncedCount, 'change')} will not reach your account until you sign in again.`}
+        />
+      )}
+      <Notice isError message={signOut.error} />
+      <Button label="Sign out" onPress={signOut.run} />
+      <Button
+        variant="danger"
+        label="Sign out and delete from this device"
+        onPress={() => setIsErasing(true)}
+      />
+    </Sheet>
+  );
+}
