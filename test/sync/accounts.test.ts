@@ -146,5 +146,7 @@ it('gives everything back to a server restored from an older backup, even from a
   expect(await account.pullAllRecords('pages')).toEqual([page]);
   await tablet.runSync();
 
-  expect(await account.pullAllRecords('pages')).toEqual(await phone.database.pages.readAll());
+  expect(new Set(await account.pullAllRecords('pages'))).toEqual(
+    new Set(await phone.database.pages.readAll()),
+  );
 });

@@ -9,6 +9,7 @@ import { formatBlendName } from '../../domain/catalog/blend-name';
 import { getPipeName } from '../../domain/rack/pipe-name';
 import type { CollectionName } from '../../domain/records/collections';
 import { isTombstone, type BaseRecord, type Stored } from '../../domain/records/record';
+import type { Pipe } from '../../domain/records/schemas';
 import { joinDetails } from '../../domain/text/format-text';
 import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
@@ -60,7 +61,7 @@ function useRecordName({ collection, id }: RefusedRecord): string {
     case 'pipes':
       return getRecordName(pipes.byId.get(id), getPipeName);
     case 'photos':
-      return getRecordName(
+      return getRecordName<Pipe>(
         pipes.active.find(({ photoId }) => photoId === id),
         getPipeName,
       );

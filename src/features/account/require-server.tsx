@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useServices } from '../../data/hooks/app-context';
 import type { SyncEngine } from '../../data/sync/sync-engine';
 import { useSyncEngine } from '../../data/sync/sync-hooks';
@@ -12,7 +12,7 @@ export interface ServerScreenProps {
 }
 
 /** Wraps a screen that needs a server, since a link can open it in a build that has none. */
-export function requireServer(ServerScreen: ComponentType<ServerScreenProps>): ComponentType<object> {
+export function requireServer(ServerScreen: ComponentType<ServerScreenProps>): () => ReactElement {
   return function ServerGuard() {
     const { server } = useServices();
     const engine = useSyncEngine();
