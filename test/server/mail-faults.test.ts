@@ -19,11 +19,17 @@ async function startListener(options) {
   return listener;
 }
 
-it.each([
-  ['down', (socket) => socket.resetAndDestroy()],
-  ['silent', () => undefined],
-])('answers 503 when SMTP is %s', async (_, handleConnection) => {
-  const server = await startServerWithSmtpFault(handleConnection);
+it('answers 503 when SMTP is down', async () => {
+  const server = await startServerWithSmtpFault((socket) => socket.resetAndDestroy());
+  expect(await requestCode(server)).toMatchObject({ status: 503, body: { code: 'mailUnavailable' } });
+});
+
+it('answers 503 when SMTP is silent for 8 seconds', async () => {
+  const server = await startServerWithSmtpFault(() => {
+    vi.advanceTimersByTime(8000);
+    vi.useRealTimers();
+  });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldClearNativeTimers: true });
   expect(await requestCode(server)).toMatchObject({ status: 503, body: { code: 'mailUnavailable' } });
 });
 

@@ -12,6 +12,7 @@ export async function startSmtpListener(options: SMTPServerOptions = {}) {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onData(stream, session, callback) {
       readText(stream).then((source) => {
