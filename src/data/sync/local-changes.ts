@@ -7,7 +7,7 @@ import {
   type RecordOf,
 } from '../../domain/records/collections';
 import type { Stored } from '../../domain/records/record';
-import { getBatchSize } from '../../domain/sync/retry-policy';
+import { getFullBatchSize } from '../../domain/sync/retry-policy';
 import type { Database } from '../database';
 import type { RecordCollection, RecordDocument } from '../record-document';
 import { getProgress } from './sync-state';
@@ -55,7 +55,7 @@ export async function countUnsyncedRecords(database: Database): Promise<number |
   for (const collection of COLLECTION_NAMES) {
     const { pushCheckpoint, refusals } = getProgress(state, collection);
     const ids = new Set(refusals.map(({ id }) => id));
-    const range = { epoch: state.epoch, since: pushCheckpoint, limit: getBatchSize(collection, 0) };
+    const range = { epoch: state.epoch, since: pushCheckpoint, limit: getFullBatchSize(collection) };
     let batch: ChangeBatch;
     do {
       batch = await readLocalChanges(database, collection, range);

@@ -1,5 +1,6 @@
 import { BehaviorSubject } from 'rxjs';
 import type { Session } from '../../domain/account/protocol';
+import { BatchSizer } from '../../domain/sync/retry-policy';
 import type { Persistence } from '../../ports/persistence';
 import type { ServerClients } from '../../ports/services';
 import type { Database } from '../database';
@@ -32,7 +33,7 @@ export class SyncEngine {
   readonly status = new BehaviorSubject(INITIAL_STATUS);
   private abortController = new AbortController();
   private queuedRun: Promise<void> | null = null;
-  private timeoutCount = 0;
+  private readonly batchSizer = new BatchSizer();
   /** True at launch, since the app or the server may have been updated. */
   private shouldRetrySkipped = true;
 
@@ -105,13 +106,12 @@ export class SyncEngine {
       deviceStore,
       syncClient: server.syncClient,
       userId,
-      timeoutCount: this.timeoutCount,
+      batchSizer: this.batchSizer,
       signal,
     };
     const run = new SyncRun(database, state, options);
     const { shouldRetrySkipped } = this;
     await this.syncWithRestoreRecovery(run, shouldRetrySkipped);
-    this.timeoutCount = 0;
     if (shouldRetrySkipped) this.shouldRetrySkipped = false;
     this.updateStatus({ ...summarizeState(run.state), phase: 'synced' }, signal);
   }
@@ -131,7 +131,6 @@ export class SyncEngine {
     // A cancelled run may fail on the closed database, which is no fault.
     if (signal.aborted) return;
     if (error instanceof SyncInterruption) {
-      if (error.reason === 'timeout') this.timeoutCount += 1;
       this.updateStatus({ phase: PHASE_BY_REASON[error.reason] ?? 'serverError' }, signal);
     } else {
       logError(this.dependencies.deviceStore, 'Sync', error);

@@ -2,7 +2,7 @@ import { dequal as isDeepEqual } from 'dequal/lite';
 import type { CollectionName, RecordOf } from '../../domain/records/collections';
 import type { Stored } from '../../domain/records/record';
 import type { PushReply } from '../../domain/sync/protocol';
-import { getBatchSize } from '../../domain/sync/retry-policy';
+import type { BatchSizer } from '../../domain/sync/retry-policy';
 import type { RequestFailure, RequestResult } from '../../ports/request-result';
 import type { PulledBatch, PullRequest, SyncClient } from '../../ports/sync-client';
 import type { Database } from '../database';
@@ -25,7 +25,7 @@ interface SyncRunOptions {
   deviceStore: DeviceStore;
   syncClient: SyncClient;
   userId: string;
-  timeoutCount: number;
+  batchSizer: BatchSizer;
   signal: AbortSignal;
 }
 
@@ -46,7 +46,7 @@ export class SyncRun {
   }
 
   getBatchSize(collection: CollectionName): number {
-    return getBatchSize(collection, this.options.timeoutCount);
+    return this.options.batchSizer.getBatchSize(collection);
   }
 
   /** Whether a reply in this run has shown that nothing was pushed since `collection` was last pulled. */
@@ -92,13 +92,15 @@ export class SyncRun {
   }
 
   private async sendRequest<T>(send: () => Promise<RequestResult<T>>): Promise<T> {
-    const { deviceStore, signal } = this.options;
+    const { deviceStore, batchSizer, signal } = this.options;
     if (signal.aborted) throw new SyncInterruption('cancelled');
     // Checked for each request, because an import can begin during a run.
     if (deviceStore.get(UNFINISHED_IMPORT_ID) !== null) throw new SyncInterruption('heldByImport');
     const result = await send();
     if (signal.aborted) throw new SyncInterruption('cancelled');
+    if (result.kind === 'timeout') batchSizer.recordTimeout();
     if (result.kind !== 'ok') throw new SyncInterruption(result.kind);
+    batchSizer.recordReply();
     this.hasReceivedReply = true;
     return result.value;
   }

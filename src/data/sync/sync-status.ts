@@ -50,6 +50,11 @@ export function isFailurePhase(phase: SyncPhase): boolean {
   return FAILURE_PHASES.some((failurePhase) => failurePhase === phase);
 }
 
+/** Whether sync waits for the collector to sign in again or to make a choice. */
+export function isStoppedPhase(phase: SyncPhase): boolean {
+  return phase === 'signInRequired' || phase === 'differentAccount';
+}
+
 export function summarizeState(state: SyncState): StateSummary {
   return {
     owner: state.owner,

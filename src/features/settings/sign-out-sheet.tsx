@@ -27,7 +27,7 @@ export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactEleme
       </Text>
       {unsyncedCount > 0 && (
         <Notice
-          message={`${formatCount(unsyncedCount, 'change')} will not reach your account until you sign in again.`}
+          message={`${formatCount(unsyncedCount, 'change has', 'changes have')} not reached your account yet.`}
         />
       )}
       <Notice isError message={signOut.error} />

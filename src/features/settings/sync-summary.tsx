@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { SyncEngine } from '../../data/sync/sync-engine';
 import { useUnsyncedCount } from '../../data/sync/sync-hooks';
-import type { SyncPhase, SyncStatus } from '../../data/sync/sync-status';
+import { isStoppedPhase, type SyncPhase, type SyncStatus } from '../../data/sync/sync-status';
 import { usePreferences } from '../../data/hooks/use-preferences';
 import { toWallClockTime } from '../../domain/dates/calendar-date';
 import { formatDateTime } from '../../domain/dates/format-date';
@@ -14,7 +15,7 @@ import { useSyncAlert } from '../../widgets/use-sync-alert';
 
 const MESSAGE_BY_PHASE: Partial<Record<SyncPhase, string>> = {
   unreachable:
-    'The sync server cannot be reached. Your changes are safe on this device, and will be sent when it can.',
+    'The sync server cannot be reached. Your changes are safe on this device, and will be sent once it answers.',
   serverError:
     'The sync server is having trouble. Your changes are safe on this device, and will be sent when it recovers.',
   deviceError:
@@ -34,30 +35,26 @@ export function SyncSummary({ engine, status }: { engine: SyncEngine; status: Sy
   const { locale } = usePreferences();
   const alert = useSyncAlert(status);
   const isSyncing = phase === 'syncing';
-  const isStopped = phase === 'signInRequired' || phase === 'differentAccount';
   const lastSync =
     lastSyncedAt === null || phase === 'differentAccount'
       ? 'Not synced yet'
       : `Last synced ${formatDateTime(toWallClockTime(new Date(lastSyncedAt)), locale)}`;
   return (
     <Stack>
-      <Row gap="md">
-        <Fill>
-          <Text variant="prose">{session?.email}</Text>
-          <Text variant="meta" color="ink2">
-            {isSyncing ? 'Syncing…' : lastSync}
-          </Text>
-          {!isSyncing && <WaitingChanges refusedCount={refusedRecords.length} />}
-        </Fill>
-        {!isStopped && (
-          <Button
-            isCompact
-            variant="outline"
-            label="Sync now"
-            onPress={() => void engine.requestFullSync()}
-          />
-        )}
-      </Row>
+      <View>
+        <Text variant="prose">{session?.email}</Text>
+        <Row gap="md">
+          <Fill>
+            <Text variant="meta" color="ink2">
+              {isSyncing ? 'Syncing…' : lastSync}
+            </Text>
+            {!isSyncing && <WaitingChanges refusedCount={refusedRecords.length} />}
+          </Fill>
+          {!isStoppedPhase(phase) && (
+            <Button variant="plain" label="Sync now" onPress={() => void engine.requestFullSync()} />
+          )}
+        </Row>
+      </View>
       <Notice message={MESSAGE_BY_PHASE[phase]} />
       {alert && <Notice {...alert} />}
     </Stack>
