@@ -18,7 +18,7 @@ export interface SplitRequest {
 
 type Portion = Pick<CellarItem, 'grams' | 'cost' | 'value'>;
 
-export interface SplitPlan {
+interface SplitPlan {
   /** The changes to the original item, which keeps its id and therefore its pages. */
   original: Portion & Pick<CellarItem, 'container'>;
   newJars: RecordInput<CellarItem>[];

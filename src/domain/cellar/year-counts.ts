@@ -24,8 +24,11 @@ export function countItemsByYear(items: readonly CellarItem[], today: CalendarDa
 
   const firstYear = Math.min(...years, currentYear - MIN_YEAR_COUNT + 1);
   return Array.from({ length: currentYear - firstYear + 1 }, (_, index) => {
-    const yearItems = itemsByYear.get(firstYear + index) ?? [];
-    const agedItems = yearItems.filter((item) => hasOneYearBadge(item, today));
-    return { year: firstYear + index, itemCount: yearItems.length, agedCount: agedItems.length };
+    const year = firstYear + index;
+    const yearItems = itemsByYear.get(year) ?? [];
+    // Any date before last year is over 365 days old, so those items need no date arithmetic.
+    const agedItems =
+      year < currentYear - 1 ? yearItems : yearItems.filter((item) => hasOneYearBadge(item, today));
+    return { year, itemCount: yearItems.length, agedCount: agedItems.length };
   });
 }

@@ -85,14 +85,16 @@ export function TotalsHeader({ ledger, children }: { ledger: Ledger; children?: 
           label={isHistory ? 'Total cost' : 'Total value'}
           amounts={items.length === 0 ? [{ minorUnits: 0, currency }] : amounts}
         />
-        <QuantityTotal
-          label="Weight"
-          value={isWeightUnknown ? '–' : formatWeight(totals.grams, weightSystem, locale)}
-        />
-        <QuantityTotal
-          label={items.every((item) => item.container === 'tin') ? 'Tins' : 'Items'}
-          value={formatNumber(items.length, locale)}
-        />
+        <View style={styles.quantities}>
+          <QuantityTotal
+            label="Weight"
+            value={isWeightUnknown ? '–' : formatWeight(totals.grams, weightSystem, locale)}
+          />
+          <QuantityTotal
+            label={items.every((item) => item.container === 'tin') ? 'Tins' : 'Items'}
+            value={formatNumber(items.length, locale)}
+          />
+        </View>
       </View>
       {amounts.length > 1 && (
         <Text aria-hidden variant="subtitle" style={styles.otherAmounts}>
@@ -119,11 +121,19 @@ const styles = StyleSheet.create({
   money: { flexGrow: 1 },
   mainAmount: { lineHeight: TEXT_STYLES.hero.lineHeight },
   otherAmounts: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
+  quantities: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignContent: 'stretch',
+    columnGap: SPACING.lg,
+    marginLeft: 'auto',
+  },
   quantity: {
     minWidth: 40,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    paddingBottom: 6,
+    paddingBottom: SPACING.sm,
   },
   details: { paddingVertical: SPACING.sm },
 });
