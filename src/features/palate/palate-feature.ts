@@ -1,3 +1,14 @@
 import type { Feature } from '../../widgets/navigation/feature';
+import { FamilyScreen } from './family-screen';
 
-export const palateFeature: Feature = { screens: {} };
+declare global {
+  interface StackParams {
+    FlavorFamily: { familyId: string };
+  }
+}
+
+export const palateFeature: Feature = {
+  screens: {
+    FlavorFamily: { path: 'palate/:familyId', title: 'Flavor family', component: FamilyScreen },
+  },
+};

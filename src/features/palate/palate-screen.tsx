@@ -1,13 +1,63 @@
-import type { ReactElement } from 'react';
-import { Column, Screen } from '../../ui/layout/screen';
-import { TabHeader } from '../../ui/layout/tab-header';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FlavorFamily } from '../../domain/flavors/flavor-wheels';
+import type { CandidateFilter } from '../../domain/palate/candidates';
+import { findEmptyPalateReason } from '../../domain/palate/palate';
+import { Screen, ScrollColumn } from '../../ui/layout/screen';
+import { SplitView } from '../../ui/layout/split-view';
+import { useIsWide } from '../../ui/layout/use-is-wide';
+import { Button } from '../../ui/primitives/button';
+import { SPACING } from '../../ui/theme/tokens';
+import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
+import { EmptyPalate } from './empty-palate';
+import { FamilyDetail } from './family-detail';
+import { PalateOverview } from './palate-overview';
+import { RecommendationsSection } from './recommendations-section';
+import { usePalate } from './use-palate';
 
 export function PalateScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const palate = usePalate();
+  const [filter, setFilter] = useState<CandidateFilter>({ style: null, scope: 'all' });
+  const [selectedFamily, setSelectedFamily] = useState<FlavorFamily | null>(null);
+
+  const emptyReason = findEmptyPalateReason(palate);
+  if (emptyReason) return <EmptyPalate reason={emptyReason} />;
+
+  const openFamily = (family: FlavorFamily): void =>
+    isWide ? setSelectedFamily(family) : navigation.navigate('FlavorFamily', { familyId: family.id });
+  const recommendations = <RecommendationsSection palate={palate} filter={filter} onChange={setFilter} />;
+  const overview = (
+    <ScrollColumn contentContainerStyle={styles.overview}>
+      <PalateOverview palate={palate} selectedFamily={isWide ? selectedFamily : null} onSelect={openFamily} />
+      {!isWide && recommendations}
+    </ScrollColumn>
+  );
+  const detail = selectedFamily ? (
+    <ScrollColumn key={selectedFamily.id}>
+      <Button
+        variant="plain"
+        icon={ChevronLeft}
+        label="Recommendations"
+        onPress={() => setSelectedFamily(null)}
+        style={styles.backButton}
+      />
+      <FamilyDetail palate={palate} family={selectedFamily} />
+    </ScrollColumn>
+  ) : (
+    <ScrollColumn contentContainerStyle={styles.recommendations}>{recommendations}</ScrollColumn>
+  );
   return (
     <Screen isTab>
-      <Column>
-        <TabHeader title="Palate"></TabHeader>
-      </Column>
+      <SplitView list={overview} detail={detail} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { paddingTop: 0 },
+  recommendations: { maxWidth: 960, paddingTop: SPACING.gutter, paddingHorizontal: SPACING.xl },
+  backButton: { alignSelf: 'flex-start', marginTop: SPACING.md, marginLeft: -6 },
+});

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { G, Line } from 'react-native-svg';
 import type { BlendName } from '../../domain/catalog/blend-facts';
 import { formatBlendName } from '../../domain/catalog/blend-name';
-import { FAMILIES, getFamilyIntensity, type Flavors, type WheelId } from '../../domain/flavors/flavor-wheels';
+import { getWheelIntensities, type Flavors } from '../../domain/flavors/flavor-wheels';
 import { buildPageZoneLines } from '../../domain/journal/machine-readable-zone';
-import { parseStampCode } from '../../domain/journal/stamp';
+import { hasFlavors } from '../../domain/palate/palate';
 import type { Page, Signature } from '../../domain/records/schemas';
 import { GuillocheRosetteGraphic } from '../drawings/guilloche';
 import { LabelledWheelGraphic } from '../drawings/labelled-wheel';
 import { SignatureGraphic } from '../drawings/signature-image';
-import { StampGraphic } from '../drawings/stamp';
+import { StampGraphic, type StampFacts } from '../drawings/stamp';
 import { fitText, toSingleLine, wrapText, type TextSizes } from '../drawings/text-layout';
 import { useTheme } from '../theme/theme-context';
 import { CONTENT, ImageFrame, Perforation, ZONE_LINE_LENGTH, type ShareImageProps } from './image-frame';
@@ -31,30 +31,29 @@ const BODY_NOTES_SIZES: TextSizes = [
 interface PageImageProps extends ShareImageProps {
   page: Page;
   blendName: BlendName;
-  /** For example, "Volume III". */
-  volumeLabel: string;
+  stampFacts: StampFacts;
+  /** For example, "Volume III · Page 14". */
+  pageLabel: string;
   signature: Signature | null;
   /** The text to show. `page.notes` is never read, so null keeps the notes private. */
   notes: string | null;
 }
 
 function BodyWheels({ flavors, centerY }: { flavors: Flavors; centerY: number }): ReactElement {
-  const getIntensities = (wheel: WheelId): number[] =>
-    FAMILIES[wheel].map((family) => getFamilyIntensity(family, flavors));
   const sharedProps = { y: centerY, fontSize: 11.5 };
   return (
     <G>
       <LabelledWheelGraphic
         {...sharedProps}
         wheel="aroma"
-        intensities={getIntensities('aroma')}
+        intensities={getWheelIntensities('aroma', flavors)}
         x={157}
         size={152}
       />
       <LabelledWheelGraphic
         {...sharedProps}
         wheel="tasteFeel"
-        intensities={getIntensities('tasteFeel')}
+        intensities={getWheelIntensities('tasteFeel', flavors)}
         x={386}
         size={108}
       />
@@ -92,37 +91,28 @@ function Footer({ notes, signature }: { notes: string; signature: Signature | nu
 export function PageImage({
   page,
   blendName,
-  volumeLabel,
+  stampFacts,
+  pageLabel,
   signature,
   notes,
   ...frameProps
 }: PageImageProps): ReactElement {
   const notesText = toSingleLine(notes ?? '');
-  const hasFlavors = Object.values(page.flavors).some((intensity) => intensity > 0);
-  const hasWheels = hasFlavors || notesText === '';
+  const hasWheels = hasFlavors(page) || notesText === '';
   const footerNotes = hasWheels ? notesText : '';
   const hasFooter = footerNotes !== '' || signature !== null;
   const bodyCenterY = (BODY_TOP + (hasFooter ? FOOTER_TOP : FOOTER_BOTTOM)) / 2;
-  const { stampCode, country, tastedAt } = page;
 
   return (
     <ImageFrame
       {...frameProps}
-      label={`Share image of ${formatBlendName(blendName)}, stamp ${stampCode}`}
+      label={`Share image of ${formatBlendName(blendName)}, stamp ${page.stampCode}`}
       paperTop={14}
       zoneLines={buildPageZoneLines({ page, blendName }, ZONE_LINE_LENGTH)}
     >
       <GuillocheRosetteGraphic {...STAMP_CENTER} size={236} />
-      <StampGraphic
-        facts={{ code: stampCode, house: blendName.house, country, tastedAt }}
-        {...STAMP_CENTER}
-        size={166}
-      />
-      <LabelText
-        text={`${volumeLabel} · Page ${parseStampCode(stampCode).sequence}`}
-        x={CONTENT.left}
-        y={44}
-      />
+      <StampGraphic facts={stampFacts} {...STAMP_CENTER} size={166} />
+      <LabelText text={pageLabel} x={CONTENT.left} y={44} />
       <PageImageHeading page={page} blendName={blendName} />
       <Perforation y={BODY_TOP} />
       {hasWheels ? (

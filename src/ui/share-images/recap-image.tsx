@@ -1,13 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { G, Line, Rect } from 'react-native-svg';
+import type { BlendName } from '../../domain/catalog/blend-facts';
+import { formatBlendName } from '../../domain/catalog/blend-name';
 import { buildRecapZoneLines } from '../../domain/journal/machine-readable-zone';
+import { sortByScore, type FamilyScore } from '../../domain/palate/palate';
+import type { Recap } from '../../domain/passport/recap';
 import type { Signature } from '../../domain/records/schemas';
 import { formatCount } from '../../domain/text/format-text';
-import { BarChartGraphic, type FamilyBarValue } from '../drawings/bar-chart';
+import { BarChartGraphic } from '../drawings/bar-chart';
 import { GuillocheRosetteGraphic } from '../drawings/guilloche';
 import { SignatureGraphic } from '../drawings/signature-image';
 import { StampGraphic, type StampFacts } from '../drawings/stamp';
-import { wrapText } from '../drawings/text-layout';
+import { measureText, wrapText } from '../drawings/text-layout';
 import { LIGHT_THEME } from '../theme/themes';
 import { FONTS } from '../theme/tokens';
 import { CONTENT, ImageFrame, Perforation, ZONE_LINE_LENGTH, type ShareImageProps } from './image-frame';
@@ -22,6 +26,7 @@ const PALATE_COLUMN = { x: CONTENT.left, width: 232 };
 const RATED_COLUMN = { x: 304, width: 194 };
 const MAX_BAR_COUNT = 5;
 const MAX_NAME_LINES = 2;
+const NAME_FONT_SIZE = 18;
 const COUNT_COLUMNS = [
   { key: 'leaves', singular: 'Leaf', plural: 'Leaves', x: 358 },
   { key: 'houses', singular: 'House', plural: 'Houses', x: 428 },
@@ -32,15 +37,15 @@ interface HeaderProps {
   year: number;
   /** For example, "Volume III". */
   volumeLabel: string;
-  counts: { leaves: number; houses: number; origins: number };
+  counts: Recap['counts'];
 }
 
 interface RecapImageProps extends HeaderProps, ShareImageProps {
   /** One for every page of the volume, in order of preference. */
   stamps: readonly StampFacts[];
-  palateBars: readonly FamilyBarValue[];
-  /** Blend names, from the highest rating down. */
-  highestRatedNames: readonly string[];
+  aromaScores: readonly FamilyScore[];
+  /** From the highest rating down. */
+  highestRatedBlends: readonly BlendName[];
   signature: Signature | null;
 }
 
@@ -120,16 +125,26 @@ function EmptyColumnText({ text, x }: { text: string; x: number }): ReactElement
   );
 }
 
-function PalateBars({ bars }: { bars: readonly FamilyBarValue[] }): ReactElement {
-  const scoredBars = bars.filter(({ value }) => value > 0).sort((left, right) => right.value - left.value);
-  if (scoredBars.length === 0) return <EmptyColumnText text="No flavor stood out" x={PALATE_COLUMN.x} />;
-  return <BarChartGraphic bars={scoredBars.slice(0, MAX_BAR_COUNT)} {...PALATE_COLUMN} y={461} />;
+function PalateBars({ scores }: { scores: readonly FamilyScore[] }): ReactElement {
+  const bars = sortByScore(scores).filter(({ score }) => score > 0);
+  if (bars.length === 0) return <EmptyColumnText text="No flavor stood out" x={PALATE_COLUMN.x} />;
+  return <BarChartGraphic bars={bars.slice(0, MAX_BAR_COUNT)} {...PALATE_COLUMN} y={461} />;
+}
+
+/** Leaves out the house when house and name do not fit on one line. */
+function fitBlendName(blendName: BlendName): string {
+  const fullName = formatBlendName(blendName);
+  return measureText(fullName) * NAME_FONT_SIZE <= RATED_COLUMN.width ? fullName : blendName.name;
 }
 
 function HighestRatedNames({ names }: { names: readonly string[] }): ReactElement {
   const { x, width } = RATED_COLUMN;
   if (names.length === 0) return <EmptyColumnText text="No rated pages" x={x} />;
-  const wrapOptions = { fontSize: 18, maxWidth: width, maxLines: names.length === 1 ? MAX_NAME_LINES : 1 };
+  const wrapOptions = {
+    fontSize: NAME_FONT_SIZE,
+    maxWidth: width,
+    maxLines: names.length === 1 ? MAX_NAME_LINES : 1,
+  };
   const lines = names.slice(0, MAX_NAME_LINES).flatMap((name) => wrapText(name, wrapOptions));
   return (
     <TextLines
@@ -137,7 +152,7 @@ function HighestRatedNames({ names }: { names: readonly string[] }): ReactElemen
       x={x}
       y={FIRST_ROW_BASELINE}
       fontFamily={FONTS.serifMedium}
-      fontSize={wrapOptions.fontSize}
+      fontSize={NAME_FONT_SIZE}
       lineHeight={25}
     />
   );
@@ -145,7 +160,7 @@ function HighestRatedNames({ names }: { names: readonly string[] }): ReactElemen
 
 /** A volume as a share image. */
 export function RecapImage(props: RecapImageProps): ReactElement {
-  const { year, volumeLabel, counts, stamps, palateBars, highestRatedNames, signature, ...frameProps } =
+  const { year, volumeLabel, counts, stamps, aromaScores, highestRatedBlends, signature, ...frameProps } =
     props;
   const countries = stamps.flatMap(({ country }) => country ?? []);
   const zoneFacts = { year, volumeLabel, countries, leafCount: counts.leaves, houseCount: counts.houses };
@@ -159,9 +174,9 @@ export function RecapImage(props: RecapImageProps): ReactElement {
     >
       <StampCollage stamps={stamps} />
       <ColumnHeading text="The year’s palate" {...PALATE_COLUMN} />
-      <PalateBars bars={palateBars} />
+      <PalateBars scores={aromaScores} />
       <ColumnHeading text="Rated highest" {...RATED_COLUMN} />
-      <HighestRatedNames names={highestRatedNames} />
+      <HighestRatedNames names={highestRatedBlends.map(fitBlendName)} />
       {signature && <SignatureGraphic signature={signature} x={338} y={519} width={160} height={56} />}
     </ImageFrame>
   );
