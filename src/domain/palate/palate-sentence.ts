@@ -1,7 +1,15 @@
-import type { FlavorFamily } from '../flavors/flavor-wheels';
+import type { FamilyId, FlavorFamily } from '../flavors/flavor-wheels';
 import { listTopFamilies, scoreNotes, type Palate } from './palate';
 
-export interface SentencePart {
+const TASTE_PHRASES: Partial<Record<FamilyId, string>> = {
+  sweetness: 'a sweet taste',
+  saltiness: 'a salty taste',
+  bitterness: 'a bitter edge',
+  sourness: 'a sour edge',
+  bite: 'some bite',
+};
+
+interface SentencePart {
   text: string;
   isEmphasized?: boolean;
 }
@@ -23,7 +31,7 @@ export function describeLeadingNote(palate: Palate, family: FlavorFamily): strin
 export function describePalate(palate: Palate): SentencePart[] {
   const aromas = listTopFamilies(palate.scores.aroma, 2);
   const [taste = ''] = listTopFamilies(palate.scores.tasteFeel, 1).map(
-    (family) => describeLeadingNote(palate, family) ?? family.label.toLowerCase(),
+    (family) => describeLeadingNote(palate, family) ?? TASTE_PHRASES[family.id],
   );
   if (aromas.length === 0) return [{ text: `You lean toward ${taste}.` }];
   return [

@@ -25,6 +25,13 @@ function mergeSpellings(firstPagesByName: ReadonlyMap<string, Page>): TallyEntry
   return [...entries.values()];
 }
 
+function hasCountedNotes(page: Page): boolean {
+  const versions = Object.values(page.notes);
+  // Most pages have one version, and skipping the sort in `getText` matters over thousands of pages.
+  const text = versions.length > 1 ? getText(page, 'notes') : (versions[0] ?? '');
+  return text.trim().length >= MIN_COUNTED_NOTES_LENGTH;
+}
+
 /** `pages` must be sorted newest first. */
 export function tallyPages(pages: readonly Page[], getBlendName: BlendLookup['getBlendName']): Tally {
   const firstPagesByLeaf = new Map<string, Page>();
@@ -36,7 +43,7 @@ export function tallyPages(pages: readonly Page[], getBlendName: BlendLookup['ge
     }
     const { house } = getBlendName(page);
     if (!firstPagesByHouse.has(house)) firstPagesByHouse.set(house, page);
-    if (getText(page, 'notes').trim().length >= MIN_COUNTED_NOTES_LENGTH) notes.push({ page });
+    if (hasCountedNotes(page)) notes.push({ page });
   }
   return { leaves: mergeSpellings(firstPagesByLeaf), houses: mergeSpellings(firstPagesByHouse), notes };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useBlendLookup } from '../../data/hooks/use-blend-lookup';
 import { formatBlendName, getDisplayHouse } from '../../domain/catalog/blend-name';
 import type { Recommendation } from '../../domain/palate/recommendations';
-import { capitalizeText, joinDetails } from '../../domain/text/format-text';
+import { joinDetails } from '../../domain/text/format-text';
 import { StampThumbnail } from '../../ui/drawings/stamp-thumbnail';
 import { Card } from '../../ui/primitives/card';
 import { FamilyLegend } from '../../ui/primitives/family-legend';
@@ -21,8 +21,7 @@ export function RecommendationCard({ blend, enjoyedPage, sharedFamilies }: Recom
   const enjoyedName = formatBlendName(enjoyedBlendName);
   const details = joinDetails([
     getDisplayHouse(blend),
-    blend.cut !== 'other' && capitalizeText(blend.cut),
-    !blend.isInProduction && 'May be discontinued',
+    blend.isInProduction ? blend.style : 'May be discontinued',
   ]);
   const sharedLabels = sharedFamilies.map(({ label }) => label).join(', ');
   return (
@@ -37,7 +36,7 @@ export function RecommendationCard({ blend, enjoyedPage, sharedFamilies }: Recom
           {details}
         </Text>
         <Text variant="excerpt" style={styles.reason}>
-          Because you enjoyed{' '}
+          {'Because you enjoyed \n'}
           <Text variant="excerpt" style={styles.enjoyedName}>
             {enjoyedName}
           </Text>

@@ -8,7 +8,7 @@ import { Rule } from '../../ui/primitives/rule';
 import { Text } from '../../ui/primitives/text';
 import { Touchable } from '../../ui/primitives/touchable';
 import { createStylesHook } from '../../ui/theme/theme-context';
-import { RADII, SIZES, SPACING } from '../../ui/theme/tokens';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../ui/theme/tokens';
 import { formatScore, LabelledBar } from './labelled-bar';
 
 const COLLAPSED_ROW_COUNTS = { phone: 5, wide: 12 };
@@ -25,6 +25,25 @@ interface WheelChartProps extends FamilySelection {
   scores: FamilyScore[];
 }
 
+function ChartHeading({ title, actionLabel }: { title: string; actionLabel?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Row canWrap gap="xs" style={styles.headerText}>
+        <Text variant="label" color="ink2">
+          {title}
+        </Text>
+        {actionLabel !== undefined && (
+          <Text variant="metaStrong" color="action">
+            {actionLabel}
+          </Text>
+        )}
+      </Row>
+      <Rule variant="strong" />
+    </View>
+  );
+}
+
 /** The strongest families of one wheel as a bar chart, which expands to all of them. */
 export function WheelChart({ wheel, scores, selectedFamily, onSelect }: WheelChartProps): ReactElement {
   const styles = useStyles();
@@ -32,26 +51,23 @@ export function WheelChart({ wheel, scores, selectedFamily, onSelect }: WheelCha
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedRowCount = COLLAPSED_ROW_COUNTS[useIsWide() ? 'wide' : 'phone'];
   const allRows = sortByScore(scores);
-  const rows = isExpanded ? allRows : allRows.filter(({ score }) => score > 0).slice(0, collapsedRowCount);
+  const topRows = allRows.filter(({ score }) => score > 0).slice(0, collapsedRowCount);
+  const rows = isExpanded ? allRows : topRows;
+  const title = WHEEL_LABELS[wheel];
   const toggleLabel = isExpanded ? 'Fewer' : `All ${scores.length}`;
   return (
     <View style={[styles.chart, { minWidth: Math.min(fontScale, 2) * MIN_CHART_WIDTH }]}>
-      <Touchable
-        label={`${WHEEL_LABELS[wheel]}: ${toggleLabel}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.header}
-      >
-        <Row gap="xs" style={styles.headerText}>
-          <Text variant="label" color="ink2">
-            {WHEEL_LABELS[wheel]}
-          </Text>
-          <Text variant="metaStrong" color="action">
-            {toggleLabel}
-          </Text>
-        </Row>
-        <Rule variant="strong" />
-      </Touchable>
+      {topRows.length === allRows.length ? (
+        <ChartHeading title={title} />
+      ) : (
+        <Touchable
+          label={`${title}: ${toggleLabel}`}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <ChartHeading title={title} actionLabel={toggleLabel} />
+        </Touchable>
+      )}
       {rows.map(({ family, score }) => (
         <Touchable
           key={family.id}
@@ -79,7 +95,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.xs,
     marginBottom: SPACING.xs,
   },
-  headerText: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  headerText: { minHeight: TEXT_STYLES.metaStrong.lineHeight, justifyContent: 'space-between' },
   row: { marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm, borderRadius: RADII.chip },
   selectedRow: { backgroundColor: colors.well },
 }));

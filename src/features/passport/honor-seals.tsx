@@ -65,7 +65,9 @@ export function HonorSeals({ honors, period, sealSize, isOnCover }: HonorSealsPr
   return (
     <>
       <ThemeContext value={isOnCover ? COVER_THEME : theme}>
-        <Row style={styles.honors}>{honors.map(renderSeal)}</Row>
+        <Row gap="xs" style={styles.honors}>
+          {honors.map(renderSeal)}
+        </Row>
       </ThemeContext>
       {openHonor && <HonorSheet honor={openHonor} period={period} onClose={() => setOpenKey(null)} />}
     </>
@@ -73,7 +75,7 @@ export function HonorSeals({ honors, period, sealSize, isOnCover }: HonorSealsPr
 }
 
 const styles = StyleSheet.create({
-  honors: { alignItems: 'flex-start' },
+  honors: { alignItems: 'flex-start', marginHorizontal: -SPACING.sm },
   honor: { flex: 1, alignItems: 'center' },
   name: { marginTop: SPACING.sm },
 });

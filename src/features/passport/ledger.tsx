@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Volume } from '../../domain/journal/volumes';
-import type { Tally } from '../../domain/passport/tally';
+import { MIN_COUNTED_NOTES_LENGTH, type Tally } from '../../domain/passport/tally';
 import { formatCount } from '../../domain/text/format-text';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Button } from '../../ui/primitives/button';
@@ -9,7 +9,7 @@ import { Rule } from '../../ui/primitives/rule';
 import { Text, type TextProps } from '../../ui/primitives/text';
 import { Touchable } from '../../ui/primitives/touchable';
 import { createStylesHook } from '../../ui/theme/theme-context';
-import { SIZES } from '../../ui/theme/tokens';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { useTally } from './use-tally';
 import type { VolumeSelection } from './volume-selection';
 
@@ -144,6 +144,9 @@ export function Ledger({
         <TableRow heading="Lifetime" cells={listCounts(lifetimeTally, lifetimePageCount)} variant="row" />
       </View>
       <Rule variant="double" />
+      <Text variant="caption" color="ink2" align="right" style={styles.footnote}>
+        Notes count from {MIN_COUNTED_NOTES_LENGTH} characters.
+      </Text>
     </View>
   );
 }
@@ -158,5 +161,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRightWidth: 1,
     borderColor: colors.marginLine,
   },
+  footnote: { marginTop: SPACING.xs },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
 }));

@@ -37,6 +37,9 @@ export function PassportScreen({ route }: TabProps<'Passport'>): ReactElement {
     [pages, currentYear],
   );
   const selectedVolume = volumes.find(({ year }) => String(year) === route.params?.year) ?? currentVolume;
+  // Until the new year has a page, the recap is that of the latest volume.
+  const recapVolume =
+    [selectedVolume, ...volumes].find((volume) => volume.pages.length > 0) ?? selectedVolume;
   const lifetimeTally = useTally(pages);
 
   function selectYear(year: number): void {
@@ -47,7 +50,7 @@ export function PassportScreen({ route }: TabProps<'Passport'>): ReactElement {
   const selection = { volumes, selectedVolume, onSelect: selectYear };
   const contents = (
     <Column style={[styles.contents, isWide && styles.wideContents]}>
-      <RecapCard volume={selectedVolume} />
+      <RecapCard volume={recapVolume} />
       <Ledger {...selection} lifetimeTally={lifetimeTally} lifetimePageCount={pages.length} />
       <Stack>
         <Text variant="label" color="ink2" headingLevel={2}>

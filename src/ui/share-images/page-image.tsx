@@ -73,12 +73,14 @@ function Footer({ notes, signature }: { notes: string; signature: Signature | nu
   const fontSize = 17;
   const maxWidth = signature ? NOTES_WIDTH_BESIDE_SIGNATURE : CONTENT.width;
   const lines = wrapText(notes, { fontSize, maxWidth, maxLines: 4 });
+  const signatureX =
+    notes === '' ? CONTENT.center - SIGNATURE_SIZE.width / 2 : CONTENT.right - SIGNATURE_SIZE.width;
   return (
     <G transform={`translate(0 ${FOOTER_TOP})`}>
       <Line x1={CONTENT.left} x2={CONTENT.right} stroke={colors.rule} />
       <TextLines lines={lines} x={CONTENT.left} y={30} fontSize={fontSize} lineHeight={24} />
       {signature && (
-        <G transform={`translate(${CONTENT.right - SIGNATURE_SIZE.width} 0)`}>
+        <G transform={`translate(${signatureX} 0)`}>
           <SignatureGraphic signature={signature} x={0} y={19} {...SIGNATURE_SIZE} />
           <LabelText text="Signature of holder" x={SIGNATURE_SIZE.width / 2} y={94} textAnchor="middle" />
         </G>
