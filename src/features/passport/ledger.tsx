@@ -62,7 +62,7 @@ function TableRow({ heading, cells, ...textProps }: TableRowProps): ReactElement
           {...textProps}
           align="right"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.cell}
+          style={[styles.cell, index === cells.length - 1 && styles.pagesCell]}
         >
           {cell}
         </Text>
@@ -163,4 +163,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   footnote: { marginTop: SPACING.xs },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
+  // Fits five digits on a 320-point screen.
+  pagesCell: { minWidth: 60 },
 }));
