@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { createCommunityWheel } from '../../src/domain/community/protocol';
+import { applyChanges } from '../../src/domain/records/edit';
+import { DEFAULT_PROFILE } from '../../src/domain/records/schemas';
 import { TOKEN_STORE_KEY } from '../../src/ports/token-store';
 import { signInDevice } from '../support/server/signed-in-device';
 import { test } from './support/fixtures';
@@ -108,4 +110,19 @@ test('the production web app says to subscribe in the phone app', async ({ page 
   await page.goto('/premium');
   await expect(page.getByText('Subscribe in the phone app.')).toBeVisible();
   await expect(page.getByRole('button', { name: /Subscribe|Restore|trial/ })).toHaveCount(0);
+});
+
+test('the production web app follows an expiry that syncs from a phone', async ({ page, backend }) => {
+  const expiresAt = new Date(Date.now() + 600_000).toISOString();
+  const phone = await signInDevice(backend);
+  const changes = { signature: { kind: 'typed', name: 'Collector' }, premiumExpiries: { apple: expiresAt } };
+  await phone.pushRecords('profile', [applyChanges(DEFAULT_PROFILE, changes, Date.now())]);
+  await page.clock.install();
+  await completeOnboarding(page);
+  await copySession(page, phone);
+
+  await page.goto(`/blends/${WESTMINSTER_ID}`);
+  await expect(page.getByText('Not enough community pages yet')).toBeVisible();
+  await page.clock.fastForward('11:00');
+  await expect(page.getByRole('button', { name: /See Premium$/ })).toBeVisible();
 });
