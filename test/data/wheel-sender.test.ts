@@ -10,7 +10,10 @@ import { buildPage } from '../support/record-builders';
 import { signInClients } from '../support/server/signed-in-device';
 import { createFakeClients } from '../support/stand-ins/fake-clients';
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
 
 /** A device that has opted in. */
 async function createDevice() {
@@ -92,11 +95,12 @@ test.each(['unreachable', 'serverError', 'rateLimited'])('%s doubles the retry d
     attemptTimes.push(Date.now());
     return { kind };
   });
+  vi.spyOn(Math, 'random').mockReturnValue(0);
   vi.useFakeTimers({ now: 0 });
   device.startSender();
   device.enqueuePage();
-  await vi.advanceTimersByTimeAsync(60_000);
-  expect(attemptTimes).toEqual([0, 5_000, 15_000, 35_000]);
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(attemptTimes).toEqual([0, 1_000, 3_000, 7_000]);
 });
 
 test('a wheel that the server refuses does not block the next', async () => {

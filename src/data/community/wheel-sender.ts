@@ -2,6 +2,7 @@ import { hasConsent, type QueuedWheel } from '../../domain/community/sharing';
 import { mergeRecords } from '../../domain/records/merge';
 import { isTombstone, type Stored } from '../../domain/records/record';
 import type { Profile } from '../../domain/records/schemas';
+import { getRetryDelay } from '../../domain/sync/retry-policy';
 import type { RequestResult } from '../../ports/request-result';
 import type { ServerClients } from '../../ports/services';
 import { getProfile } from '../current-profile';
@@ -9,8 +10,6 @@ import type { Database } from '../database';
 import type { DeviceStore } from '../device-store';
 import { removeWheels, WHEEL_QUEUE } from './wheel-queue';
 
-const INITIAL_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 900_000;
 const NO_ACCOUNT_PROFILE = { kind: 'ok', value: undefined } as const;
 
 export interface WheelSender {
@@ -58,7 +57,7 @@ export function startWheelSender(
   const controller = new AbortController();
   let isSending = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let failureCount = 0;
 
   async function sendNextWheel(): Promise<void> {
     const [queuedWheel] = deviceStore.get(WHEEL_QUEUE);
@@ -67,11 +66,11 @@ export function startWheelSender(
     const outcome = await sendWheel(queuedWheel, database, server, controller.signal);
     if (controller.signal.aborted) return;
     if (outcome === 'done') {
-      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      failureCount = 0;
       removeWheels(deviceStore, ({ wheel }) => wheel.id === queuedWheel.wheel.id);
     } else {
-      retryTimer = setTimeout(retryNow, retryDelayMs);
-      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      failureCount += 1;
+      retryTimer = setTimeout(retryNow, getRetryDelay(failureCount, Math.random()));
     }
     isSending = false;
     await sendNextWheel();
