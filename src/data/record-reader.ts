@@ -6,11 +6,15 @@ import type { RecordCollection, RecordDocument } from './record-document';
 /** Small enough that parsing one batch does not hold up a frame for long. */
 const READ_BATCH_SIZE = 1000;
 
+type BatchListener<T extends BaseRecord> = (records: Stored<T>[]) => void | Promise<void>;
+
 /** Reads from storage. Records that fail validation are skipped and reported. */
 export interface RecordReader<T extends BaseRecord> {
   readByIds(ids: string[]): Promise<Stored<T>[]>;
   /** Every record, deleted ones and tombstones included. */
   readAll(): Promise<Stored<T>[]>;
+  /** Passes every record to `onBatch` in write order. One that is written between two batches is passed twice. */
+  readInBatches(batchSize: number, onBatch: BatchListener<T>): Promise<void>;
   /** The `limit` records with the highest sort keys. */
   readNewest(limit: number): Promise<Stored<T>[]>;
 }
@@ -30,16 +34,22 @@ export function createRecordReader<T extends BaseRecord>(
     return records;
   }
 
+  async function readInBatches(batchSize: number, onBatch: BatchListener<T>): Promise<void> {
+    let batch: { documents: RecordDocument[]; checkpoint: unknown } | undefined;
+    do {
+      batch = await getChangedDocumentsSince(storageInstance, batchSize, batch?.checkpoint);
+      await onBatch(getValidRecords(batch.documents));
+    } while (batch.documents.length === batchSize);
+  }
+
   return {
     readByIds: async (ids) => getValidRecords(await storageInstance.findDocumentsById(ids, false)),
+    readInBatches,
     async readAll() {
-      // A record that is written between two batches is read twice.
       const recordsById = new Map<string, Stored<T>>();
-      let batch: { documents: RecordDocument[]; checkpoint: unknown } | undefined;
-      do {
-        batch = await getChangedDocumentsSince(storageInstance, READ_BATCH_SIZE, batch?.checkpoint);
-        for (const record of getValidRecords(batch.documents)) recordsById.set(record.id, record);
-      } while (batch.documents.length === READ_BATCH_SIZE);
+      await readInBatches(READ_BATCH_SIZE, (records) => {
+        for (const record of records) recordsById.set(record.id, record);
+      });
       return [...recordsById.values()];
     },
     async readNewest(limit) {

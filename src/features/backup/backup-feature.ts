@@ -1,3 +1,16 @@
+import { lazy } from 'react';
 import type { Feature } from '../../widgets/navigation/feature';
+import { UnfinishedRestoreBanner } from './unfinished-restore-banner';
 
-export const backupFeature: Feature = { screens: {} };
+declare global {
+  interface StackParams {
+    Backup: undefined;
+  }
+}
+
+const BackupScreen = lazy(async () => ({ default: (await import('./backup-screen')).BackupScreen }));
+
+export const backupFeature: Feature = {
+  screens: { Backup: { path: 'settings/backup', title: 'Backup and restore', component: BackupScreen } },
+  Banner: UnfinishedRestoreBanner,
+};

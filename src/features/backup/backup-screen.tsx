@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { DetailScreen } from '../../widgets/navigation/detail-screen';
+import { BackupSection } from './backup-section';
+import { RestoreSection } from './restore-section';
+
+export function BackupScreen(): ReactElement {
+  return (
+    <DetailScreen title="Backup and restore">
+      <BackupSection />
+      <RestoreSection />
+    </DetailScreen>
+  );
+}
