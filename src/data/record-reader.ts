@@ -19,6 +19,10 @@ export interface RecordReader<T extends BaseRecord> {
   readNewest(limit: number): Promise<Stored<T>[]>;
 }
 
+export function isIntactDocument(collectionName: string, { id, record }: RecordDocument): boolean {
+  return !findRecordError(collectionName as CollectionName, record) && record.id === id;
+}
+
 export function createRecordReader<T extends BaseRecord>(
   collection: RecordCollection<T>,
   onDamagedRecord: (id: string) => void,
@@ -27,9 +31,9 @@ export function createRecordReader<T extends BaseRecord>(
 
   function getValidRecords(documents: RecordDocument[]): Stored<T>[] {
     const records: Stored<T>[] = [];
-    for (const { id, record } of documents) {
-      if (findRecordError(collection.name as CollectionName, record)) onDamagedRecord(id);
-      else records.push(record as Stored<T>);
+    for (const document of documents) {
+      if (isIntactDocument(collection.name, document)) records.push(document.record as Stored<T>);
+      else onDamagedRecord(document.id);
     }
     return records;
   }

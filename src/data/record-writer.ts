@@ -1,5 +1,6 @@
 import { dequal as isDeepEqual } from 'dequal/lite';
 import { getDefaultRevision, getDefaultRxDocumentMeta, type BulkWriteRow } from 'rxdb/plugins/core';
+import { groupBy } from '../domain/lists';
 import { findRecordError, type CollectionName } from '../domain/records/collections';
 import {
   applyChanges,
@@ -11,6 +12,7 @@ import {
 import { mergeRecords } from '../domain/records/merge';
 import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
 import { toDocument, type RecordCollection, type RecordDocument } from './record-document';
+import { isIntactDocument } from './record-reader';
 
 export class MissingRecordError extends Error {
   override name = 'MissingRecordError';
@@ -52,7 +54,7 @@ async function modifyRecords<T extends BaseRecord>(
   for (const id of new Set(ids)) {
     const previous = storedById.get(id);
     // A damaged record counts as absent, so that a good copy can replace it.
-    const isIntact = previous && !findRecordError(collection.name as CollectionName, previous.record);
+    const isIntact = previous && isIntactDocument(collection.name, previous);
     const record = transform(isIntact ? previous.record : undefined, id);
     if (!record || isDeepEqual(record, previous?.record)) continue;
     const recordError = findRecordError(collection.name as CollectionName, record);
@@ -110,9 +112,9 @@ export function createRecordWriter<T extends BaseRecord>(
     setFields: (ids, changes) => writer.modify(ids, (stored, id) => editStoredRecord(stored, id, changes)),
     setDeleted: (ids, isDeleted) => writer.setFields(ids, { isDeleted }),
     merge(records) {
-      const incomingById = new Map(records.map((record) => [record.id, record]));
-      return writer.modify([...incomingById.keys()], (stored, id) => {
-        const incoming = incomingById.get(id);
+      const copiesById = groupBy(records, (record) => record.id);
+      return writer.modify([...copiesById.keys()], (stored, id) => {
+        const incoming = copiesById.get(id)?.reduce((left, right) => mergeRecords(left, right));
         return stored && incoming ? mergeRecords(stored, incoming) : incoming;
       });
     },

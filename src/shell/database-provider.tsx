@@ -1,14 +1,9 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import type { DatabaseLifecycle } from '../data/database-lifecycle';
+import { getOpenFailureMessage } from '../data/failure-message';
 import { DatabaseContext, EraseDeviceContext, useServices } from '../data/hooks/app-context';
 import { useSubject } from '../data/hooks/use-subject';
-import { NewerStorageFormatError } from '../ports/row-store';
 import { FailureScreen } from './failure-screen';
-
-const NEWER_FORMAT_MESSAGE =
-  'It was last saved by a newer version of this app, and has been left untouched. Update the app to open it.';
-const UNAVAILABLE_MESSAGE =
-  'This device’s storage is full or blocked. Nothing has been changed. Free some space, or allow this site to store data if you are in a browser.';
 
 export function DatabaseProvider({
   lifecycle,
@@ -32,7 +27,7 @@ export function DatabaseProvider({
     return (
       <FailureScreen
         title="Your journal could not be opened"
-        message={state.error instanceof NewerStorageFormatError ? NEWER_FORMAT_MESSAGE : UNAVAILABLE_MESSAGE}
+        message={getOpenFailureMessage(state.error)}
         actionLabel="Try again"
         onAction={() => void lifecycle.open()}
       />

@@ -31,19 +31,48 @@ export function createMemoryKeyValueStore(): KeyValueStore {
   };
 }
 
+interface SqlitePersistence extends Persistence {
+  filePath: string;
+  removeFiles(): void;
+  /** While true, SQLite refuses to grow the file, with the same error as on a full disk. */
+  setStorageFull(isFull: boolean): Promise<void>;
+}
+
+const UNLIMITED_PAGE_COUNT = 1_000_000_000;
+
 /** Persistence on a SQLite file in `directory`. Call `removeFiles` once the database is closed. */
 export function createSqlitePersistence(
   directory = mkdtempSync(join(tmpdir(), 'tasting-journal-')),
-): Persistence & { filePath: string; removeFiles(): void } {
+): SqlitePersistence {
   const filePath = join(directory, 'journal.db');
+  let connection: SqliteConnection | null = null;
+  let isStorageFull = false;
+
+  async function applyPageLimit() {
+    // SQLite raises a limit below the current size to that size.
+    await connection?.execAsync(`PRAGMA max_page_count = ${isStorageFull ? 1 : UNLIMITED_PAGE_COUNT}`);
+  }
+
+  async function openRowStore() {
+    const newConnection = openSqliteConnection(filePath);
+    const rowStore = await openSqliteRowStore(newConnection);
+    connection = newConnection;
+    await applyPageLimit();
+    return { ...rowStore, close: () => rowStore.close().finally(() => (connection = null)) };
+  }
+
   return {
     filePath,
     removeFiles: () => rmSync(directory, { recursive: true, force: true }),
+    setStorageFull(isFull) {
+      isStorageFull = isFull;
+      return applyPageLimit();
+    },
     // RxDB allows one open database of a name in a process.
     databaseName: `journal-${randomUUID()}`,
     keyValueStore: createMemoryKeyValueStore(),
     isMultiInstance: false,
-    openRowStore: async () => openSqliteRowStore(openSqliteConnection(filePath)),
+    openRowStore,
     deleteRowStore: async () => rmSync(filePath),
     createId: randomUUID,
     hashText: async (text) => createHash('sha256').update(text).digest('hex'),

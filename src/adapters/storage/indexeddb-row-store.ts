@@ -65,7 +65,12 @@ export async function openIndexedDbRowStore(name: string, onForcedClose: () => v
     const storeNames: ['documents', 'counters'] = ['documents', 'counters'];
     // Without strict durability, the browser reports success before the write reaches the disk.
     const transaction = database.transaction(storeNames, 'readwrite', { durability: 'strict' });
-    await Promise.all([transaction.done, operation(transaction)]);
+    const pendingOperation = operation(transaction).catch((error: unknown) => {
+      // A failed request aborts the transaction, but after a thrown error the earlier writes would commit.
+      if (!transaction.error) transaction.abort();
+      throw transaction.error ?? error;
+    });
+    await Promise.all([transaction.done, pendingOperation]);
   }
 
   return {
@@ -78,6 +83,8 @@ export async function openIndexedDbRowStore(name: string, onForcedClose: () => v
           readJsonByIds(documents, table, ids),
         ]);
         const rows = buildRows(existingJson);
+        // Opening the database makes such empty writes, which must succeed even when storage is full.
+        if (rows.length === 0) return;
         // Unwrapped to avoid a promise per row: a failed put aborts the transaction.
         rows.forEach((row, index) =>
           unwrap(documents).put({ ...row, table, sequence: lastSequence + index + 1 }),

@@ -22,6 +22,8 @@ import { Subject, type Observable } from 'rxjs';
 import type { Row, RowStore } from '../../ports/row-store';
 import { canUseSortIndex, findSortField } from './sort-index';
 
+const REVISION_PATTERN = /^\d+-/;
+
 interface Checkpoint {
   sequence?: number;
 }
@@ -158,7 +160,8 @@ export class RowStorageInstance<T> implements RxStorageInstance<T, unknown, unkn
     for (const json of jsonRows) {
       try {
         const document = JSON.parse(json) as RxDocumentData<T>;
-        if (this.getId(document) && document._rev && document._meta.lwt) documents.push(document);
+        if (this.getId(document) && REVISION_PATTERN.test(document._rev) && document._meta.lwt)
+          documents.push(document);
         else this.onDamagedRow(json);
       } catch {
         this.onDamagedRow(json);

@@ -1,0 +1,128 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { COMPLETE_JOURNAL } from '../data/support/complete-journal';
+import { sampleInterruptions } from '../data/support/interruptions';
+import { buildPage } from '../support/record-builders';
+import { test } from './support/fixtures';
+import { enterText, pickBlend, pressControl } from './support/journeys';
+import { seedJournal } from './support/seed-journal';
+import { closeTabDuringWorkload, damageBrowserPage, readBrowserRecords } from './support/storage-tab';
+
+const [FIRST_PAGE, SECOND_PAGE] = [
+  buildPage({ notes: 'First notes.' }),
+  buildPage({ notes: 'Second notes.' }),
+];
+
+test.beforeEach(async ({ page }) => {
+  const emptyCollections = { customBlends: [], pipes: [], cellarItems: [], photos: [] };
+  await seedJournal(page, {
+    ...emptyCollections,
+    profile: COMPLETE_JOURNAL.profile,
+    pages: [FIRST_PAGE, SECOND_PAGE],
+  });
+});
+
+for (const interruption of sampleInterruptions(2)) {
+  test.describe(`a tab closed ${interruption.delayMs} ms after step ${interruption.acknowledgementCount}`, () => {
+    test('keeps every acknowledged save', async ({ context }) => {
+      const savedIds = await closeTabDuringWorkload(context, 'saves', interruption);
+      const { pages } = await readBrowserRecords(context);
+      expect(pages.map(({ id }) => id)).toEqual(expect.arrayContaining([FIRST_PAGE.id, ...savedIds]));
+    });
+
+    test('reports the unfinished restore at the next start', async ({ page, context }) => {
+      await closeTabDuringWorkload(context, 'restore', interruption);
+      await page.goto('/');
+      await expect(page.getByText('A restore did not finish.')).toBeVisible();
+      expect((await readBrowserRecords(context)).pages).toContainEqual(FIRST_PAGE);
+    });
+  });
+}
+
+test('full storage still opens, refuses a save with the form left filled, and saves once freed', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize: 1 });
+  await page.goto('/');
+  await pressControl(page, 'New Page');
+  await pickBlend(page, 'nightcap');
+  await pressControl(page, '4 of 5', 'radio');
+  await enterText(page, 'Notes', 'Tar and cedar.');
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('This device is out of storage');
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Tar and cedar.');
+
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: backend.url });
+  await pressControl(page, 'Save');
+  await expect(page.getByRole('img', { name: /^Stamp / })).toBeVisible();
+});
+
+test('blocked storage is explained, and opens once it is allowed', async ({ page }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('The user denied permission to access the database.', 'SecurityError');
+    };
+  });
+  await page.goto('/');
+  await expect(page.getByText('storage is full or blocked')).toBeVisible();
+  await page.evaluate(() => Reflect.deleteProperty(indexedDB, 'open'));
+  await pressControl(page, 'Try again');
+  await expect(page.getByText('First notes.')).toBeVisible();
+});
+
+test('a damaged record is reported, and the rest open', async ({ page, context }) => {
+  await damageBrowserPage(context, FIRST_PAGE.id);
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('1 record on this device could not be read');
+  await expect(page.getByText('Second notes.')).toBeVisible();
+});
+
+test.describe('two tabs', () => {
+  async function openEditorTab(context: BrowserContext) {
+    const tab = await context.newPage();
+    await tab.goto(`/pages/${FIRST_PAGE.id}`);
+    await pressControl(tab, 'Edit');
+    return tab;
+  }
+
+  async function saveEditor(tab: Page) {
+    await pressControl(tab, 'Save');
+    await expect(tab.getByRole('img', { name: /^Stamp / })).toBeVisible();
+  }
+
+  test('that edit different fields of one page keep both edits', async ({ context }) => {
+    const [firstTab, secondTab] = await Promise.all([openEditorTab(context), openEditorTab(context)]);
+    await enterText(firstTab, 'Notes', 'From the first tab.');
+    await pressControl(secondTab, '1 of 5', 'radio');
+    await saveEditor(firstTab);
+    await saveEditor(secondTab);
+    await expect(secondTab.getByText('From the first tab.').last()).toBeVisible();
+    const { pages } = await readBrowserRecords(context);
+    expect(pages.find(({ id }) => id === FIRST_PAGE.id)).toMatchObject({ rating: 1 });
+  });
+
+  test('that rewrite the same notes both offer the other version', async ({ context }) => {
+    const tabs = await Promise.all([openEditorTab(context), openEditorTab(context)]);
+    await enterText(tabs[0], 'Notes', 'From the first tab.');
+    await enterText(tabs[1], 'Notes', 'From the second tab.');
+    for (const tab of tabs) await saveEditor(tab);
+    for (const tab of tabs) {
+      for (const text of ['Other version', 'From the first tab.', 'From the second tab.']) {
+        await expect(tab.getByText(text).last()).toBeVisible();
+      }
+    }
+  });
+
+  test('both lose the database, drafts and queues when one deletes all data', async ({ page, context }) => {
+    const editorTab = await openEditorTab(context);
+    await enterText(editorTab, 'Notes', 'An unsaved draft.');
+    await page.goto('/settings');
+    await pressControl(page, 'Delete all data on this device');
+    await pressControl(page, 'Delete everything');
+    for (const tab of [page, editorTab]) await expect(tab.getByText('For adults only')).toBeVisible();
+    expect(await editorTab.evaluate(() => Object.keys(localStorage))).toEqual([]);
+    expect(Object.values(await readBrowserRecords(context)).flat()).toEqual([]);
+  });
+});
