@@ -1,50 +1,78 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { HEARTBEAT_TIMEOUT_MS } from '../../src/data/import/undo-import';
+import { isActive } from '../../src/domain/records/record';
 import { COMPLETE_JOURNAL } from '../data/support/complete-journal';
 import { sampleInterruptions } from '../data/support/interruptions';
 import { buildPage } from '../support/record-builders';
 import { test } from './support/fixtures';
 import { enterText, pickBlend, pressControl } from './support/journeys';
 import { seedJournal } from './support/seed-journal';
-import { closeTabDuringWorkload, damageBrowserPage, readBrowserRecords } from './support/storage-tab';
+import {
+  closeTabDuringWorkload,
+  damageBrowserPage,
+  readBrowserRecords,
+  writeBrowserFiller,
+} from './support/storage-tab';
 
+const SMALL_QUOTA_BYTES = 500_000;
 const [FIRST_PAGE, SECOND_PAGE] = [
   buildPage({ notes: 'First notes.' }),
   buildPage({ notes: 'Second notes.' }),
 ];
 
-test.beforeEach(async ({ page }) => {
+function seedTwoPages({ page }: { page: Page }) {
   const emptyCollections = { customBlends: [], pipes: [], cellarItems: [], photos: [] };
-  await seedJournal(page, {
+  return seedJournal(page, {
     ...emptyCollections,
     profile: COMPLETE_JOURNAL.profile,
     pages: [FIRST_PAGE, SECOND_PAGE],
   });
-});
-
-for (const interruption of sampleInterruptions(2)) {
-  test.describe(`a tab closed ${interruption.delayMs} ms after step ${interruption.acknowledgementCount}`, () => {
-    test('keeps every acknowledged save', async ({ context }) => {
-      const savedIds = await closeTabDuringWorkload(context, 'saves', interruption);
-      const { pages } = await readBrowserRecords(context);
-      expect(pages.map(({ id }) => id)).toEqual(expect.arrayContaining([FIRST_PAGE.id, ...savedIds]));
-    });
-
-    test('reports the unfinished restore at the next start', async ({ page, context }) => {
-      await closeTabDuringWorkload(context, 'restore', interruption);
-      await page.goto('/');
-      await expect(page.getByText('A restore did not finish.')).toBeVisible();
-      expect((await readBrowserRecords(context)).pages).toContainEqual(FIRST_PAGE);
-    });
-  });
 }
 
-test('full storage still opens, refuses a save with the form left filled, and saves once freed', async ({
+test.describe('a tab closed at a random moment', () => {
+  const [importInterruption, restoreInterruption, ...saveInterruptions] = sampleInterruptions(5);
+  test.beforeEach(seedTwoPages);
+
+  test('keeps every acknowledged save', async ({ context }) => {
+    const savedIds = [FIRST_PAGE.id];
+    for (const interruption of saveInterruptions) {
+      savedIds.push(...(await closeTabDuringWorkload(context, 'saves', interruption)));
+    }
+    const { pages } = await readBrowserRecords(context);
+    expect(pages.map(({ id }) => id)).toEqual(expect.arrayContaining(savedIds));
+  });
+
+  test('leaves an import that the next start undoes and reports', async ({ page, context }) => {
+    await closeTabDuringWorkload(context, 'import', importInterruption);
+    await page.clock.setSystemTime(Date.now() + HEARTBEAT_TIMEOUT_MS);
+    await page.goto('/');
+    await expect(page.getByText('Your last import was interrupted')).toBeVisible();
+    const { pages, cellarItems } = await readBrowserRecords(context);
+    expect(new Set([...pages, ...cellarItems].filter(isActive))).toEqual(new Set([FIRST_PAGE, SECOND_PAGE]));
+  });
+
+  test('leaves a restore that the next start reports', async ({ page, context }) => {
+    await closeTabDuringWorkload(context, 'restore', restoreInterruption);
+    await page.goto('/');
+    await expect(page.getByText('A restore did not finish.')).toBeVisible();
+    expect((await readBrowserRecords(context)).pages).toContainEqual(FIRST_PAGE);
+  });
+});
+
+test('full storage refuses a save with the form left filled, until there is space', async ({
   page,
   context,
   backend,
 }) => {
   const devTools = await context.newCDPSession(page);
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize: 1 });
+  const setQuota = (quotaSize?: number) =>
+    devTools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize });
+  await setQuota(SMALL_QUOTA_BYTES);
+  await seedTwoPages({ page });
+  await setQuota(1);
+  // Chromium caches the free space, and reads the quota again only when a write exceeds that.
+  expect(await writeBrowserFiller(context, SMALL_QUOTA_BYTES)).toBe('QuotaExceededError');
+
   await page.goto('/');
   await pressControl(page, 'New Page');
   await pickBlend(page, 'nightcap');
@@ -54,12 +82,13 @@ test('full storage still opens, refuses a save with the form left filled, and sa
   await expect(page.getByRole('alert')).toContainText('This device is out of storage');
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Tar and cedar.');
 
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: backend.url });
+  await setQuota();
   await pressControl(page, 'Save');
   await expect(page.getByRole('img', { name: /^Stamp / })).toBeVisible();
 });
 
 test('blocked storage is explained, and opens once it is allowed', async ({ page }) => {
+  await seedTwoPages({ page });
   await page.addInitScript(() => {
     indexedDB.open = () => {
       throw new DOMException('The user denied permission to access the database.', 'SecurityError');
@@ -73,6 +102,7 @@ test('blocked storage is explained, and opens once it is allowed', async ({ page
 });
 
 test('a damaged record is reported, and the rest open', async ({ page, context }) => {
+  await seedTwoPages({ page });
   await damageBrowserPage(context, FIRST_PAGE.id);
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('1 record on this device could not be read');
@@ -80,6 +110,8 @@ test('a damaged record is reported, and the rest open', async ({ page, context }
 });
 
 test.describe('two tabs', () => {
+  test.beforeEach(seedTwoPages);
+
   async function openEditorTab(context: BrowserContext) {
     const tab = await context.newPage();
     await tab.goto(`/pages/${FIRST_PAGE.id}`);

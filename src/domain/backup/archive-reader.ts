@@ -1,4 +1,3 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
 import { Gunzip, strFromU8, unzipSync } from 'fflate';
 import * as z from 'zod';
 import { findRecordError } from '../records/collections';
@@ -77,13 +76,13 @@ function gunzipEntry(entry: Uint8Array, byteCount: number): Uint8Array {
 }
 
 function readEntryText(bytes: Uint8Array, entryName: string): string {
-  return parseOrRefuse(() => utf8toString(readEntry(bytes, entryName)));
+  return parseOrRefuse(() => strFromU8(readEntry(bytes, entryName)));
 }
 
 function readPartText(bytes: Uint8Array, { name, byteCount }: BackupPart): string {
   return parseOrRefuse(() => {
     const entry = readEntry(bytes, name);
-    return utf8toString(
+    return strFromU8(
       name.endsWith(GZIP_SUFFIX) ? gunzipEntry(entry, byteCount) : entry.subarray(0, byteCount),
     );
   });

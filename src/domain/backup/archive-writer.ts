@@ -1,5 +1,4 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
-import { gzipSync, Zip, ZipPassThrough } from 'fflate';
+import { gzipSync, strToU8, Zip, ZipPassThrough } from 'fflate';
 import type { CollectionName } from '../records/collections';
 import type { Stored } from '../records/record';
 import {
@@ -72,7 +71,7 @@ export function createArchiveWriter(hasher: TextHasher): ArchiveWriter {
     const { collection, lines } = pending;
     pending = null;
     const text = `[\n${lines.join(',\n')}\n]\n`;
-    const bytes = utf8fromString(text);
+    const bytes = strToU8(text);
     unpackedBytes += bytes.length;
     if (bytes.length > MAX_ENTRY_BYTES || unpackedBytes > MAX_UNPACKED_BYTES)
       throw new BackupRefusedError('too-large');
@@ -85,7 +84,7 @@ export function createArchiveWriter(hasher: TextHasher): ArchiveWriter {
     parts.push({ name, collection, byteCount: bytes.length, sha256: await hasher.hashText(text) });
   }
 
-  zip.addEntry(HEADER_ENTRY_NAME, utf8fromString(JSON.stringify({ formatVersion: BACKUP_FORMAT_VERSION })));
+  zip.addEntry(HEADER_ENTRY_NAME, strToU8(JSON.stringify({ formatVersion: BACKUP_FORMAT_VERSION })));
   return {
     async addRecords(collection, records) {
       if (pending?.collection !== collection) await flushPart();
@@ -101,8 +100,8 @@ export function createArchiveWriter(hasher: TextHasher): ArchiveWriter {
     async finish(createdAt) {
       await flushPart();
       const manifestText = JSON.stringify({ createdAt, parts } satisfies Manifest, null, 2);
-      zip.addEntry(MANIFEST_ENTRY_NAME, utf8fromString(manifestText));
-      zip.addEntry(MANIFEST_DIGEST_ENTRY_NAME, utf8fromString(await hasher.hashText(manifestText)));
+      zip.addEntry(MANIFEST_ENTRY_NAME, strToU8(manifestText));
+      zip.addEntry(MANIFEST_DIGEST_ENTRY_NAME, strToU8(await hasher.hashText(manifestText)));
       return zip.finish();
     },
   };

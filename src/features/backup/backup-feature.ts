@@ -11,6 +11,6 @@ declare global {
 const BackupScreen = lazy(async () => ({ default: (await import('./backup-screen')).BackupScreen }));
 
 export const backupFeature: Feature = {
-  screens: { Backup: { path: 'settings/backup', title: 'Backup and restore', component: BackupScreen } },
+  screens: { Backup: { path: 'settings/backup', title: 'Backup', component: BackupScreen } },
   Banner: UnfinishedRestoreBanner,
 };

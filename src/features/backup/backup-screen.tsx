@@ -5,7 +5,7 @@ import { RestoreSection } from './restore-section';
 
 export function BackupScreen(): ReactElement {
   return (
-    <DetailScreen title="Backup and restore">
+    <DetailScreen title="Backup">
       <BackupSection />
       <RestoreSection />
     </DetailScreen>

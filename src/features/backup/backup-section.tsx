@@ -36,7 +36,7 @@ export function BackupSection(): ReactElement {
 
   return (
     <Stack>
-      <SectionHeading title="Back up" />
+      <SectionHeading title="Keep a copy" />
       <Text color="ink2">
         One file with every page, tin, pipe and photo, and your signature. Keep it somewhere other than this
         device. Anyone who has the file can read it.

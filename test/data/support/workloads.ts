@@ -3,10 +3,11 @@ import { restoreBackup } from '../../../src/data/backup/restore-backup';
 import { validateBackup } from '../../../src/data/backup/validate-backup';
 import { openDatabase, type Database } from '../../../src/data/database';
 import { createDeviceStore, type DeviceStore } from '../../../src/data/device-store';
+import { writeImport } from '../../../src/data/import/write-import';
 import { createArchiveWriter } from '../../../src/domain/backup/archive-writer';
 import type { TextHasher } from '../../../src/domain/backup/backup-format';
 import type { Persistence } from '../../../src/ports/persistence';
-import { buildPage, buildPageInput } from '../../support/record-builders';
+import { buildCellarItemInput, buildPage, buildPageInput } from '../../support/record-builders';
 
 /** Fewer writes than any workload needs, so that each is unfinished however late the interruption comes. */
 const MAX_WRITE_COUNT = 9;
@@ -37,6 +38,21 @@ const WORKLOADS = {
   /** Acknowledges the id of each saved page. */
   async saves({ database }: Device, acknowledge: Acknowledge) {
     while (true) acknowledge((await database.pages.create(buildPageInput({ notes: LONG_NOTES }))).id);
+  },
+
+  async import(device: Device, acknowledge: Acknowledge) {
+    const drafts = Array.from({ length: 5000 }, (_, index) =>
+      index < 1000
+        ? { collection: 'cellarItems' as const, rowKey: `row-${index}`, input: buildCellarItemInput() }
+        : { collection: 'pages' as const, rowKey: `row-${index}`, input: buildPageInput() },
+    );
+    await writeImport(device, {
+      drafts,
+      sourceName: 'journal.csv',
+      summary: '5,000 records',
+      signal: new AbortController().signal,
+      onProgress: () => acknowledge('batch'),
+    });
   },
 
   async restore(device: Device, acknowledge: Acknowledge) {
