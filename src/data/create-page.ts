@@ -8,7 +8,7 @@ import type { Database } from './database';
 export type UnstampedPage = Omit<RecordInput<Page>, 'stampCode'>;
 
 /** Every code issued so far, those of deleted pages included. */
-export async function listStampCodes(database: Database): Promise<string[]> {
+async function listStampCodes(database: Database): Promise<string[]> {
   const { byId } = await database.pages.load();
   return Array.from(byId.values(), (page) => (isTombstone(page) ? page.label : page.stampCode));
 }

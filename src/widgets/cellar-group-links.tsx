@@ -37,7 +37,7 @@ export function CellarGroupLinks({ groups }: { groups: ItemGroup[] }): ReactElem
           <ListRow
             key={item.id}
             label={joinDetails([
-              (isInCellar(item) || group.length > 1) && formatQuantity(group, preferences),
+              formatQuantity(group, preferences),
               item.formerName?.house,
               describeState(item, preferences.locale),
               isInCellar(item) && item.location,

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { useAction } from '../data/hooks/use-action';
 import { usePreferences } from '../data/hooks/use-preferences';
 import { useToday } from '../data/hooks/use-today';
-import { DISPOSAL_LABELS } from '../domain/disposal';
+import type { PartialDate } from '../domain/dates/calendar-date';
+import { createDisposalFormSchema, DISPOSAL_LABELS } from '../domain/disposal';
 import { createDateField } from '../domain/forms/typed-fields';
 import { DISPOSAL_KINDS, type Disposal } from '../domain/records/schemas';
 import { FormTextField } from '../ui/fields/form-text-field';
@@ -18,16 +18,17 @@ import { Text } from '../ui/primitives/text';
 const KIND_OPTIONS = DISPOSAL_KINDS.map((kind) => ({ value: kind, label: DISPOSAL_LABELS[kind] }));
 
 interface DisposalSheetProps {
+  acquiredAt: PartialDate | null;
   onSave: (disposal: Disposal) => Promise<void>;
   onClose: () => void;
 }
 
 /** Marks a tin or a pipe as sold, traded or given away. */
-export function DisposalSheet({ onSave, onClose }: DisposalSheetProps): ReactElement {
+export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProps): ReactElement {
   const today = useToday();
   const dateField = createDateField(usePreferences(), today);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ kind: z.enum(DISPOSAL_KINDS), date: dateField.schema })),
+    resolver: zodResolver(createDisposalFormSchema(dateField, acquiredAt, today)),
     defaultValues: { kind: 'sold' as const, date: dateField.toText(today) },
   });
   const save = useAction(

@@ -1,15 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Screen, ScrollColumn } from '../ui/layout/screen';
-import { TabHeader } from '../ui/layout/tab-header';
+import { PlainTab } from '../ui/layout/plain-tab';
 import { Button } from '../ui/primitives/button';
 import { EmptyState } from '../ui/primitives/empty-state';
-import { SPACING } from '../ui/theme/tokens';
 import { useAppNavigation } from './navigation/use-app-navigation';
+import { RecentlyDeletedLink } from './recently-deleted-link';
+
+const COLLECTION_BY_TAB = { Journal: 'pages', Cellar: 'cellarItems', Rack: 'pipes' } as const;
 
 interface EmptyTabProps extends ComponentProps<typeof EmptyState> {
-  tabTitle: string;
+  tabTitle: keyof typeof COLLECTION_BY_TAB;
   addLabel: string;
   onAdd: () => void;
 }
@@ -24,23 +24,13 @@ export function EmptyTab({
 }: EmptyTabProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Screen isTab>
-      <View style={styles.header}>
-        <TabHeader title={tabTitle} />
-      </View>
-      <ScrollColumn>
-        {children}
-        <EmptyState {...emptyState}>
-          <Button icon={Plus} label={addLabel} onPress={onAdd} />
-          <Button
-            variant="plain"
-            label="Import a spreadsheet"
-            onPress={() => navigation.navigate('Import')}
-          />
-        </EmptyState>
-      </ScrollColumn>
-    </Screen>
+    <PlainTab title={tabTitle}>
+      {children}
+      <EmptyState {...emptyState}>
+        <Button icon={Plus} label={addLabel} onPress={onAdd} />
+        <Button variant="plain" label="Import a spreadsheet" onPress={() => navigation.navigate('Import')} />
+      </EmptyState>
+      <RecentlyDeletedLink collection={COLLECTION_BY_TAB[tabTitle]} />
+    </PlainTab>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.gutter } });

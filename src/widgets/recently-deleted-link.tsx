@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { CachedCollectionName } from '../data/database';
 import { useRecords } from '../data/hooks/use-records';
+import { isTombstone } from '../domain/records/record';
 import { ScreenFooter } from '../ui/layout/screen';
 import { Button } from '../ui/primitives/button';
 import { useAppNavigation } from './navigation/use-app-navigation';
@@ -14,7 +15,10 @@ export function RecentlyDeletedLink({
 }): ReactElement | null {
   const navigation = useAppNavigation();
   const { active, byId } = useRecords(collection);
-  if (byId.size === active.length) return null;
+  const hasDeletedRecord =
+    byId.size > active.length &&
+    [...byId.values()].some((record) => !isTombstone(record) && record.isDeleted);
+  if (!hasDeletedRecord) return null;
   return (
     <ScreenFooter>
       <Button

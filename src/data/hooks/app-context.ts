@@ -8,7 +8,7 @@ export const DeviceStoreContext = createContext<DeviceStore | null>(null);
 export const DatabaseContext = createContext<Database | null>(null);
 export const EraseDeviceContext = createContext<(() => Promise<void>) | null>(null);
 
-export function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
+function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
   const value = use(context);
   if (value === null) throw new Error(`${contextName} has no provider`);
   return value;

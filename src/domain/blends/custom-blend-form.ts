@@ -6,7 +6,9 @@ export const customBlendFormSchema = customBlendSchema
   .pick({ leaf: true, flavorings: true, cut: true, strength: true, countryMade: true, style: true })
   .extend({ name: typedNameSchema.min(1, 'Give the blend a name.'), house: typedNameSchema });
 
-export const EMPTY_CUSTOM_BLEND: z.infer<typeof customBlendFormSchema> = {
+export type CustomBlendForm = z.infer<typeof customBlendFormSchema>;
+
+export const EMPTY_CUSTOM_BLEND: CustomBlendForm = {
   name: '',
   house: '',
   leaf: [],

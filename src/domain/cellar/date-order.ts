@@ -1,8 +1,7 @@
 import type * as z from 'zod';
-import type { CalendarDate } from '../dates/calendar-date';
+import { isCertainlyBefore, type CalendarDate } from '../dates/calendar-date';
 import type { CellarItem } from '../records/schemas';
 import { toKnownDate } from './cellar-state';
-import { isCertainlyBefore } from './item-age';
 
 const DATE_NAMES = {
   tinDate: 'tin date',

@@ -1,9 +1,9 @@
 import {
   countDaysBetween,
-  getFirstDay,
   getLastDay,
   getPrecision,
   getYear,
+  isCertainlyBefore,
   type CalendarDate,
   type PartialDate,
   type WallClockTime,
@@ -36,11 +36,6 @@ export function getVintageDate(item: CellarItem): PartialDate | null {
 export function resolveDay(date: PartialDate, maxDay: CalendarDate): CalendarDate {
   const lastDay = getPrecision(date) === 'day' ? date : getLastDay(date);
   return lastDay < maxDay ? lastDay : maxDay;
-}
-
-/** True only if every day of `left` precedes every day of `right`. */
-export function isCertainlyBefore(left: WallClockTime, right: WallClockTime): boolean {
-  return getLastDay(left) < getFirstDay(right);
 }
 
 function countWholeMonths(start: CalendarDate, end: CalendarDate): number {

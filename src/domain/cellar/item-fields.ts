@@ -3,12 +3,11 @@ import type { CalendarDate, PartialDate } from '../dates/calendar-date';
 import { createDateField, type TypedField } from '../forms/typed-fields';
 import type { Preferences } from '../preferences';
 import { normalizeInput } from '../quantities/normalize-input';
-import { UNDATED } from '../records/schemas';
+import { MAX_CONTAINER_COUNT, UNDATED } from '../records/schemas';
 import { foldText } from '../text/fold-text';
 
 export const TODAY_TEXT = 'Today';
 export const UNDATED_TEXT = 'Date unknown';
-const MAX_CONTAINER_COUNT = 500;
 const COUNT_MESSAGE = `Enter a whole number from 1 to ${MAX_CONTAINER_COUNT}`;
 const UNDATED_PATTERN = /^((date )?unknown|undated)$/;
 

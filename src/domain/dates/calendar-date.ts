@@ -82,6 +82,11 @@ export function getLastDay(time: WallClockTime): CalendarDate {
   return buildPartialDate(year, month, day);
 }
 
+/** True only if every day of `left` precedes every day of `right`. */
+export function isCertainlyBefore(left: WallClockTime, right: WallClockTime): boolean {
+  return getLastDay(left) < getFirstDay(right);
+}
+
 /** Counts in UTC, so that a daylight saving change cannot add or drop a day. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;

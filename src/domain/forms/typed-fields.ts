@@ -20,7 +20,7 @@ export const typedNameSchema = z
   .trim()
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 
-export function createTypedField<T>(
+function createTypedField<T>(
   parse: (text: string) => ParseResult<T>,
   format: (value: T) => string,
 ): TypedField<T> {

@@ -1,7 +1,6 @@
 /** Applies to the file and, for a workbook, to its unpacked sheets. */
 export const MAX_IMPORT_BYTES = 100_000_000;
 export const MAX_IMPORT_RECORD_COUNT = 50_000;
-export const MAX_CONTAINERS_PER_ROW = 500;
 /** Leaves room for titles, headings and totals. */
 export const MAX_FILLED_ROW_COUNT = MAX_IMPORT_RECORD_COUNT + 1000;
 /** Counts empty cells too, since reading them takes as much memory. */

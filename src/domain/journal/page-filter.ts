@@ -33,7 +33,7 @@ function getSearchText(page: Page, blendName: BlendName): string {
   return searchText;
 }
 
-export function isFilterEmpty({ query, rating, style }: PageFilter): boolean {
+function isFilterEmpty({ query, rating, style }: PageFilter): boolean {
   return query.trim() === '' && rating === null && style === null;
 }
 

@@ -30,7 +30,7 @@ export function getAgeRule(region: string | null, today: CalendarDate): AgeRule 
 }
 
 /** Whole years. Comparing `MM-DD` as text puts a 29 February birthday on 1 March in other years. */
-export function getAge(birthDate: CalendarDate, today: CalendarDate): number {
+function getAge(birthDate: CalendarDate, today: CalendarDate): number {
   const hasHadBirthday = today.slice(5) >= birthDate.slice(5);
   return getYear(today) - getYear(birthDate) - (hasHadBirthday ? 0 : 1);
 }

@@ -26,10 +26,7 @@ function mergeSpellings(firstPagesByName: ReadonlyMap<string, Page>): TallyEntry
 }
 
 function hasCountedNotes(page: Page): boolean {
-  const versions = Object.values(page.notes);
-  // Most pages have one version, and skipping the sort in `getText` matters over thousands of pages.
-  const text = versions.length > 1 ? getText(page, 'notes') : (versions[0] ?? '');
-  return text.trim().length >= MIN_COUNTED_NOTES_LENGTH;
+  return getText(page, 'notes').trim().length >= MIN_COUNTED_NOTES_LENGTH;
 }
 
 /** `pages` must be sorted newest first. */

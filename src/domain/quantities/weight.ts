@@ -56,15 +56,3 @@ export function formatWeight(grams: number, weightSystem: WeightSystem, locale: 
   const maximumFractionDigits = unit === 'g' ? 1 : 2;
   return `${formatNumber(grams / GRAMS_PER_UNIT[unit], locale, { maximumFractionDigits })} ${unit}`;
 }
-
-/**
- * Text for a weight field, in the unit in which the weight is a round number: a 50 g tin stays "50 g" and a
- * 2 oz tin "2 oz", so that saving an untouched form does not round the weight.
- */
-export function formatWeightInput(grams: number, decimalSeparator: DecimalSeparator): string {
-  const getAmount = (unit: WeightUnit): number => Number((grams / GRAMS_PER_UNIT[unit]).toFixed(3));
-  const units: WeightUnit[] = ['g', chooseUnit(grams, 'imperial'), 'oz'];
-  const exactUnit = units.find((unit) => getAmount(unit) * GRAMS_PER_UNIT[unit] === grams);
-  const text = exactUnit ? `${getAmount(exactUnit)} ${exactUnit}` : `${grams} g`;
-  return text.replace('.', decimalSeparator);
-}

@@ -16,8 +16,10 @@ import { createVersionedTextSchema } from './versioned-text';
 export const MAX_NOTES_LENGTH = 4000;
 export const MAX_STORY_LENGTH = 2000;
 export const MAX_PHOTO_BASE64_LENGTH = 1_400_000;
-export const MAX_SIGNATURE_PATH_LENGTH = 60_000;
+const MAX_SIGNATURE_PATH_LENGTH = 60_000;
 export const MAX_TYPED_SIGNATURE_LENGTH = 40;
+/** How many cellar items one form or one imported row may create. */
+export const MAX_CONTAINER_COUNT = 500;
 export const PROFILE_ID = 'profile';
 /** The value of `openedAt` or `finishedAt` when it happened on an unknown date. */
 export const UNDATED = 'undated';

@@ -36,7 +36,9 @@ function listTextVersions<F extends TextField>(record: RecordWithText<F>, field:
 
 /** The text to show: the newest version. */
 export function getText<F extends TextField>(record: RecordWithText<F>, field: F): string {
-  return listTextVersions(record, field)[0]?.text ?? '';
+  const texts = Object.values<string | null>(record[field]);
+  // Most records have one version, and skipping the sort matters over thousands of them.
+  return (texts.length > 1 ? listTextVersions(record, field)[0]?.text : texts[0]) ?? '';
 }
 
 /** The versions to offer as "Other version". */

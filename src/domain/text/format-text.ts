@@ -1,10 +1,12 @@
+import { formatNumber } from '../quantities/format-number';
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "1 page", "14 pages". */
+/** "1 page", "1,400 pages". */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count, 'en')} ${count === 1 ? singular : plural}`;
 }
 
 /** "Peterson · English", leaving out the parts that are missing. */

@@ -4,11 +4,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useDatabase } from '../../data/hooks/app-context';
 import { useRecord } from '../../data/hooks/use-records';
 import { customBlendFormSchema } from '../../domain/blends/custom-blend-form';
-import { MAX_NAME_LENGTH } from '../../domain/catalog/blend-facts';
 import { FLAVORINGS } from '../../domain/catalog/flavorings';
 import type { CustomBlend } from '../../domain/records/schemas';
 import { Field } from '../../ui/fields/field';
-import { FormTextField } from '../../ui/fields/form-text-field';
 import { MenuChip } from '../../ui/fields/menu-chip';
 import { MultiMenuChip } from '../../ui/fields/multi-menu-chip';
 import {
@@ -17,6 +15,7 @@ import {
   UNKNOWN_OPTION,
   type BlendFacts,
 } from '../../widgets/blend-fact-chips';
+import { BlendNameFields } from '../../widgets/blend-name-fields';
 import type { ScreenProps } from '../../widgets/navigation/feature';
 import { FormScreen } from '../../widgets/navigation/form-screen';
 import { MissingRecordScreen } from '../../widgets/navigation/missing-record-screen';
@@ -43,20 +42,7 @@ function CustomBlendForm({ base }: { base: CustomBlend }): ReactElement {
 
   return (
     <FormScreen title="Edit blend" form={form} onSave={(input) => database.customBlends.update(base, input)}>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        lengthLimit={MAX_NAME_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="house"
-        label="House"
-        autoCapitalize="words"
-        lengthLimit={MAX_NAME_LENGTH}
-      />
+      <BlendNameFields control={control} />
       <Field label="Facts" hint="These fill in new pages. Pages already written keep their own.">
         <BlendFactChips
           facts={{ leaf: leaf.value, cut: cut.value, country: country.value, strength: strength.value }}

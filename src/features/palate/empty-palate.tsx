@@ -1,12 +1,9 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { MIN_RATED_PAGE_COUNT, type EmptyPalateReason } from '../../domain/palate/palate';
-import { Screen, ScrollColumn } from '../../ui/layout/screen';
-import { TabHeader } from '../../ui/layout/tab-header';
+import { PlainTab } from '../../ui/layout/plain-tab';
 import { Button } from '../../ui/primitives/button';
 import { EmptyState } from '../../ui/primitives/empty-state';
-import { SPACING } from '../../ui/theme/tokens';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 
 const EXPLANATIONS: Record<EmptyPalateReason, { title: string; message: string }> = {
@@ -32,21 +29,14 @@ const EXPLANATIONS: Record<EmptyPalateReason, { title: string; message: string }
 export function EmptyPalate({ reason }: { reason: EmptyPalateReason }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Screen isTab>
-      <View style={styles.header}>
-        <TabHeader title="Palate" />
-      </View>
-      <ScrollColumn>
-        <EmptyState icon={ChartNoAxesColumn} {...EXPLANATIONS[reason]}>
-          <Button
-            variant="outline"
-            label="Open the journal"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Journal' })}
-          />
-        </EmptyState>
-      </ScrollColumn>
-    </Screen>
+    <PlainTab title="Palate">
+      <EmptyState icon={ChartNoAxesColumn} {...EXPLANATIONS[reason]}>
+        <Button
+          variant="outline"
+          label="Open the journal"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Journal' })}
+        />
+      </EmptyState>
+    </PlainTab>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.gutter } });

@@ -30,6 +30,7 @@ export function PipeDisposal({ pipe }: { pipe: Pipe }): ReactElement {
       <Button variant="plain" label="Sold, traded or given away" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <DisposalSheet
+          acquiredAt={pipe.acquiredAt}
           onSave={(disposal) => pipes.update(pipe, { disposal })}
           onClose={() => setIsOpen(false)}
         />

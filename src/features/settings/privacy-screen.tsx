@@ -11,7 +11,7 @@ const SECTIONS = {
   'If you share wheels':
     'Only the blend and its flavor intensities are sent, with a random number that stops a retry from counting twice. The server keeps the day and no name. Whoever runs the server could still match a wheel to a journal synced there. Viewing a community chart tells the server which blend was asked for.',
   'If you subscribe':
-    'Apple or Google handles the payment. The app keeps only when premium ends and whether the trial was used.',
+    'Your app store handles the payment. The app keeps only when premium ends and whether the trial was used.',
 };
 
 export function PrivacyScreen(): ReactElement {

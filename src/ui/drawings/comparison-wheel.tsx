@@ -6,11 +6,9 @@ import { useTheme } from '../theme/theme-context';
 import { Drawing } from './drawing';
 import { FlavorWheelGraphic } from './flavor-wheel';
 import { buildPlacementTransform, getCenteredPlacement, getPolarPoint, LINE_PROPS } from './geometry';
-import { LabelledWheelGraphic } from './labelled-wheel';
+import { getLabelledWheelLayout, LabelledWheelGraphic } from './labelled-wheel';
 import { getWedges, WHEEL_BOX_SIZE, type Wedge } from './wheel-geometry';
 
-/** Proportions of the drawing's width. */
-const LAYOUT = { height: 0.8, diameter: 0.6375, fontSize: 0.0375 };
 const OUTER_RADIUS = WHEEL_BOX_SIZE / 2;
 const HOLE_RADIUS = 0.28 * OUTER_RADIUS;
 const toRadius = scaleLinear([0, MAX_INTENSITY], [HOLE_RADIUS, OUTER_RADIUS]).clamp(true);
@@ -74,15 +72,14 @@ export function ComparisonWheel({
   fillValues,
   outlineValues,
 }: ComparisonWheelProps): ReactElement {
-  const height = LAYOUT.height * width;
-  const placement = { x: width / 2, y: height / 2, size: LAYOUT.diameter * width };
+  const { height, fontSize, ...placement } = getLabelledWheelLayout('aroma', width);
   return (
     <Drawing width={width} height={height} label={label}>
       <LabelledWheelGraphic
         {...placement}
         wheel="aroma"
         intensities={fillValues.map(Math.floor)}
-        fontSize={LAYOUT.fontSize * width}
+        fontSize={fontSize}
       />
       <G transform={buildPlacementTransform(placement, WHEEL_BOX_SIZE)}>
         {getWedges('aroma').map((wedge, index) => (

@@ -58,22 +58,30 @@ export function LabelledWheelGraphic(props: WheelValues & Placement & { fontSize
   );
 }
 
+/** The height of a labelled wheel that is `width` wide, and the wheel's placement and label size within it. */
+export function getLabelledWheelLayout(
+  wheel: WheelId,
+  width: number,
+): Placement & { fontSize: number; height: number } {
+  const scale = width / BASE_WIDTH;
+  const height = BASE_LAYOUTS[wheel].height * scale;
+  return {
+    height,
+    x: width / 2,
+    y: height / 2,
+    size: BASE_LAYOUTS[wheel].diameter * scale,
+    fontSize: BASE_FONT_SIZE * scale,
+  };
+}
+
 export const LabelledWheel = memo(function LabelledWheel({
   width,
   ...values
 }: WheelValues & { width: number }): ReactElement {
-  const scale = width / BASE_WIDTH;
-  const layout = BASE_LAYOUTS[values.wheel];
-  const height = layout.height * scale;
+  const { height, ...layout } = getLabelledWheelLayout(values.wheel, width);
   return (
     <Drawing width={width} height={height} label={describeWheel(values)}>
-      <LabelledWheelGraphic
-        {...values}
-        x={width / 2}
-        y={height / 2}
-        size={layout.diameter * scale}
-        fontSize={BASE_FONT_SIZE * scale}
-      />
+      <LabelledWheelGraphic {...values} {...layout} />
     </Drawing>
   );
 }, dequal);

@@ -1,6 +1,7 @@
 import { getCountryName } from '../../domain/catalog/countries';
 import type { WallClockTime } from '../../domain/dates/calendar-date';
 import { getStampDateParts } from '../../domain/dates/format-date';
+import { hashText } from '../../domain/text/hash-text';
 import { STAMP_INKS, type StampInk } from '../theme/themes';
 import { joinSubpaths, roundCoordinate } from './geometry';
 import { measureMonoCharacter, measureText, toSingleLine, truncateText } from './text-layout';
@@ -13,14 +14,6 @@ export const STAMP_CAPTION = 'ENTERED';
 const MAX_HOUSE_LENGTH = 18;
 const MAX_COUNTRY_LENGTH = 14;
 const SPECK_COUNT = 420;
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-/** 32-bit FNV-1a of the UTF-8 bytes. Changing it would change the look of every existing stamp. */
-function hashText(text: string): number {
-  const bytes = new TextEncoder().encode(text);
-  return bytes.reduce((hash, byte) => Math.imul(hash ^ byte, FNV_PRIME), FNV_OFFSET_BASIS) >>> 0;
-}
 
 /** A linear congruential generator of numbers in [0, 1). */
 function createRandomGenerator(seed: number): () => number {

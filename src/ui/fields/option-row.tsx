@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fill } from '../layout/stack';
 import { Icon } from '../primitives/icon';
+import { useRuledRowStyles } from '../primitives/ruled-row-styles';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createStylesHook } from '../theme/theme-context';
-import { SIZES, SPACING } from '../theme/tokens';
 
 interface CheckMarkProps {
   role: 'radio' | 'checkbox';
@@ -30,7 +30,7 @@ export function CheckMark({ role, isChecked }: CheckMarkProps): ReactElement {
 }
 
 export function OptionRow({ role, isChecked, label, description, onPress }: OptionRowProps): ReactElement {
-  const styles = useStyles();
+  const { row } = useRuledRowStyles();
   return (
     <Touchable
       role={role}
@@ -38,7 +38,7 @@ export function OptionRow({ role, isChecked, label, description, onPress }: Opti
       label={label}
       accessibilityHint={description}
       onPress={onPress}
-      style={styles.row}
+      style={row}
     >
       <Fill>
         <Text variant={isChecked ? 'controlStrong' : 'control'}>{label}</Text>
@@ -54,15 +54,6 @@ export function OptionRow({ role, isChecked, label, description, onPress }: Opti
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: {
-    minHeight: SIZES.formRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
   mark: {
     width: 22,
     height: 22,

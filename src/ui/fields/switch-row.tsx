@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fill } from '../layout/stack';
+import { useRuledRowStyles } from '../primitives/ruled-row-styles';
 import { Text } from '../primitives/text';
-import { createStylesHook } from '../theme/theme-context';
-import { SIZES, SPACING } from '../theme/tokens';
 import { Toggle, type ToggleProps } from './toggle';
 
 export function SwitchRow({
@@ -12,9 +11,9 @@ export function SwitchRow({
   isOn,
   onChange,
 }: ToggleProps & { description?: string }): ReactElement {
-  const styles = useStyles();
+  const { row } = useRuledRowStyles();
   return (
-    <View style={styles.row}>
+    <View style={row}>
       <Fill>
         <Text>{label}</Text>
         {description !== undefined && (
@@ -27,15 +26,3 @@ export function SwitchRow({
     </View>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  row: {
-    minHeight: SIZES.formRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-}));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, TextInput, type TextInputProps } from 'react-native';
+import { ScrollView, TextInput, View, type TextInputProps } from 'react-native';
 import { Chip } from '../primitives/chip';
 import { createStylesHook, useTheme } from '../theme/theme-context';
 import { FONTS, RADII, SIZES, SPACING } from '../theme/tokens';
@@ -39,27 +39,29 @@ export function TextField({
   const counter = formatCounter(inputProps.value.length, lengthLimit);
   const shownError = inputProps.value.length > (lengthLimit ?? Infinity) ? `Too long: ${counter}` : error;
   return (
-    <Field label={label} hint={counter ?? hint} error={shownError}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.ink2}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        scrollEnabled={inputProps.multiline ? false : undefined}
-        {...inputProps}
-        onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          inputProps.value === '' && styles.empty,
-          isFocused && styles.focused,
-          Boolean(shownError) && styles.invalid,
-        ]}
-      />
+    <View>
+      <Field label={label} hint={counter ?? hint} error={shownError}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.ink2}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          scrollEnabled={inputProps.multiline ? false : undefined}
+          {...inputProps}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            inputProps.value === '' && styles.empty,
+            isFocused && styles.focused,
+            Boolean(shownError) && styles.invalid,
+          ]}
+        />
+      </Field>
       {suggestions.length > 0 && (
         <ScrollView
           horizontal
@@ -77,7 +79,7 @@ export function TextField({
           ))}
         </ScrollView>
       )}
-    </Field>
+    </View>
   );
 }
 
@@ -95,7 +97,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontFamily: FONTS.serif,
     fontSize: 18,
   },
-  suggestions: { gap: SPACING.sm },
+  suggestions: { gap: SPACING.sm, paddingTop: SPACING.xs },
   // `fieldSizing` makes a browser's text area grow with its text, as a phone's does.
   multiline: {
     fieldSizing: 'content',

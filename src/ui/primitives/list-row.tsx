@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { createStylesHook } from '../theme/theme-context';
-import { SIZES, SPACING } from '../theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './icon';
+import { useRuledRowStyles } from './ruled-row-styles';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -19,10 +19,10 @@ interface ListRowProps {
 
 /** A ruled row that opens a screen or a sheet. */
 export function ListRow({ label, onPress, icon, value, hint, isDestructive }: ListRowProps): ReactElement {
-  const styles = useStyles();
+  const { row } = useRuledRowStyles();
   const details = [value, hint].filter(Boolean).join(', ');
   return (
-    <Touchable label={details ? `${label}: ${details}` : label} onPress={onPress} style={styles.row}>
+    <Touchable label={details ? `${label}: ${details}` : label} onPress={onPress} style={row}>
       {icon && <Icon icon={icon} color={isDestructive ? 'red' : 'ink2'} />}
       <Text color={isDestructive ? 'red' : 'ink'} style={styles.label}>
         {label}
@@ -42,17 +42,8 @@ export function ListRow({ label, onPress, icon, value, hint, isDestructive }: Li
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  row: {
-    minHeight: SIZES.formRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
+const styles = StyleSheet.create({
   label: { flex: 1 },
   value: { maxWidth: '62%' },
   hint: { maxWidth: '45%' },
-}));
+});

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useDatabase } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
 import { customBlendFormSchema, EMPTY_CUSTOM_BLEND } from '../../domain/blends/custom-blend-form';
-import { MAX_NAME_LENGTH, type Blend } from '../../domain/catalog/blend-facts';
-import { FormTextField } from '../../ui/fields/form-text-field';
+import type { Blend } from '../../domain/catalog/blend-facts';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
+import { BlendNameFields } from '../blend-name-fields';
 
 interface CustomBlendSheetProps {
   initialName: string;
@@ -28,21 +28,7 @@ export function CustomBlendSheet({ initialName, onCreated, onClose }: CustomBlen
   );
   return (
     <Sheet title="Custom blend" closeLabel="Cancel" onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        lengthLimit={MAX_NAME_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="house"
-        label="House"
-        hint="Optional. Its first letters go on the stamp. Leaf and style can be added later."
-        autoCapitalize="words"
-        lengthLimit={MAX_NAME_LENGTH}
-      />
+      <BlendNameFields control={control} />
       <Notice isError message={create.error} />
       <Button label="Add blend" onPress={create.run} />
     </Sheet>

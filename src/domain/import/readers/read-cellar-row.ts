@@ -5,7 +5,7 @@ import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
 import { findBoolean, findStatus } from '../cells/vocabulary';
 import type { Draft, RowReading } from '../drafts';
-import { MAX_CONTAINERS_PER_ROW } from '../limits';
+import { MAX_CONTAINER_COUNT } from '../../records/schemas';
 import { getMatchName, readBlend } from './read-blend';
 import { readLots } from './read-lots';
 import { readPrices } from './read-prices';
@@ -23,8 +23,8 @@ export function readCellarRow(row: RowReader): RowReading {
   const lots = readLots(row, Boolean(finishedAt ?? disposal));
   const count = lots.reduce((sum, lot) => sum + lot.count, 0);
   if (count === 0) return { skipReason: 'None in stock' };
-  if (count > MAX_CONTAINERS_PER_ROW)
-    return { skipReason: `More than ${MAX_CONTAINERS_PER_ROW} containers in one row` };
+  if (count > MAX_CONTAINER_COUNT)
+    return { skipReason: `More than ${MAX_CONTAINER_COUNT} containers in one row` };
 
   const match = readBlend(row);
   const containers = lots.flatMap((lot) => Array.from({ length: lot.count }, () => lot));

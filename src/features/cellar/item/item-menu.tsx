@@ -87,6 +87,7 @@ export function ItemMenu({ group }: { group: ItemGroup }): ReactElement {
       {sheet === 'split' && <SplitSheet item={item} onClose={closeSheet} />}
       {(sheet === 'disposeOne' || sheet === 'disposeAll') && (
         <DisposalSheet
+          acquiredAt={item.purchasedAt}
           onSave={(disposal) =>
             cellarItems.setFields(sheet === 'disposeAll' ? groupIds : [item.id], { disposal })
           }

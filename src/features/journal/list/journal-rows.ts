@@ -1,8 +1,8 @@
 import type { Volume } from '../../../domain/journal/volumes';
 import type { Page } from '../../../domain/records/schemas';
 
-export const PAGE_ROW_HEIGHT = 86;
-export const VOLUME_HEADER_HEIGHT = 60;
+const PAGE_ROW_HEIGHT = 86;
+const VOLUME_HEADER_HEIGHT = 60;
 
 export type JournalRow = Volume | Page;
 
