@@ -2,9 +2,13 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { UNFINISHED_RESTORE_TIME } from '../../src/data/backup/backup-status';
 import { createBackup } from '../../src/data/backup/create-backup';
+import { buildBackupFile } from '../data/support/backup-helpers';
 import { buildPage } from '../support/record-builders';
 import { createTestApp, launchApp, setClock } from './support/test-app';
-import { pressControl, setSwitch } from './support/user-actions';
+import { enterText, pickBlend, pressControl, setSwitch } from './support/user-actions';
+
+/** More than the free space in any page of the SQLite file. */
+const LONG_NOTES = 'x'.repeat(4000);
 
 async function openBackupScreen() {
   await pressControl('Passport', 'tab');
@@ -87,5 +91,31 @@ describe('Restore', () => {
     await screen.findByText('Your backup was restored.');
     await pressControl('Back');
     expect(screen.queryByText(/did not finish/)).toBeNull();
+  });
+});
+
+describe('A full database', () => {
+  it('stops a restore with the reason, and says how to finish it', async () => {
+    const app = await launchApp();
+    const bytes = await buildBackupFile({ pages: [buildPage({ notes: LONG_NOTES })] });
+    app.files.selectedFile = { name: 'journal.pipejournal', bytes };
+    await app.persistence.setStorageFull(true);
+    await openBackupScreen();
+    await pressControl('Choose a backup file');
+    await pressControl('Restore');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(screen.getByText(/Choose the same file again/)).toBeVisible();
+  });
+
+  it('refuses a page with the reason, and leaves the form filled', async () => {
+    const app = await launchApp();
+    await app.persistence.setStorageFull(true);
+    await pressControl('New Page');
+    await pickBlend('Peterson Nightcap');
+    await pressControl('4 of 5', 'radio');
+    await enterText('Notes', LONG_NOTES);
+    await pressControl('Save');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue(LONG_NOTES);
   });
 });

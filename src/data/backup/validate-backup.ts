@@ -25,6 +25,8 @@ export async function validateBackup(
   for (const [index, part] of archive.parts.entries()) {
     const records = await archive.readPart(part);
     onProgress?.((index + 1) / archive.parts.length);
+    // Hashing in a browser does not yield to the event loop, so the screen would freeze until the last part.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     if (part.collection === 'profile' || part.collection === 'photos') continue;
     for (const record of records.filter(isActive)) {
       activeIds[part.collection].add(record.id);

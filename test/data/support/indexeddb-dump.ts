@@ -1,6 +1,6 @@
 import { openDB } from 'idb';
 
-export type IndexedDbDump = Awaited<ReturnType<typeof dumpIndexedDb>>;
+type IndexedDbDump = Awaited<ReturnType<typeof dumpIndexedDb>>;
 
 /** The version, schema and content of a database, read without the app's code. */
 export async function dumpIndexedDb(databaseName: string) {

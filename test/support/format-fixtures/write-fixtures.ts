@@ -17,9 +17,9 @@ import { injectModule } from '../inject-module';
 import { startTestBackend } from '../server/in-process-server';
 import { signInDevice, unwrapResult } from '../server/signed-in-device';
 import { createSampleWheel, DEVICE_VALUE_SAMPLES } from './device-value-samples';
-import { openFixtureDatabase } from './fixture-device';
+import { openFixtureDatabase } from './fixture-device-script';
 
-declare const fixtureDevice: typeof import('./fixture-device');
+declare const fixtureDevice: typeof import('./fixture-device-script');
 
 const WHEEL_COUNT = 5;
 const outputDirectory = join(__dirname, `../../fixtures/format-${process.argv[2] ?? STORAGE_FORMAT_VERSION}`);
@@ -51,7 +51,7 @@ async function writeIndexedDbDump(serverUrl: string, syncState: SyncState) {
   try {
     const page = await browser.newPage();
     await page.goto(`${serverUrl}/health`);
-    await injectModule(page, join(__dirname, 'fixture-device.ts'), 'fixtureDevice');
+    await injectModule(page, join(__dirname, 'fixture-device-script.ts'), 'fixtureDevice');
     writeJson(
       'indexeddb.json',
       await page.evaluate((state) => fixtureDevice.createIndexedDbDump(state), syncState),
