@@ -1,21 +1,83 @@
+import { appendFileSync, cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { startProductionBackend } from '../support/server/production-backend';
 import { test } from './support/fixtures';
-import { completeOnboarding, writePage } from './support/journeys';
+import { completeOnboarding, enterText, pressControl, writePage } from './support/journeys';
+import { createJournalWithPaths } from './support/screen-paths';
+import { seedJournal } from './support/seed-journal';
 
 test.use({ serviceWorkers: 'allow' });
 
-async function visitOnce(page: Page) {
-  await completeOnboarding(page);
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+function waitUntilCached(page: Page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
-test('after one visit, a page can be written offline from a fresh start', async ({ page, context }) => {
-  await visitOnce(page);
+test('after one visit, every URL starts offline', async ({ page, context }) => {
+  const { journal, paths } = createJournalWithPaths();
+  await seedJournal(page, journal);
+  await page.goto('/');
+  await waitUntilCached(page);
   await context.setOffline(true);
 
+  for (const path of paths) {
+    await page.goto(path);
+    await expect(page.getByRole('heading', { level: 1 }), path).not.toHaveText(
+      /Not found|Something went wrong/,
+    );
+  }
+});
+
+test('a page can be written and shared as an image offline', async ({ page, context }) => {
+  await completeOnboarding(page);
+  await waitUntilCached(page);
+  await context.setOffline(true);
   await page.goto('/journal');
   await writePage(page, { blend: 'penzance' });
-  await page.reload();
+  await pressControl(page, 'Share image');
 
-  await expect(page.getByRole('heading', { name: 'Penzance' })).toBeVisible();
+  const download = page.waitForEvent('download');
+  await pressControl(page, 'Share');
+
+  expect((await download).suggestedFilename()).toMatch(/\.png$/);
+});
+
+test('the app is installable', async ({ page, context }) => {
+  await page.goto('/');
+  await waitUntilCached(page);
+  const devtools = await context.newCDPSession(page);
+
+  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+
+  // A test context is a private window, from which nothing can be installed.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+});
+
+test('an update neither interrupts a draft nor loses it', async ({ browser }, testInfo) => {
+  const webDirectory = testInfo.outputPath('web');
+  cpSync('dist/web', webDirectory, { recursive: true });
+  const backend = await startProductionBackend({ WEB_DIRECTORY: webDirectory });
+  const page = await browser.newPage({ baseURL: backend.url });
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  const hasWaitingUpdate = () =>
+    page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+  try {
+    await completeOnboarding(page);
+    await waitUntilCached(page);
+    await pressControl(page, 'New Page');
+    await enterText(page, 'Notes', 'Half a thou');
+
+    appendFileSync(join(webDirectory, 'service-worker.js'), '// A new release.');
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
+    await expect.poll(hasWaitingUpdate).toBe(true);
+    await expect(notes).toBeFocused();
+    await page.goto('about:blank');
+    await page.goto('/editor');
+
+    await expect.poll(hasWaitingUpdate).toBe(false);
+    await expect(notes).toHaveValue('Half a thou');
+  } finally {
+    await page.close();
+    await backend.stop();
+  }
 });

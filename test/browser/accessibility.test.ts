@@ -1,0 +1,91 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { test } from './support/fixtures';
+import { drawSignature, passAgeGate, pressControl } from './support/journeys';
+import { createJournalWithPaths } from './support/screen-paths';
+import { seedJournal } from './support/seed-journal';
+
+const MAX_TAB_PRESS_COUNT = 60;
+
+async function expectNoViolations(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const summaries = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect.soft(summaries, `${page.url()} in ${colorScheme}`).toEqual([]);
+  }
+}
+
+async function tabToControl(page: Page, control: Locator) {
+  await control.waitFor();
+  for (let count = 0; count < MAX_TAB_PRESS_COUNT; count += 1) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+}
+
+test('axe reports nothing on any screen of a full journal', async ({ page }) => {
+  test.slow();
+  const { journal, paths } = createJournalWithPaths();
+  await seedJournal(page, journal);
+  for (const path of paths) {
+    await page.goto(path);
+    await expectNoViolations(page);
+  }
+});
+
+test('axe reports nothing on the tabs of a wide window', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await seedJournal(page, createJournalWithPaths().journal);
+  await page.goto('/');
+  for (const tabName of ['Journal', 'Cellar', 'Rack', 'Palate', 'Passport']) {
+    await pressControl(page, tabName, 'tab');
+    await expectNoViolations(page);
+  }
+});
+
+test('axe reports nothing from first launch to an open sheet', async ({ page }) => {
+  await page.goto('/');
+  await expectNoViolations(page);
+  await passAgeGate(page);
+  await drawSignature(page);
+  await expectNoViolations(page);
+  await pressControl(page, 'Save');
+  await page.getByText('Your first page awaits').waitFor();
+  await expectNoViolations(page);
+  await pressControl(page, 'New Page');
+  await pressControl(page, /^When: /);
+  await page.getByRole('dialog').waitFor();
+  await expectNoViolations(page);
+});
+
+test('a whole page, wheels included, can be written by keyboard alone', async ({ page }) => {
+  async function pressByKeyboard(role: 'button' | 'tab' | 'radio', name: string | RegExp) {
+    await tabToControl(page, page.getByRole(role, { name, exact: true }));
+    await page.keyboard.press('Space');
+  }
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await seedJournal(page, createJournalWithPaths().journal);
+  await page.goto('/');
+
+  await pressByKeyboard('button', 'New Page');
+  await tabToControl(page, page.getByRole('searchbox', { name: 'Search for a blend' }));
+  await page.keyboard.type('SG FVF\n');
+  await pressByKeyboard('radio', '5 of 5');
+  await pressByKeyboard('button', /^Aroma: /);
+  await pressByKeyboard('tab', 'Hay');
+  await pressByKeyboard('radio', /^Dry hay 3/);
+  await pressByKeyboard('button', 'Done');
+  await tabToControl(page, page.getByRole('textbox', { name: 'Notes' }));
+  await page.keyboard.type('No pointer was used.');
+  await pressByKeyboard('button', 'Save');
+
+  await expect(page.getByRole('heading', { name: 'Full Virginia Flake' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Aroma wheel: Hay 3 of 3' })).toBeVisible();
+  await expect(page.getByText('No pointer was used.').last()).toBeVisible();
+});
