@@ -6,7 +6,7 @@ import { formatDate } from './format-date';
 /** The month of words that name none, such as the 年月日 of a Japanese date. */
 export const NO_MONTH = 0;
 
-const COMMON_LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt', 'da', 'sv', 'nb', 'pl'];
+const COMMON_LANGUAGES = 'en de fr es it nl pt da sv nb pl hu tr el ru uk zh'.split(' ');
 const MIN_ABBREVIATION_LENGTH = 3;
 /** "Mrz" is how German Excel abbreviates März. */
 const EXTRA_MONTHS = new Map([

@@ -16,7 +16,7 @@ export interface DateOptions {
   dateOrder: DateOrder;
   /** Decides the century of a two-digit year. */
   today: CalendarDate;
-  /** Adds this locale's month names to those of the common European languages. */
+  /** Adds this locale's month names to those of the common languages. */
   locale?: string;
 }
 

@@ -1,13 +1,14 @@
 import { groupBy } from '../lists';
 import { detectConventions } from './cells/conventions';
+import { quoteCell } from './cells/read-cell';
 import { createRowReader, type Sheet } from './cells/row-reader';
 import { assignStamps } from './assign-stamps';
 import { type Draft, listInputs } from './drafts';
 import type { Table } from './files/table';
 import type { ImportContext } from './import-context';
 import { askAboutCountColumn } from './layout/count-column';
-import { detectLayout, findColumn, type Layout } from './layout/detect-layout';
-import { type DataRow, NAME_FIELDS, selectRows, type SkippedRow } from './layout/select-rows';
+import { detectLayout, findNameColumn, type Layout } from './layout/detect-layout';
+import { type DataRow, selectRows, type SkippedRow } from './layout/select-rows';
 import { MAX_IMPORT_RECORD_COUNT, TOO_MANY_RECORDS_MESSAGE } from './limits';
 import { type AskedQuestion, type ImportAnswers, mergeQuestions } from './questions';
 import { readRow, type ReadRow } from './read-row';
@@ -43,6 +44,18 @@ export const ALREADY_IMPORTED_REASON = 'Already in your journal';
 function refuseImport(layout: Layout, refusal: string): ImportPreview {
   const emptyLists = { rows: [], drafts: [], skippedRows: [], questions: [], settledQuestions: [] };
   return { layout, refusal, totals: sumDrafts([]), sheetTotals: null, ...emptyLists };
+}
+
+function findLayoutError(layout: Layout): string | null {
+  const { kind, columns } = layout;
+  const nameColumn = findNameColumn(layout);
+  if (!nameColumn) return `Choose the column that names the ${kind === 'pipes' ? 'pipe' : 'blend'}.`;
+  const hasSecondTable = columns.some(
+    ({ header, field }) => header === nameColumn.header && field === 'extra',
+  );
+  return hasSecondTable
+    ? `Two columns are headed ${quoteCell(nameColumn.header)}. Paste tables that sit side by side one at a time, or leave one of the two columns out.`
+    : null;
 }
 
 /** Returns null as soon as the rows exceed MAX_IMPORT_RECORD_COUNT records. */
@@ -82,13 +95,9 @@ export function previewImport(table: Table, context: ImportContext, answers: Imp
     detectLayout(table, context, answers),
     answers,
   );
-  if (!NAME_FIELDS[layout.kind].some((field) => findColumn(layout, field))) {
-    return refuseImport(
-      layout,
-      `Choose the column that names the ${layout.kind === 'pipes' ? 'pipe' : 'blend'}.`,
-    );
-  }
-  const selection = selectRows(table, layout);
+  const layoutError = findLayoutError(layout);
+  if (layoutError) return refuseImport(layout, layoutError);
+  const selection = selectRows(table, layout, context);
   const sheet = { layout, conventions: detectConventions(layout, selection), context, answers };
   const allRows = readRowsWithinLimit(sheet, selection.dataRows);
   if (!allRows) return refuseImport(layout, TOO_MANY_RECORDS_MESSAGE);

@@ -2,9 +2,11 @@ import { MAX_NAME_LENGTH } from '../catalog/blend-facts';
 import { MAX_NOTES_LENGTH, MAX_STORY_LENGTH } from '../records/schemas';
 import { quoteCell } from './cells/read-cell';
 import { createRowReader, type RowReader, type Sheet } from './cells/row-reader';
+import { findStyle } from './cells/vocabulary';
 import type { Draft, RowReading } from './drafts';
-import { listFilledCells } from './files/table';
 import type { ImportKind } from './layout/fields';
+import { isCatalogHouse } from './layout/guess-from-cells';
+import { findHeading, findHeadingStatus } from './layout/sections';
 import type { DataRow } from './layout/select-rows';
 import { readCellarRow } from './readers/read-cellar-row';
 import { readPageRow } from './readers/read-page-row';
@@ -38,9 +40,12 @@ function findLengthError(drafts: Draft[]): string | null {
 }
 
 function isSectionHeading(row: RowReader): boolean {
-  const [text = '', ...otherCells] = listFilledCells(row.cells);
-  if (otherCells.length > 0 || row.isExported || !row.conventions.hasDetailedRows) return false;
-  if (row.context.matchBlend({ house: '', name: text }).kind === 'certain') return false;
+  const text = row.isExported ? null : findHeading(row, row.context.matchBlend);
+  if (!text) return false;
+  if (findHeadingStatus(text)) return true;
+  if (!row.conventions.hasDetailedRows) return false;
+  const isHouseOrStyle = isCatalogHouse(text) || findStyle(text.replace(/s$/i, '')) !== null;
+  if (isHouseOrStyle && row.layout.kind !== 'pipes') return true;
   const reply = row.askQuestion({
     id: 'sectionHeadings',
     prompt: `Some rows have only a name, like ${quoteCell(text)}. What are they?`,

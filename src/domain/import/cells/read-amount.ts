@@ -5,6 +5,7 @@ import { type DecimalSeparator, parseNumber } from '../../quantities/parse-numbe
 import { acceptValue, rejectInput } from '../../quantities/parse-result';
 import { findWeightUnit, parseWeight, type WeightUnit } from '../../quantities/weight';
 import type { Money } from '../../records/schemas';
+import { findColumn } from '../layout/detect-layout';
 import type { Field } from '../layout/fields';
 import { findHeaderUnit } from '../layout/match-header';
 import type { AmountField, Basis } from './conventions';
@@ -14,18 +15,27 @@ import { findInWords } from './vocabulary';
 
 /** "1,250" or "1.250", with nothing else to say which separator it uses. */
 const AMBIGUOUS_NUMBER_PATTERN = /^\D*([1-9]\d{0,2})([.,])(\d{3})[^\d.,]*$/;
-const ZERO_WEIGHT_PATTERN = /^0+([.,]0+)?(e\+?0+)? ?[a-z]*$/i;
+/** Grouped in any file: dollars and pounds have no decimal comma, and no tin weighs under 10 g. */
+const GROUPED_NUMBER_PATTERN = /^[$£] ?\d+,|^\d[.,]\d{3} ?g/i;
+export const ZERO_WEIGHT_PATTERN = /^0+([.,]0+)?(e\+?0+)? ?[a-z]*$/i;
 const BASIS_WORD_PATTERN = /(each|ea\.?|(?:\/|per )tin|total)$/i;
 const NO_COST_PATTERN = /^(a )?(gift|gifted|free|present|geschenk|gratis)$/i;
 /** Bare weights on either side are asked about separately, as one sheet may mix 2 (ounces) and 50 (grams). */
 const MIN_LIKELY_GRAMS = 20;
+const UNIT_CHOICES = [
+  { value: 'g', label: 'Grams' },
+  { value: 'oz', label: 'Ounces' },
+  { value: 'lb', label: 'Pounds' },
+  { value: 'kg', label: 'Kilograms' },
+];
 
 function chooseSeparator(row: RowReader, text: string, isTyped: boolean): DecimalSeparator {
   if (isTyped) return getDecimalSeparator(row.context.locale);
   const [, whole, separator, digits] = AMBIGUOUS_NUMBER_PATTERN.exec(text) ?? [];
   if (!separator) return '.';
-  const { decimalSeparator } = row.conventions;
   const otherSeparator = separator === '.' ? ',' : '.';
+  if (GROUPED_NUMBER_PATTERN.test(text)) return otherSeparator;
+  const { decimalSeparator } = row.conventions;
   const reply = row.askQuestion({
     id: 'decimalSeparator',
     prompt: `How much is ${quoteCell(text)}? Numbers like it are read the same way.`,
@@ -51,8 +61,27 @@ export function readCount(row: RowReader, field: Field, text?: string): number |
   );
 }
 
+/** In a sheet without weights, a Quantity of 50, 100, 250 or of 1.76, 8 is unlikely to count containers. */
+function askCountUnit(row: RowReader): WeightUnit | null {
+  if (row.layout.format.id !== 'sheet' || row.getHeader('weight') || row.getHeader('totalWeight'))
+    return null;
+  const samples = findColumn(row.layout, 'count')?.samples ?? [];
+  const hasGramSizes = samples.every((cell) => /(25|50|00)$/.test(cell)) && new Set(samples).size > 1;
+  if (!hasGramSizes && !samples.some((cell) => /^\d+[.,]\d?[1-9]$/.test(cell))) return null;
+  const reply = row.askQuestion({
+    id: 'countUnit',
+    prompt: `What do the numbers under ${row.getHeader('count')} count?`,
+    mode: 'required',
+    choices: [{ value: '', label: 'Containers' }, ...UNIT_CHOICES],
+    fallback: '',
+  });
+  return findWeightUnit(reply);
+}
+
 export function findStatedUnit(row: RowReader, field: Field): WeightUnit | null {
-  return findInWords(row.getText('weightUnit'), findWeightUnit) ?? findHeaderUnit(row.getHeader(field));
+  if (row.layout.format.id === 'pipeKeeperTobacco') return 'oz';
+  const unit = findInWords(row.getText('weightUnit'), findWeightUnit) ?? findHeaderUnit(row.getHeader(field));
+  return unit ?? (field === 'count' ? askCountUnit(row) : null);
 }
 
 function askUnit(row: RowReader, field: Field, text: string): WeightUnit | null {
@@ -62,13 +91,7 @@ function askUnit(row: RowReader, field: Field, text: string): WeightUnit | null 
     id: `unit:${field}:${amount.value < MIN_LIKELY_GRAMS ? 'small' : 'large'}`,
     prompt: `What unit is ${quoteCell(text)} under ${row.getHeader(field)} in?`,
     mode: 'optional',
-    choices: [
-      { value: 'g', label: 'Grams' },
-      { value: 'oz', label: 'Ounces' },
-      { value: 'lb', label: 'Pounds' },
-      { value: 'kg', label: 'Kilograms' },
-      { value: '', label: 'Not sure' },
-    ],
+    choices: [...UNIT_CHOICES, { value: '', label: 'Not sure' }],
     fallback: '',
   });
   return findWeightUnit(reply);
@@ -85,8 +108,11 @@ export function readWeight(row: RowReader, field: Field, text = row.getText(fiel
   return readCell(
     row,
     field,
-    (cell, isTyped) =>
-      parseWeight(cell, { defaultUnit, decimalSeparator: chooseSeparator(row, cell, isTyped) }),
+    (cell, isTyped) => {
+      const cellWithUnit = defaultUnit && /\d$/.test(cell) ? `${cell} ${defaultUnit}` : cell;
+      const decimalSeparator = chooseSeparator(row, cellWithUnit, isTyped);
+      return parseWeight(cell.replace(/^~/, ''), { defaultUnit, decimalSeparator });
+    },
     text,
   );
 }
@@ -119,14 +145,19 @@ export function readMoney(row: RowReader, field: Field): Money | null {
 }
 
 /** Whether the amount under `field` is for each of the row's `count` containers or for all of them. */
-export function askBasis(row: RowReader, field: AmountField, count: number): Basis {
+export function askBasis(
+  row: RowReader,
+  field: AmountField,
+  count: number,
+  text = row.getText(field),
+): Basis {
   if (count === 1 || row.layout.format.id !== 'sheet') return 'each';
   const [basisWord] = BASIS_WORD_PATTERN.exec(row.getText(field)) ?? [];
   if (basisWord) return basisWord.toLowerCase() === 'total' ? 'row' : 'each';
   const basis = row.conventions.bases[field];
   const reply = row.askQuestion({
     id: `basis:${field}`,
-    prompt: `Is ${quoteCell(row.getText(field))} under ${row.getHeader(field)} for one container, or for all ${count} in its row?`,
+    prompt: `Is ${quoteCell(text)} under ${row.getHeader(field)} for one container, or for all ${count} in its row?`,
     mode: basis ? 'settled' : 'required',
     choices: [
       { value: 'each', label: 'One container' },

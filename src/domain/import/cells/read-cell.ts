@@ -7,7 +7,8 @@ import { isUnknown, type WordFinder } from './vocabulary';
 type CellParser<T> = (text: string, isTyped: boolean) => ParseResult<T>;
 
 const MAX_QUOTED_LENGTH = 60;
-const EXPONENT_PATTERN = /^\d+(\.\d+)?e[+-]?\d+$/i;
+/** How programs print a floating-point number: 1.2E+03, or the year 2017.0. */
+const FLOAT_PATTERN = /^(\d+(\.\d+)?e[+-]?\d+|\d{4}\.0)$/i;
 
 export function quoteCell(text: string): string {
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
@@ -21,15 +22,16 @@ export function readCell<T>(
   text = row.getText(field),
 ): T | null {
   if (isUnknown(text)) return null;
-  const result = parse(EXPONENT_PATTERN.test(text) ? String(Number(text)) : text, false);
+  const result = parse(FLOAT_PATTERN.test(text) ? String(Number(text)) : text, false);
   if (result.isValid) return result.value;
 
   row.keepInNotes(field);
   const reply = row.askQuestion({
     id: `cell:${field}:${text}`,
     prompt: `What should ${quoteCell(text)} under ${row.getHeader(field)} be? ${result.message}.`,
-    mode: 'optional',
-    choices: [{ value: '', label: 'Keep it in the notes' }],
+    // Any other field can stay empty, but a row without a count is one container.
+    mode: field === 'count' ? 'required' : 'optional',
+    choices: [{ value: '', label: field === 'count' ? 'Count it as one' : 'Keep it in the notes' }],
     fallback: '',
     input: { label: `Or correct ${quoteCell(text)} to`, parse: (typedText) => parse(typedText, true) },
   });

@@ -70,9 +70,12 @@ function parseFileDate(row: RowReader, text: string): ParseResult<WallClockTime>
   return reply === 'dmy' ? dayFirst : monthFirst;
 }
 
-export function readDateTime(row: RowReader, field: Field): WallClockTime | null {
-  return readCell(row, field, (text, isTyped) =>
-    isTyped ? parseTypedDate(row, text) : parseFileDate(row, text),
+export function readDateTime(row: RowReader, field: Field, text?: string): WallClockTime | null {
+  return readCell(
+    row,
+    field,
+    (cell, isTyped) => (isTyped ? parseTypedDate(row, cell) : parseFileDate(row, cell)),
+    text,
   );
 }
 

@@ -25,8 +25,8 @@ export type Status = (typeof STATUSES)[number];
 
 export const findStatus = createWordFinder(STATUSES, {
   sealed:
-    'unopened, not opened, closed, cellared, cellar, aging, ageing, jarred, new, in stock, zu, ungeöffnet, verschlossen',
-  open: 'opened, in use, in rotation, rotation, smoking, current, offen, geöffnet, angebrochen',
+    'unopened, not opened, closed, cellared, cellar, aging, ageing, jarred, new, in stock, own, owned, zu, ungeöffnet, verschlossen',
+  open: 'opened, in use, in rotation, rotation, smoking, offen, geöffnet, angebrochen',
   finished: 'empty, gone, smoked, done, used up, consumed, leer, aufgeraucht',
   sold: 'verkauft',
   traded: 'swapped, getauscht',
@@ -93,9 +93,11 @@ export function findStrength(text: string): number | null {
   return digit === null ? null : Number(digit);
 }
 
+/** Excel rewrites true and false in its own language. */
 export function findBoolean(text: string): boolean | null {
-  if (/^(yes|y|true|x|1|ja|wahr|[✓✔☑✅]\ufe0f?)$/iu.test(text)) return true;
-  return /^(no|n|false|0|not yet|nein|falsch|☐)$/i.test(text) ? false : null;
+  if (/^(yes|y|true|x|1|ja|wahr|vrai|verdadei?ro|vero|waar|san[td]|[✓✔☑✅]\ufe0f?)$/iu.test(text))
+    return true;
+  return /^(no|n|false|0|not yet|nein|falsch|faux|falso|onwaar|falskt?|☐)$/i.test(text) ? false : null;
 }
 
 /** Finds the first word of `text` that `find` knows: "mason jar", "Corn Cob". */
@@ -110,9 +112,9 @@ export function findInWords<T>(text: string, find: WordFinder<T>): T | null {
 
 /** Whether `text` is empty or says that the value is not known. */
 export function isUnknown(text: string): boolean {
-  return /^([?\-–—]*|n\/?a|unknown|unk|none|tbd|null|unbekannt)$/i.test(text);
+  return /^([?\-–—]*|[$€£] *-|- *[$€£]|n\/?a|unknown|unk|none|tbd|null|unbekannt)$/i.test(text);
 }
 
 export function isDittoMark(cell: string): boolean {
-  return /^(["”“〃„]|''|-"-|ditto|dito|do\.|same|same as above)$/i.test(cell.trim());
+  return /^(["”“〃„]|''|-"-|-do-|ditto|dito|do\.|same|same as above)$/i.test(cell.trim());
 }

@@ -1,7 +1,7 @@
 import { cleanCell, type Table, type TableRow } from '../files/table';
 import type { ImportContext } from '../import-context';
 import type { ImportAnswers } from '../questions';
-import type { Field, ImportKind } from './fields';
+import { type Field, type ImportKind, NAME_FIELDS } from './fields';
 import { findHeader } from './find-header';
 import { type Format, recognizeFormat } from './known-formats';
 import { type Column, mapColumns } from './map-columns';
@@ -18,8 +18,8 @@ export function detectLayout({ rows }: Table, context: ImportContext, answers: I
   const header = findHeader(rows, context);
   const { headers = [], rowNumber: headerRowNumber = 0 } = header ?? {};
 
-  const kind = answers.kind ?? header?.kind ?? context.preferredKind;
   const format = recognizeFormat(headers);
+  const kind = answers.kind ?? format.kind ?? header?.kind ?? context.preferredKind;
   const bodyRows = rows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
   const columns = mapColumns(headers, bodyRows, {
     kind,
@@ -32,6 +32,10 @@ export function detectLayout({ rows }: Table, context: ImportContext, answers: I
 
 export function findColumn({ columns }: Layout, field: Field): Column | undefined {
   return columns.find((column) => column.field === field);
+}
+
+export function findNameColumn({ kind, columns }: Layout): Column | undefined {
+  return columns.find(({ field }) => NAME_FIELDS[kind].includes(field));
 }
 
 /** The cleaned cell of `field`, or '' when no column holds it. */

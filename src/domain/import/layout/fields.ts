@@ -73,3 +73,10 @@ export const FIELD_LABELS = {
 };
 
 export type Field = keyof typeof FIELD_LABELS;
+
+/** A row needs one of these to be a record. */
+export const NAME_FIELDS: Record<ImportKind, Field[]> = {
+  cellarItems: ['blend'],
+  pages: ['blend'],
+  pipes: ['name', 'maker', 'shape'],
+};

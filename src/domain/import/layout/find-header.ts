@@ -34,13 +34,17 @@ const SCORES_BY_FIELD: Partial<Record<Field, number>> = {
 };
 /** A cell of a second heading row, such as "(g)". */
 const UNIT_CELL_PATTERN = /^([([].*[)\]]|g|grams|oz|lbs?|[$€£-]|USD|EUR|GBP)$/;
+/** "Pipe" as the first heading, or a pipe's part as any. Such a sheet may still have a weight and a tobacco. */
+const RACK_HEADERS_PATTERN = /^pipe\t|\t(stem|chamber|stamping)\b/i;
+const RACK_HEADERS_SCORE = 3;
 
 function scoreFields(kind: ImportKind, fields: Set<Field>): number {
   const score = [...fields].reduce((sum, field) => sum + (SCORES_BY_FIELD[field] ?? 1), 0);
-  if (kind === 'pages') return fields.has('tastedAt') && fields.has('blend') ? score : 0;
+  const hasLogFields = fields.has('tastedAt') && (fields.has('blend') || fields.has('rating'));
+  if (kind === 'pages' && !hasLogFields) return 0;
   // One known word may as well be a title or a cell.
   if (fields.size === 1) return Math.min(score, 1);
-  return kind === 'cellarItems' && !fields.has('blend') ? score / 2 : score;
+  return kind !== 'pipes' && !fields.has('blend') ? score / 2 : score;
 }
 
 /** Each of the first rows read as the headings of each kind, best first. `preferredKind` wins a tie. */
@@ -52,7 +56,9 @@ function listHeaderCandidates(rows: TableRow[], preferredKind: ImportKind): Head
       const headers = restorePipeKeeperHeaders(cleanedCells, rows[index + 1]);
       const words = headers.slice(0, MAX_SCORED_COLUMN_COUNT).filter((header) => /^\D/.test(header));
       const fields = words.flatMap((header) => matchHeader(header)?.field ?? []);
-      return { kind, rowNumber, headers, score: scoreFields(kind, new Set(fields)) };
+      const isRack = kind === 'pipes' && fields.length > 1 && RACK_HEADERS_PATTERN.test(words.join('\t'));
+      const score = scoreFields(kind, new Set(fields)) + (isRack ? RACK_HEADERS_SCORE : 0);
+      return { kind, rowNumber, headers, score };
     });
   });
   return candidates.sort((left, right) => right.score - left.score);

@@ -8,12 +8,13 @@ import { findHeaderUnit, foldHeader } from './match-header';
 
 const WEIGHT_PATTERN = /^[\d\s.,/x×½¼¾]+(g|gr|grams?|kg|oz|ounces?|lbs?)\b/i;
 const MONEY_PATTERN = /^[$€£] ?\d|\d ?[$€£]$/;
+const CURRENCY_HEADER_PATTERN = /^(total )?[$€£]( each)?$/i;
 const DATE_PATTERN = /^\d{1,4}[./-]\d{1,2}[./-]\d{2,4}\b/;
 export const SMALL_INTEGER_PATTERN = /^\d{1,3}$/;
 
 let houseTerms: Set<string> | undefined;
 
-function isCatalogHouse(text: string): boolean {
+export function isCatalogHouse(text: string): boolean {
   houseTerms ??= new Set(
     [...new Set(listCatalogBlends().map(({ house }) => house))].flatMap(listHouseNameTerms),
   );
@@ -33,6 +34,7 @@ export function refineCellarField(field: Field, cells: string[]): Field {
   if (field === 'count' && isMostly(cells, MONEY_PATTERN)) return 'cost';
   if (field === 'count' && isMostly(cells, /^(g|oz|lbs?)$/i)) return 'weightUnit';
   if (field === 'totalBulkWeight' && !isMostly(cells, /\d/)) return 'extra';
+  if (field === 'disposedAt' && hasCounts) return 'extra';
   if (field === 'openedAt' && hasCounts) return 'openCount';
   // A 1 may be a yes or a count, so it is asked about like a status word.
   if (field === 'finishedAt' && hasCounts) return 'status';
@@ -50,7 +52,8 @@ export function guessField(kind: ImportKind, header: string, cells: string[]): F
   const words = foldHeader(header).split(' ');
   if (words.includes('per') && !words.includes('tin')) return null;
   const isTotal = words.includes('total');
-  if (isMostly(cells, MONEY_PATTERN)) return isTotal ? 'totalCost' : 'cost';
+  if (CURRENCY_HEADER_PATTERN.test(header) || isMostly(cells, MONEY_PATTERN))
+    return isTotal ? 'totalCost' : 'cost';
   if (findHeaderUnit(header) ?? isMostly(cells, WEIGHT_PATTERN)) return isTotal ? 'totalWeight' : 'weight';
   if (isMostly(cells, findContainer)) return 'container';
   return isMostly(cells, findStatus) ? 'status' : null;

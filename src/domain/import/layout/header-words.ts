@@ -1,6 +1,6 @@
 import type { Field, ImportKind } from './fields';
 
-/** Comma-separated headers by field, beside the field's own label. Of two matching columns the earlier word wins. */
+/** Comma-separated headers by field, after its label unless they list it. Of two columns the earlier word wins. */
 export type HeaderWords = Partial<Record<Field, string>>;
 
 const MAKER_WORDS =
@@ -25,7 +25,7 @@ const OWNERSHIP_WORDS: HeaderWords = {
   cost: 'paid, price paid, purchase price, amount paid, price, purchase cost, tin price, spent, preis, einzelpreis, kaufpreis',
   currency: 'währung',
   status: 'state, sealed open, open sealed, zustand',
-  disposedAt: '',
+  disposedAt: 'sold, traded',
 };
 
 const COMMON_WORDS: HeaderWords = {
@@ -34,7 +34,7 @@ const COMMON_WORDS: HeaderWords = {
   recordId: '',
   // Listed so that their cells are never taken for a count, a weight or a cost.
   extra:
-    'id, no, nr, row, index, rating, score, stars, rank, bowls, msrp, retail, shipping, remaining, left, sale price',
+    'id, row, index, rating, score, stars, rank, bowls, msrp, retail, shipping, remaining, left, sale price',
   ignored: '',
 };
 
@@ -42,11 +42,11 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
   cellarItems: {
     ...BLEND_WORDS,
     count:
-      'no tins, number tins, tins, qty, count, quantity, tin count, total tins, qty tins, units, containers, stock, hand, qty hand, owned, number, amount, anzahl, menge, stück',
+      'no tins, number tins, tins, qty, count, quantity, tin count, total tins, qty tins, units, containers, stock, hand, qty hand, owned, amount, anzahl, menge, stück',
     openCount: 'tins open, open tins, qty open, tins opened',
     sealedCount: 'tins sealed, sealed tins, qty sealed, unopened, tins cellared',
     weight:
-      'size, tin size, tin weight, net weight, wt, package size, container size, pack size, gewicht, inhalt, größe',
+      'size, tin size, tin weight, package size, container size, pack size, weight, net weight, wt, gewicht, inhalt, größe',
     totalWeight: 'weight total, total wt, gesamtgewicht',
     headedCount: 'jars, pouches, bags',
     totalBulkWeight: 'bulk, bulk weight',
@@ -54,11 +54,11 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     container: 'container type, packaging, package, pkg, pack, format, form, tin bulk, gebinde, verpackung',
     location: 'where, storage, stored, storage location, shelf, box, bin, place, lagerort, ort',
     tinDate:
-      'tinned, vintage, manufacture, manufactured, production, produced, mfg date, year made, year, jahrgang, jahr',
+      'tin year, date tin, year tin, tinned, vintage, manufacture, manufactured, production, produced, mfg date, year made, year, jahrgang, jahr',
     purchasedAt: PURCHASE_WORDS,
-    cellaredAt: 'cellar, jarred, jar date, sealed, date stored, aging since, eingelagert',
-    openedAt: 'open, geöffnet',
-    finishedAt: 'finish date, emptied, empty, aufgeraucht',
+    cellaredAt: 'cellared, cellar, jarred, jar date, sealed, date stored, aging since, eingelagert',
+    openedAt: 'opened, open, geöffnet',
+    finishedAt: 'finished, finish date, emptied, empty, aufgeraucht',
     ...OWNERSHIP_WORDS,
     totalCost:
       'total price, total paid, total spent, cost total, price total, line total, subtotal, gesamtpreis',
@@ -73,10 +73,10 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
   pipes: {
     name: 'pipe, model, nickname, line, series, pfeife, modell',
     maker: `${MAKER_WORDS}, carver, pipe maker, artisan`,
-    shape: 'pipe shape, model shape, shape model',
+    shape: 'pipe shape, model shape, shape model, form',
     material: 'bowl material, wood',
     provenance: 'new estate, estate new, how acquired, source, herkunft',
-    condition: '',
+    condition: 'zustand',
     acquiredAt: PURCHASE_WORDS,
     ...OWNERSHIP_WORDS,
     ...COMMON_WORDS,
@@ -102,7 +102,7 @@ const PURCHASE_PATTERN = /\b(purchased?|bought|acquired)\b|^(date|datum)$/;
 export const HEADER_KEYWORDS: [Field, RegExp][] = [
   [
     'extra',
-    /\b(from|source|vendor|store|shop|retail(er)?|seller|days|months|years|age|room|stem|sale|sold|shipping|tax|last|order (no|number)|per (oz|ounce|lb|pound|k?g|gram|\d+g?))\b|^where (bought|purchased)|^(purchase (place|location)|place of purchase)/,
+    /\b(from|source|vendor|store|shop|retail(er)?|seller|days|months|years|age|room|stem|sale|sold|shipping|tax|last|ready|until|planned|open (by|after)|order (no|number)|per (oz|ounce|lb|pound|k?g|gram|\d+g?))\b|^where (bought|purchased)|^(purchase (place|location)|place of purchase)/,
   ],
   ['headedCount', /^(tins )?[\d ]+(g|oz|lb)( (tin|jar|bag|pouche?)s?)?$/],
   ['totalValue', /\btotal\b.*\b(value|worth)\b/],
@@ -117,6 +117,7 @@ export const HEADER_KEYWORDS: [Field, RegExp][] = [
   ['purchasedAt', PURCHASE_PATTERN],
   ['acquiredAt', PURCHASE_PATTERN],
   ['cellaredAt', /\b(cellared|jarred)\b/],
-  ['shape', /\bshape\b|^(style|form)$/],
+  ['shape', /\bshape\b|^style$/],
   ['rating', /\b(rating|score)\b/],
+  ['pipe', /\bpipe$/],
 ];

@@ -1,14 +1,22 @@
 import { foldText } from '../../text/fold-text';
 import type { TableRow } from '../files/table';
-import { FIELD_LABELS } from './fields';
+import { FIELD_LABELS, type ImportKind } from './fields';
 import type { HeaderWords } from './header-words';
 
 export type FormatId =
-  'own' | 'tobaccoCellarTins' | 'tobaccoCellarBlends' | 'pipeKeeperTobacco' | 'pipeKeeperPipes' | 'sheet';
+  | 'own'
+  | 'tobaccoCellarTins'
+  | 'tobaccoCellarBlends'
+  | 'pipeKeeperTobacco'
+  | 'pipeKeeperPipes'
+  | 'pipeKeeperReport'
+  | 'sheet';
 
 export interface Format {
   id: FormatId;
   label: string;
+  /** Set where the headers would suggest another kind. */
+  kind?: ImportKind;
   /** Headers that mean something else, or nothing, in a home-made sheet. */
   headerWords?: HeaderWords;
 }
@@ -60,6 +68,25 @@ const KNOWN_FORMATS: KnownFormat[] = [
     id: 'pipeKeeperPipes',
     label: 'PipeKeeper export',
     signature: ['chamber volume', 'bowl depth mm', 'year made'],
+  },
+  {
+    id: 'pipeKeeperReport',
+    label: 'PipeKeeper tobacco report',
+    signature: ['tin quantity oz', 'bulk quantity oz', 'pouch quantity oz', 'total oz'],
+    // The report counts no containers, so a blend is one holding of its total weight.
+    headerWords: {
+      totalWeight: 'total',
+      cellaredAt: '',
+      extra: 'rating, tin quantity, bulk quantity, pouch quantity, cellared',
+    },
+  },
+  {
+    id: 'pipeKeeperReport',
+    label: 'PipeKeeper insurance report',
+    kind: 'pipes',
+    signature: ['item', 'maker', 'year', 'condition', 'purchase date', 'current value', 'description'],
+    // Its Purchase Date is the day on which the record was created.
+    headerWords: { name: 'item', ignored: 'purchase date' },
   },
 ];
 

@@ -23,6 +23,9 @@ describe('guessing columns', () => {
     ['Type', 'jar', 'container'],
     ['Brand / Maker', 'Peterson', 'house'],
     ['Age', '2 years', 'ignored'],
+    ['$', '11.5', 'cost'],
+    ['Tin #', '17', 'extra'],
+    ['Open by', '2025', 'extra'],
   ])('maps "%s" holding "%s" to %s', (header, cell, expected) => {
     expect(listFields(previewLines([`Blend,Notes,${header}`, `Nightcap,,${cell}`]))[2]).toBe(expected);
   });
@@ -31,6 +34,10 @@ describe('guessing columns', () => {
     ['Brand,Blend,Qty,Date,Rating', 'cellarItems'],
     ['Date,Tobacco,Notes', 'pages'],
     ['Pipe Maker,Model / Shape,Finish,Year,Purchase Date,Cost,New/Estate,Weight (g)', 'pipes'],
+    ['Pipe,Bought,Price,Weight (g),Tobacco', 'pipes'],
+    ['Brand,Name,Stem,Weight (g),Price', 'pipes'],
+    ['Brand,Name,Style', 'cellarItems'],
+    ['Timestamp,What did you smoke?,Rating,Thoughts', 'pages'],
   ])('takes the headings %s for %s', (headers, expected) => {
     expect(previewLines([headers]).layout.kind).toBe(expected);
   });
@@ -56,6 +63,35 @@ describe('guessing columns', () => {
     expect(previewLines(lines, { replies: { countColumn: '2' } }).totals.containerCount).toBe(3);
   });
 
+  it('asks whether No. is a count', () => {
+    expect(listQuestionIds(previewLines(['Blend,Size,No.', 'Escudo,50g,4']))).toEqual(['countColumn']);
+  });
+
+  it('does not take row numbers for counts', () => {
+    const preview = previewLines(['Number,Blend,Size', '1,Escudo,50g', '2,Escudo,50g', '3,Escudo,50g']);
+    expect(preview).toMatchObject({ totals: { containerCount: 3 }, questions: [] });
+  });
+
+  it('lets a remaining count replace a purchased one', () => {
+    const lines = ['Blend,Qty purchased,Qty remaining', 'Escudo,5,2'];
+    expect(previewLines(lines, { replies: { countColumn: '2' } }).totals.containerCount).toBe(2);
+  });
+
+  it('prefers Tin size to Weight', () => {
+    expect(previewLines(['Blend,Qty,Weight,Tin size', 'Escudo,4,200g,50g']).totals.grams).toBe(200);
+  });
+
+  it('keeps the second of two equivalent columns in the notes', () => {
+    const preview = previewLines(['Maker,Shape,Shape #', 'Dunhill,Billiard,4103']);
+    expect(listRowInputs(preview)).toMatchObject([{ shape: 'Billiard', story: 'Shape #: 4103' }]);
+  });
+
+  it('refuses tables that sit side by side', () => {
+    expect(previewLines(['Blend,Qty,,Blend,Qty', 'Escudo,2,,Nightcap,1']).refusal).toMatch(
+      /^Two columns are headed “Blend”/,
+    );
+  });
+
   it('prefers a corrected column to a guessed one', () => {
     const preview = previewLines(['Blend,Year,Millésime', 'Escudo,2020,1998'], { fields: { 2: 'tinDate' } });
     expect(listRowInputs(preview)).toMatchObject([{ tinDate: '1998', notes: 'Year: 2020' }]);
@@ -71,6 +107,8 @@ describe('rows that are not records', () => {
     ['Total: 12 tins,,', 'Totals'],
     ['Peterson Total,2,', 'Totals'],
     [',2,', 'Totals'],
+    ['Total in lbs,,0.22', 'Totals'],
+    ['Average,2,', 'Totals'],
     ['VIRGINIAS,,', 'A section heading'],
     ['Blend,Qty,Size', 'Repeats the headings'],
     ['Example Blend,1,50g', 'An example from the template'],
@@ -84,5 +122,67 @@ describe('rows that are not records', () => {
 
   it('keeps a blend whose name starts with Total', () => {
     expect(previewLines(['Blend,Qty', 'Total Eclipse,2']).totals.containerCount).toBe(2);
+  });
+});
+
+describe('sections', () => {
+  it('takes the house from a heading', () => {
+    const preview = previewLines(['Blend,Qty,Size', 'MAC BAREN,,', 'Navy Flake,1,100g']);
+    expect(preview).toMatchObject({ rows: [{ title: 'Mac Baren Navy Flake' }], questions: [] });
+  });
+
+  it('applies the status of a title until the next heading', () => {
+    const preview = previewLines([
+      'Open tins,,',
+      'Blend,Qty,Size',
+      'Escudo,1,50g',
+      'Cooler 1,,',
+      'Escudo,2,50g',
+    ]);
+    expect(preview.totals).toMatchObject({ openCount: 1, sealedCount: 2 });
+  });
+
+  it('skips a second table that has other columns', () => {
+    const preview = previewLines([
+      'Brand,Blend,Tins',
+      'Peterson,Nightcap,2',
+      'Brand,Blend,Ounces',
+      'Lane,1-Q,16',
+    ]);
+    expect(preview.skippedRows.at(-1)).toEqual({
+      rowNumber: 4,
+      reason: expect.stringMatching(/^Under other headings/),
+    });
+  });
+});
+
+describe("other apps' further layouts", () => {
+  it("reads the total weight of PipeKeeper's tobacco report", () => {
+    const preview = previewLines([
+      'Name,Manufacturer,Tin Quantity (oz),Bulk Quantity (oz),Pouch Quantity (oz),Total (oz),Cellared (oz)',
+      'Nightcap,Peterson,4.0,12.0,0.0,16.0,12.0',
+    ]);
+    expect(preview).toMatchObject({ totals: { grams: 453.59237 }, questions: [] });
+  });
+
+  it("reads PipeKeeper's insurance report as pipes without a date", () => {
+    const preview = previewLines([
+      'Item,Maker,Year,Condition,Purchase Date,Purchase Price,Current Value,Description',
+      'Aran,Peterson,2019,Mint,1/14/2025,104.5,90,',
+    ]);
+    expect(listRowInputs(preview)).toMatchObject([{ maker: 'Peterson', name: 'Aran', acquiredAt: null }]);
+  });
+
+  it("reads the bare weights of PipeKeeper's template as ounces", () => {
+    const preview = previewLines([
+      'name,tin_size_oz,tin_cellared_date,bulk_open,bulk_cellared_date',
+      'Escudo,,,16,',
+    ]);
+    expect(preview.totals.grams).toBe(453.59237);
+  });
+
+  it('invents no tin for a blend that an older Tobacco Cellar lists without one', () => {
+    const preview = previewLines(['Brand,Blend,Disliked,Container,Quantity', 'Peterson,Nightcap,false,,']);
+    expect(preview.skippedRows).toEqual([{ rowNumber: 2, reason: 'None in stock' }]);
   });
 });

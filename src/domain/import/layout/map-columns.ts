@@ -13,8 +13,8 @@ export interface Column {
   /** The heading, or "Column C" when there is none. */
   header: string;
   field: Field;
-  /** False when neither the heading, the cells nor the collector said what the column holds. */
-  isRecognized: boolean;
+  /** What the heading, the cells or the collector said it holds, even if a closer column got that field. */
+  claimedField: Field | null;
   /** The first filled cells. */
   samples: string[];
 }
@@ -65,7 +65,10 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
     if (chosenFields[index]) return { field: chosenFields[index], rank: CHOSEN_RANK };
     const match = matchHeader(header) ?? findKeywordMatch(header, headerWords);
     if (match)
-      return kind === 'cellarItems' ? { ...match, field: refineCellarField(match.field, samples) } : match;
+      return {
+        ...match,
+        field: kind === 'cellarItems' ? refineCellarField(match.field, samples) : match.field,
+      };
     const field =
       guessField(kind, header, samples) ?? (hasNameHeader ? null : guessNameField(samples, matchBlend));
     return field && { field, rank: GUESSED_RANK };
@@ -83,7 +86,13 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
     const isUsed =
       match && (REPEATABLE_FIELDS.includes(match.field) || closestMatches.get(match.field) === match);
     const header = headers[index] || `Column ${getColumnLetters(index)}`;
-    return { index, header, field: isUsed ? match.field : 'extra', isRecognized: Boolean(match), samples };
+    return {
+      index,
+      header,
+      field: isUsed ? match.field : 'extra',
+      claimedField: match?.field ?? null,
+      samples,
+    };
   });
 }
 

@@ -46,8 +46,9 @@ export function findKeywordMatch(header: string, headerWords: HeaderWords): Head
 export function createHeaderMatcher(headerWords: HeaderWords): (header: string) => HeaderMatch | undefined {
   const matchesByWord = new Map<string, HeaderMatch>();
   for (const [field, words] of Object.entries(headerWords) as [Field, string][]) {
-    const spellings = new Set([...listSpellings(FIELD_LABELS[field]), ...words.split(',').map(foldText)]);
-    [...spellings].forEach((word, rank) => {
+    const label = foldText(FIELD_LABELS[field]);
+    const spellings = words.split(',').map(foldText);
+    (spellings.includes(label) ? spellings : [label, ...spellings]).forEach((word, rank) => {
       if (!matchesByWord.has(word)) matchesByWord.set(word, { field, rank });
     });
   }

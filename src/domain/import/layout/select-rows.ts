@@ -2,8 +2,10 @@ import { groupBy } from '../../lists';
 import { foldText } from '../../text/fold-text';
 import { isDittoMark } from '../cells/vocabulary';
 import { listFilledCells, type Table, type TableRow } from '../files/table';
+import type { ImportContext } from '../import-context';
 import { getCell, type Layout } from './detect-layout';
-import type { Field, ImportKind } from './fields';
+import { type Field, NAME_FIELDS } from './fields';
+import { createSection, isHeaderRow, type Section, updateSection } from './sections';
 
 export interface SkippedRow {
   rowNumber: number;
@@ -12,8 +14,7 @@ export interface SkippedRow {
 
 /** A row with its ditto marks filled in, and what its reader must know of the other rows. */
 export interface DataRow extends TableRow {
-  /** The last house named at or above this row. Some sheets name a house once for all its blends. */
-  houseAbove: string;
+  section: Section;
   /** Whether another row has the same house and blend. */
   isNameRepeated: boolean;
 }
@@ -24,25 +25,24 @@ export interface RowSelection {
   skippedRows: SkippedRow[];
 }
 
-/** A row needs one of these to be a record. */
-export const NAME_FIELDS: Record<ImportKind, Field[]> = {
-  cellarItems: ['blend'],
-  pages: ['blend'],
-  pipes: ['name', 'maker', 'shape'],
-};
-
 const SUMMED_FIELDS: Field[] = ['count', 'totalWeight', 'cost', 'totalCost'];
 const SHIFTED_REASON = 'More cells than headings; put quotation marks around any cell that has a comma';
+const OTHER_TABLE_REASON = 'Under other headings; paste these rows with their headings as a second import';
 const TOTALS_REASON = 'Totals';
 const MAX_LISTED_EMPTY_ROW_COUNT = 1000;
-const TOTALS_PATTERN =
-  /^((grand |sub ?)?totals?|sum|(gesamt|zwischen)?summe|(ins)?gesamt)( (tins|cost|weight|value|spent|cellar|pipes|all))?( \d.*)?$| (sub)?total$/;
+const TOTAL_WORDS = '(grand |sub ?)?totals?|sum|average|avg|(gesamt|zwischen)?summe|(ins)?gesamt';
+/** What may follow one of TOTAL_WORDS, so that the blend Total Eclipse is not a totals row. */
+const MEASURE_WORDS =
+  'of|in|per|all|number|tins?|blends|pipes|cellar|collection|cost|price|value|spent|rating|weight|g|grams|kg|oz|ounces|lbs?|pounds';
+const TOTALS_PATTERN = new RegExp(`^(${TOTAL_WORDS})( (${MEASURE_WORDS}))*( \\d.*)?$| (sub)?total$`);
 const SUBTOTAL_PATTERN = /\b((sub)?totals?|(zwischen)?summe)\b/;
 const TEMPLATE_NAME_PATTERN = /^Example (Blend|Pipe)$/;
 
-function findSkipReason(row: TableRow, layout: Layout, isLastRow: boolean): string | null {
+function findSkipReason(row: DataRow, layout: Layout, isLastRow: boolean): string | null {
   if (row.rowNumber < layout.headerRowNumber) return 'Above the headings';
   if (getCell(layout, row, 'recordId') !== '') return null;
+  if (row.section.hasOtherHeaders) return OTHER_TABLE_REASON;
+  if (isHeaderRow(row, layout)) return 'Repeats the headings';
   const names = listFilledCells(NAME_FIELDS[layout.kind].map((field) => getCell(layout, row, field)));
   const labels = [listFilledCells(row.cells)[0] ?? '', ...names].map(foldText);
   if (labels.some((label) => TOTALS_PATTERN.test(label))) return TOTALS_REASON;
@@ -54,11 +54,7 @@ function findSkipReason(row: TableRow, layout: Layout, isLastRow: boolean): stri
     if (isUnlabelledTotal || SUBTOTAL_PATTERN.test(foldText(row.cells.join(' ')))) return TOTALS_REASON;
     return layout.kind === 'pipes' ? 'No pipe named' : 'No blend named';
   }
-  if (names.some((name) => TEMPLATE_NAME_PATTERN.test(name))) return 'An example from the template';
-  const isRepeatedHeader = layout.columns
-    .slice(0, 2)
-    .every(({ index, header }) => row.cells[index]?.trim() === header);
-  return isRepeatedHeader ? 'Repeats the headings' : null;
+  return names.some((name) => TEMPLATE_NAME_PATTERN.test(name)) ? 'An example from the template' : null;
 }
 
 function fillDittoMarks(row: TableRow, previousRow: TableRow | undefined): TableRow {
@@ -86,7 +82,7 @@ function chooseTotalsRow(totalsRows: DataRow[], dataRows: DataRow[]): DataRow | 
 }
 
 /** Separates the rows that are records from titles, totals and other rows that are not. */
-export function selectRows(table: Table, layout: Layout): RowSelection {
+export function selectRows(table: Table, layout: Layout, { matchBlend }: ImportContext): RowSelection {
   const getName = (row: TableRow): string =>
     `${getCell(layout, row, 'house')}\n${getCell(layout, row, 'blend')}`;
   const rowsByName = groupBy(table.rows, getName);
@@ -95,14 +91,13 @@ export function selectRows(table: Table, layout: Layout): RowSelection {
   const dataRows: DataRow[] = [];
   const totalsRows: DataRow[] = [];
   const skippedRows: SkippedRow[] = [];
-  let houseAbove = '';
+  let section = createSection(table.name);
   table.rows.forEach((tableRow, index) => {
     skippedRows.push(...listEmptyRows(table.rows[index - 1]?.rowNumber ?? 0, tableRow.rowNumber));
     if (tableRow.rowNumber === layout.headerRowNumber) return;
     const filledRow = layout.format.id === 'sheet' ? fillDittoMarks(tableRow, dataRows.at(-1)) : tableRow;
-    if (tableRow.rowNumber > layout.headerRowNumber)
-      houseAbove = getCell(layout, filledRow, 'house') || houseAbove;
-    const row = { ...filledRow, houseAbove, isNameRepeated: rowsByName.get(getName(tableRow))?.length !== 1 };
+    if (layout.format.id === 'sheet') section = updateSection(section, filledRow, layout, matchBlend);
+    const row = { ...filledRow, section, isNameRepeated: rowsByName.get(getName(tableRow))?.length !== 1 };
     const isShifted = table.isDelimited && listFilledCells(row.cells.slice(headerWidth)).length > 0;
     const reason =
       findSkipReason(row, layout, index === table.rows.length - 1) ?? (isShifted ? SHIFTED_REASON : null);

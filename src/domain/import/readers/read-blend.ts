@@ -56,8 +56,8 @@ function findMatch(row: RowReader, blendName: BlendName): BlendMatch | undefined
       foldText(formatBlendName(getMatchName(match))) === foldText(formatBlendName(blendName));
     return result.kind === 'certain' && isExact(result.match) ? result.match : undefined;
   }
-  if (blendName.house === '' && row.houseAbove !== '') {
-    const resultWithHouse = matchBlend({ ...blendName, house: row.houseAbove });
+  if (blendName.house === '' && row.section.house !== '') {
+    const resultWithHouse = matchBlend({ ...blendName, house: row.section.house });
     if (resultWithHouse.kind === 'certain') return resultWithHouse.match;
   }
   if (result.kind === 'doubtful') return chooseCandidate(row, blendName, result.candidates);

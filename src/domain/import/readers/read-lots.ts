@@ -1,4 +1,4 @@
-import { askBasis, readCount, readWeight } from '../cells/read-amount';
+import { askBasis, readCount, readWeight, ZERO_WEIGHT_PATTERN } from '../cells/read-amount';
 import { quoteCell, readWord } from '../cells/read-cell';
 import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
@@ -18,9 +18,18 @@ function isSingleTinRow(row: RowReader): boolean {
   return hasDetails || findBoolean(row.getText('finishedAt')) === true || row.isNameRepeated;
 }
 
-function readTotalCount(row: RowReader, text: string): number | null {
+/** Whether a row without a count is a blend that Tobacco Cellar lists with no tin, or one that weighs 0. */
+function isOutOfStock(row: RowReader, weightText: string): boolean {
+  return (
+    row.layout.format.id === 'tobaccoCellarTins' ||
+    ZERO_WEIGHT_PATTERN.test(weightText || row.getText('totalWeight'))
+  );
+}
+
+function readTotalCount(row: RowReader, { countText: text, weightText }: Quantity): number | null {
   if (isSingleTinRow(row)) return 1;
-  if (text === '' || !isUnknown(text)) return readCount(row, 'count', text);
+  if (text === '') return isOutOfStock(row, weightText) ? 0 : null;
+  if (!isUnknown(text)) return readCount(row, 'count', text);
   row.keepInNotes('count');
   const reply = row.askQuestion({
     id: `unknownCount:${text}`,
@@ -41,7 +50,8 @@ function readGramsEach(
   { weightText, weightField, isEach }: Quantity,
 ): number | null {
   const grams = readWeight(row, weightField, weightText);
-  if (grams !== null) return isEach || askBasis(row, 'weight', count) === 'each' ? grams : grams / count;
+  if (grams !== null)
+    return isEach || askBasis(row, 'weight', count, weightText) === 'each' ? grams : grams / count;
   const totalGrams = readWeight(row, 'totalWeight');
   if (totalGrams !== null) return totalGrams / count;
   const hasUnreadWeight = /[1-9]/.test(weightText + row.getText('totalWeight'));
@@ -50,7 +60,7 @@ function readGramsEach(
 
 function readMainLots(row: RowReader, isGone: boolean): Lot[] {
   const quantity = splitQuantity(row);
-  const total = readTotalCount(row, quantity.countText);
+  const total = readTotalCount(row, quantity);
   const open = readCount(row, 'openCount') ?? 0;
   const sealed = countSealed(row, {
     total: isGone && total === 0 ? 1 : total,

@@ -17,6 +17,7 @@ import { getMatchName, readBlend, readBlendFacts } from './read-blend';
 import { readFlavors } from './read-flavors';
 import { readRating } from './read-rating';
 
+const DATE_ABOVE_REPLY = 'above';
 const EMPTY_PIPE: RecordInput<Pipe> = {
   name: '',
   maker: '',
@@ -35,10 +36,17 @@ function askMissingDate(row: RowReader): WallClockTime | null {
     id: 'missingDate',
     prompt: 'Some tastings have no date, and a page needs at least a year. When were they?',
     mode: 'required',
-    choices: [{ value: '', label: 'Skip these rows' }],
+    choices: [
+      { value: DATE_ABOVE_REPLY, label: 'Same day as the row above' },
+      { value: '', label: 'Skip these rows' },
+    ],
     fallback: '',
     input: { label: 'Year or date', parse: (text) => parseTypedDate(row, text) },
   });
+  if (reply === DATE_ABOVE_REPLY) {
+    const timeAbove = readDateTime(row, 'tastedAt', row.section.tastedAt);
+    return timeAbove && getDatePart(timeAbove);
+  }
   const date = parseTypedDate(row, reply);
   return date.isValid ? date.value : null;
 }
@@ -58,14 +66,14 @@ function askAboutMissingDay(row: RowReader, date: WallClockTime): WallClockTime 
 }
 
 function readTastedAt(row: RowReader): WallClockTime | null {
-  const date = readDateTime(row, 'tastedAt');
+  const isMissing = isUnknown(row.getText('tastedAt'));
+  const date = isMissing ? askMissingDate(row) : readDateTime(row, 'tastedAt');
   if (date && getPrecision(date) === 'day') {
     const time = readCell(row, 'time', parseTimeOfDay);
     return time ? `${getDatePart(date)}T${time}` : date;
   }
   row.keepInNotes('time');
-  if (!date) return isUnknown(row.getText('tastedAt')) ? askMissingDate(row) : null;
-  return row.isExported ? date : askAboutMissingDay(row, date);
+  return !date || isMissing || row.isExported ? date : askAboutMissingDay(row, date);
 }
 
 function findLinkedId(row: RowReader, field: 'pipeId' | 'cellarItemId'): string | null {

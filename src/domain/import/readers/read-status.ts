@@ -5,7 +5,8 @@ import { foldText } from '../../text/fold-text';
 import { quoteCell } from '../cells/read-cell';
 import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
-import { findBoolean, findStatus, isUnknown, type Status } from '../cells/vocabulary';
+import { findBoolean, findInWords, findStatus, isUnknown, type Status } from '../cells/vocabulary';
+import { findHeadingStatus } from '../layout/sections';
 import type { Choice } from '../questions';
 
 const DISPOSAL_CHOICES: Choice[] = [
@@ -20,45 +21,65 @@ const TIN_CHOICES: Choice[] = [
 ];
 const PIPE_CHOICES: Choice[] = [{ value: 'sealed', label: 'In my rack' }, ...DISPOSAL_CHOICES];
 
+type EventField = 'openedAt' | 'finishedAt' | 'disposedAt';
+/** The status words that, in place of an event's date, say that it happened. */
+const STATUSES_BY_EVENT: Record<EventField, readonly Status[]> = {
+  openedAt: ['open', 'finished'],
+  finishedAt: ['finished'],
+  disposedAt: DISPOSAL_KINDS,
+};
+
 export const SKIPPED_STATUS_REASON = 'You chose to skip this status';
 
 function guessStatus(row: RowReader, word: string): Status | null {
   const isSealed = findStatus(row.getHeader('status')) === 'sealed' ? findBoolean(word) : null;
   if (isSealed !== null) return isSealed ? 'sealed' : 'open';
-  const status = findStatus(word);
-  return row.layout.kind === 'pipes' && status === 'open' ? 'sealed' : status;
+  return findStatus(word);
 }
 
-export function readStatus(row: RowReader): Status | 'skip' {
-  const word = row.getText('status');
-  if (isUnknown(word)) return 'sealed';
-  const guess = guessStatus(row, word);
-  if (!guess) row.keepInNotes('status');
+function askStatus(row: RowReader, word: string, guess: Status | null): Status | 'skip' {
+  const header = row.getHeader('status');
+  const choices = row.layout.kind === 'pipes' ? PIPE_CHOICES : TIN_CHOICES;
   const reply = row.askQuestion({
     id: `status:${foldText(word) || word}`,
-    prompt: `What does ${quoteCell(word)} under ${row.getHeader('status')} mean?`,
+    prompt: `What does ${quoteCell(word)} ${header ? `under ${header}` : 'as a heading'} mean?`,
     mode: guess ? 'settled' : 'required',
-    choices: row.layout.kind === 'pipes' ? PIPE_CHOICES : TIN_CHOICES,
-    fallback: guess ?? 'sealed',
+    choices,
+    fallback: choices.find(({ value }) => value === guess)?.value ?? 'sealed',
   });
   return findStatus(reply) ?? 'skip';
 }
 
+/** Reads the status column or, without one, the section's heading. */
+export function readStatus(row: RowReader): Status | 'skip' {
+  const { statusHeading } = row.section;
+  if (statusHeading !== '' && row.getHeader('status') === '')
+    return askStatus(row, statusHeading, findHeadingStatus(statusHeading));
+  const word = row.getText('status');
+  if (isUnknown(word)) return 'sealed';
+  const guess = guessStatus(row, word);
+  if (!guess) row.keepInNotes('status');
+  return askStatus(row, word, guess);
+}
+
+/** The kind is the row's `status`, or else the header of a filled cell such as Date sold. */
 export function readDisposal(row: RowReader, status: Status): Disposal | null {
-  const kind = DISPOSAL_KINDS.find((disposalKind) => disposalKind === status);
-  return kind ? { kind, date: readDate(row, 'disposedAt') } : null;
+  const date = readEventDate(row, 'disposedAt');
+  const headerStatus = date && findInWords(row.getHeader('disposedAt'), findStatus);
+  const [kind] = [status, headerStatus].flatMap((word) => DISPOSAL_KINDS.filter((other) => other === word));
+  return kind ? { kind, date: date === UNDATED ? null : date } : null;
 }
 
 /** Reads a date, or a yes or no. Returns UNDATED when the event happened on an unknown date. */
-export function readEventDate(row: RowReader, field: 'openedAt' | 'finishedAt'): PartialDate | null {
+export function readEventDate(row: RowReader, field: EventField): PartialDate | null {
   const text = row.getText(field);
   const hasHappened = findBoolean(text);
   if (hasHappened !== null) return hasHappened ? UNDATED : null;
   const status = findStatus(text);
-  if (status) return status === 'finished' || (status === 'open' && field === 'openedAt') ? UNDATED : null;
+  if (status) return STATUSES_BY_EVENT[field].includes(status) ? UNDATED : null;
 
   const date = readDate(row, field);
-  if (!date) return /\d/.test(text) ? UNDATED : null;
+  if (!date) return /[1-9]/.test(text) ? UNDATED : null;
   const isPlanned = !row.isExported && getFirstDay(date) > row.context.today;
   if (isPlanned) row.keepInNotes(field);
   return isPlanned ? null : date;

@@ -28,6 +28,14 @@ describe('dates', () => {
     expect(listValues(preview, 'purchasedAt')).toEqual(['2021-03-01', '2021-03-14', '2021-01-01']);
   });
 
+  it.each([
+    ['2017.0', '2017'],
+    ['6 сент. 2021 г.', '2021-09-06'],
+    ['2021年9月6日', '2021-09-06'],
+  ])('reads %s as %s', (cell, expected) => {
+    expect(listValues(previewTins('Bought', [cell]), 'purchasedAt')).toEqual([expected]);
+  });
+
   it('asks about an impossible date', () => {
     expect(listQuestionIds(previewTins('Bought', ['2/30/2021']))).toEqual(['cell:purchasedAt:2/30/2021']);
   });
@@ -62,6 +70,12 @@ describe('quantities', () => {
     ['Qty;Size', '2 tins;50g', [50, 50]],
     ['Qty;Total weight', '2;200g', [100, 100]],
     ['Weight;Unit', '1;kg', [1000]],
+    ['Size', '~50 g', [50]],
+    ['Size', '1.000 grams', [1000]],
+    ['Ounces', '0', []],
+    ['Size (g);Size (kg)', ';1', [1000]],
+    ['Lbs;Oz', '1;4', [expect.closeTo(566.99)]],
+    ['Lbs;Oz', '1;16', [453.59237]],
     ['50g tins;100g tins;Bulk (g)', '1;2;500', [50, 100, 100, 500]],
   ])('reads %s of %s', (headers, cells, expected) => {
     expect(listValues(previewLines([`Blend;${headers}`, `Escudo;${cells}`]), 'grams')).toEqual(expected);
@@ -70,6 +84,25 @@ describe('quantities', () => {
   it('takes the size from the end of a product name', () => {
     const preview = previewLines(['Item,Qty', 'Peterson Nightcap 50g,1']);
     expect(preview.rows).toMatchObject([{ title: 'Peterson Nightcap', drafts: [{ input: { grams: 50 } }] }]);
+  });
+
+  it('takes the size in a product name to be per container', () => {
+    expect(listQuestionIds(previewLines(['Item,Qty', 'Peterson Nightcap 100g,2']))).toEqual([]);
+  });
+
+  it.each([
+    ['50', '250'],
+    ['1.76', '8'],
+  ])('asks whether quantities of %s and %s are weights', (...cells) => {
+    const lines = ['Blend,Quantity', ...cells.map((cell) => `Escudo,${cell}`)];
+    expect(listQuestionIds(previewLines(lines))).toContain('countUnit');
+    expect(listValues(previewLines(lines, { replies: { countUnit: 'g' } }), 'grams')).toEqual(
+      cells.map(Number),
+    );
+  });
+
+  it('requires an answer for an unreadable count', () => {
+    expect(previewTins('Qty', ['3-4']).questions).toMatchObject([{ mode: 'required' }]);
   });
 
   it('splits a row by its sealed and open counts', () => {
@@ -105,6 +138,10 @@ describe('prices', () => {
     expect(listQuestionIds(previewTins('Price', ['1,250']))).toEqual(['decimalSeparator']);
   });
 
+  it.each(['$1,250', '$ -'])('asks nothing about a price of %s', (cell) => {
+    expect(listQuestionIds(previewTins('Price', [cell]))).toEqual([]);
+  });
+
   it('takes the currency from the heading', () => {
     expect(listValues(previewTins('Cost (£)', ['12']), 'cost')).toEqual([
       { minorUnits: 1200, currency: 'GBP' },
@@ -121,6 +158,25 @@ describe('status words', () => {
     expect(previewTins('Status', ['ouverte', 'Ouverte.']).questions).toMatchObject([
       { id: 'status:ouverte', mode: 'required' },
     ]);
+  });
+
+  it('asks about Current, which may mean still in production', () => {
+    expect(listQuestionIds(previewTins('Status', ['Current']))).toEqual(['status:current']);
+  });
+
+  it("reads French Excel's true and false", () => {
+    expect(listValues(previewTins('Finished', ['VRAI', 'FAUX']), 'finishedAt')).toEqual(['undated', null]);
+  });
+
+  it('takes a filled Date sold for a sale', () => {
+    expect(listValues(previewTins('Date sold', ['2023', '']), 'disposal')).toEqual([
+      { kind: 'sold', date: '2023' },
+      null,
+    ]);
+  });
+
+  it('does not take $0.00 under Sold for a sale', () => {
+    expect(listValues(previewTins('Sold', ['$0.00']), 'disposal')).toEqual([null]);
   });
 
   it('lets a known word be corrected', () => {
@@ -151,6 +207,12 @@ describe('tasting logs', () => {
   it('halves a column of ratings out of ten', () => {
     const preview = previewLines(['Date,Blend,Score', '2024-05-01,Escudo,4', '2024-05-02,Escudo,10']);
     expect(listValues(preview, 'rating')).toEqual([2, 5]);
+  });
+
+  it('can give a row without a date the day of the row above', () => {
+    const lines = ['Date,Blend,Score', '2024-05-01 08:15,Escudo,4', ',Escudo,3'];
+    const preview = previewLines(lines, { replies: { missingDate: 'above' } });
+    expect(listValues(preview, 'tastedAt')).toEqual(['2024-05-01T08:15', '2024-05-01']);
   });
 
   it('invents no date for a row without one', () => {
