@@ -1,4 +1,8 @@
-/** Published as plain ES modules. esbuild converts these hundreds of files far faster than Babel. */
+/** React Native is written in Flow, and Expo relies on its Babel preset. esbuild converts the rest far faster. */
+const BABEL_PATTERN = 'node_modules/(react-native|@react-native|@expo|jest-expo|expo[^/]*)/.*\\.[jt]sx?$';
+const ESBUILD_TRANSFORMER = '<rootDir>/test/acceptance/support/esbuild-transformer.js';
+
+/** Published as ES modules, which Jest cannot load as they are. */
 const ES_MODULE_PACKAGES = [
   '@e965',
   '@exodus',
@@ -22,13 +26,11 @@ function createProject(platform) {
     roots: ['<rootDir>/test/acceptance'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/acceptance/support/setup.ts'],
+    // The second key is the preset's, which it replaces.
     transform: {
-      [`node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]:
-        '<rootDir>/test/acceptance/support/esbuild-transformer.js',
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { ...babelOptions, presets: ['babel-preset-expo'], plugins: ['babel-plugin-dynamic-import-node'] },
-      ],
+      [BABEL_PATTERN]: ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$': ESBUILD_TRANSFORMER,
+      '\\.mjs$': ESBUILD_TRANSFORMER,
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

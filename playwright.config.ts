@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/chromium';
+import { getLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

@@ -1,17 +1,21 @@
 import { playwright } from '@vitest/browser-playwright';
 import { defineConfig } from 'vitest/config';
-import { findChromium } from './test/support/chromium';
+import { getLaunchOptions } from './test/support/chromium';
 
+const PURE_TESTS = 'src/{domain,ui}/**/*.test.ts';
 const setupFiles = ['test/support/seed-property-tests.ts'];
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
+      // Pure code shares no state, so its test files can share their modules.
+      { test: { name: 'domain', include: [PURE_TESTS], isolate: false, setupFiles, testTimeout: 60_000 } },
       {
         test: {
           name: 'unit',
           include: ['{src,server}/**/*.test.ts', 'test/{data,build}/**/*.test.ts'],
-          exclude: ['**/*.chromium.test.ts'],
+          exclude: [PURE_TESTS, '**/*.chromium.test.ts'],
           setupFiles,
           testTimeout: 60_000,
         },
@@ -35,7 +39,7 @@ export default defineConfig({
             enabled: true,
             headless: true,
             screenshotFailures: false,
-            provider: playwright({ launchOptions: { executablePath: findChromium() } }),
+            provider: playwright({ launchOptions: getLaunchOptions() }),
             instances: [{ browser: 'chromium' }],
           },
         },

@@ -12,7 +12,7 @@ async function buildServiceWorker(): Promise<void> {
     globDirectory: WEB_DIRECTORY,
     globPatterns: ['**/*'],
     // The default ignores node_modules, which is part of the path of every exported font.
-    globIgnores: [],
+    globIgnores: ['**/*.br'],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     swDest: `${WEB_DIRECTORY}/service-worker.js`,

@@ -1,7 +1,7 @@
 // Draws every icon in assets/ and public/. Run from the repository root: npm run icons
 import { chromium } from '@playwright/test';
 import { LIGHT_THEME } from '../src/ui/theme/themes';
-import { findChromium } from '../test/support/chromium';
+import { getLaunchOptions } from '../test/support/chromium';
 
 const { cover: NAVY, foil: FOIL } = LIGHT_THEME.colors;
 const LEAF_OUTLINE = 'M0 -33C10 -24 18 -12 18 1S9 23 0 25C-9 23 -18 14 -18 1S-10 -24 0 -33Z';
@@ -75,7 +75,7 @@ function buildHtml({ drawing, scale, background = 'transparent' }: Icon): string
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

@@ -20,6 +20,7 @@ export async function registerWebApp(api: Api, webDirectory: string): Promise<vo
   await api.register(fastifyStatic, {
     root: webDirectory,
     serve: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, filePath) => void reply.header('cache-control', getCacheControl(filePath)),
   });

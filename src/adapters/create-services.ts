@@ -17,14 +17,17 @@ export function createServices({
   databaseName: string;
   serverUrl: string | null;
 }): Services {
+  const persistence = createPersistence(databaseName);
   return {
-    persistence: createPersistence(databaseName),
+    persistence,
     device: createDevice(),
     files: createFiles(),
     imageRenderer: createImageRenderer(),
     photos: createPhotos(),
     reminders: createReminders(),
     purchaseClient: createPurchaseClient(),
-    server: serverUrl ? createHttpClients({ baseUrl: serverUrl, tokenStore: createTokenStore() }) : null,
+    server: serverUrl
+      ? createHttpClients({ baseUrl: serverUrl, tokenStore: createTokenStore(persistence.keyValueStore) })
+      : null,
   };
 }

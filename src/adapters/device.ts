@@ -30,5 +30,5 @@ function subscribeToReconnect(listener: () => void): () => void {
 }
 
 export function createDevice(): Device {
-  return { getRegion, getCurrency, subscribeToReconnect };
+  return { getRegion, getLanguageTag: () => getLocales()[0].languageTag, getCurrency, subscribeToReconnect };
 }

@@ -11,13 +11,17 @@ const SIZE = { width: 1080, height: 1350 };
 
 beforeEach(resetMediaMocks);
 afterEach(() => vi.useRealTimers());
+const VIEW_SIZE = { width: 360, height: 450 };
 
 function renderPng(toDataURL) {
-  return createImageRenderer().renderPng({ current: { toDataURL } }, { ...SIZE, fonts: {} });
+  return createImageRenderer().renderPng(
+    { current: { toDataURL, props: VIEW_SIZE } },
+    { ...SIZE, fonts: {} },
+  );
 }
 
 test.each([
-  ['ios', undefined],
+  ['ios', VIEW_SIZE],
   ['android', SIZE],
 ])('on %s passes the size %o to toDataURL', async (platform, expectedSize) => {
   Platform.OS = platform;

@@ -11,7 +11,8 @@ type Size = Pick<RenderOptions, 'width' | 'height'>;
 
 /**
  * Returns a base64 PNG. Android fits the viewBox to a given size. iOS would only pad or crop to it,
- * so there the capture has the view's own size times the pixel ratio.
+ * so there the capture has the view's own size times the pixel ratio. With no size at all, iOS captures nothing
+ * before the view's first draw.
  */
 function captureSvg(svg: Svg, size: Size): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -24,7 +25,8 @@ function captureSvg(svg: Svg, size: Size): Promise<string> {
       if (base64) resolve(base64);
       else reject(new Error('toDataURL returned no image.'));
     }
-    svg.toDataURL(handleCapture, Platform.OS === 'android' ? size : undefined);
+    const viewSize = { width: Number(svg.props.width), height: Number(svg.props.height) };
+    svg.toDataURL(handleCapture, Platform.OS === 'android' ? size : viewSize);
   });
 }
 

@@ -6,7 +6,7 @@ import type { BaseRecord } from '../domain/records/record';
 import { DEFAULT_PROFILE, type Page } from '../domain/records/schemas';
 import type { Persistence } from '../ports/persistence';
 import { createRecordCache, type RecordCache } from './record-cache';
-import { createDocumentSchema, type RecordCollection } from './record-document';
+import { createDocumentSchema, isValidDocument, type RecordCollection } from './record-document';
 import { createRecordReader, type RecordReader } from './record-reader';
 import { createRecordWriter, type RecordWriter } from './record-writer';
 import { createRowStorage } from './storage/row-storage';
@@ -28,6 +28,11 @@ export interface Database extends CachedTables {
   close(): Promise<void>;
 }
 
+/** The table of `collection` without its record type. It still validates every record that it writes. */
+export function getUntypedTable(database: Database, collection: CollectionName): Table<BaseRecord> {
+  return database[collection] as unknown as Table<BaseRecord>;
+}
+
 type Collections = { [C in CollectionName]: RecordCollection<RecordOf<C>> };
 
 const compareByCreation: Comparator<BaseRecord> = (left, right) =>
@@ -42,14 +47,12 @@ export async function openDatabase(
   onForcedClose: () => void = () => {},
 ): Promise<Database> {
   const damagedRecordCount = new BehaviorSubject(0);
-  const damagedKeys = new Set<string>();
-  function reportDamage(recordKey: string): void {
-    damagedRecordCount.next(damagedKeys.add(recordKey).size);
-  }
+  const damagedRows = new Set<string>();
+  const onDamagedRow = (json: string): void => damagedRecordCount.next(damagedRows.add(json).size);
 
   function createTable<T extends BaseRecord>(collection: RecordCollection<T>, defaultRecord?: T): Table<T> {
     const writer = createRecordWriter(collection, persistence.createId, defaultRecord);
-    return { collection, ...createRecordReader(collection, reportDamage), ...writer };
+    return { collection, ...createRecordReader(collection), ...writer };
   }
 
   function addCache<T extends BaseRecord>(
@@ -62,7 +65,7 @@ export async function openDatabase(
   const rowStore = await persistence.openRowStore(onForcedClose);
   const rxDatabase = await createRxDatabase<Collections>({
     name: persistence.databaseName,
-    storage: createRowStorage(rowStore, reportDamage),
+    storage: createRowStorage(rowStore, { isValidDocument, onDamagedRow }),
     multiInstance: persistence.isMultiInstance,
     hashFunction: (input) => persistence.hashText(input as string),
     // An attempt that failed halfway, such as on a full disk, must not block the next one.

@@ -1,5 +1,5 @@
 import type { RxCollection, RxJsonSchema } from 'rxdb/plugins/core';
-import type { CollectionName } from '../domain/records/collections';
+import { COLLECTION_NAMES, findRecordError, type CollectionName } from '../domain/records/collections';
 import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
 
 /** What RxDB stores. The record is nested, so that its fields, known or not, never meet RxDB's own. */
@@ -17,6 +17,13 @@ export type RecordCollection<T extends BaseRecord = BaseRecord> = RxCollection<R
 export function toDocument<T extends BaseRecord>(record: Stored<T>): RecordDocument<T> {
   const isListedPage = !isTombstone(record) && !record.isDeleted && 'tastedAt' in record;
   return { id: record.id, sortKey: isListedPage ? String(record.tastedAt) : '', record };
+}
+
+/** RxDB's internal collections hold no records, so their documents pass. */
+export function isValidDocument(collectionName: string, document: object): boolean {
+  const collection = COLLECTION_NAMES.find((name) => name === collectionName);
+  const { id, record } = document as RecordDocument;
+  return !collection || (!findRecordError(collection, record) && record.id === id);
 }
 
 export function createDocumentSchema(collectionName: CollectionName): RxJsonSchema<RecordDocument> {

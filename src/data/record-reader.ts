@@ -1,5 +1,4 @@
 import { getChangedDocumentsSince, prepareQuery } from 'rxdb/plugins/core';
-import { findRecordError, type CollectionName } from '../domain/records/collections';
 import type { BaseRecord, Stored } from '../domain/records/record';
 import type { RecordCollection, RecordDocument } from './record-document';
 
@@ -8,7 +7,7 @@ const READ_BATCH_SIZE = 1000;
 
 type BatchListener<T extends BaseRecord> = (records: Stored<T>[]) => void | Promise<void>;
 
-/** Reads from storage. Records that fail validation are skipped and reported. */
+/** Reads from storage, which skips and reports damaged records. */
 export interface RecordReader<T extends BaseRecord> {
   readByIds(ids: string[]): Promise<Stored<T>[]>;
   /** Every record, deleted ones and tombstones included. */
@@ -19,35 +18,22 @@ export interface RecordReader<T extends BaseRecord> {
   readNewest(limit: number): Promise<Stored<T>[]>;
 }
 
-export function isIntactDocument(collectionName: string, { id, record }: RecordDocument): boolean {
-  return !findRecordError(collectionName as CollectionName, record) && record.id === id;
-}
-
-export function createRecordReader<T extends BaseRecord>(
-  collection: RecordCollection<T>,
-  onDamagedRecord: (id: string) => void,
-): RecordReader<T> {
+export function createRecordReader<T extends BaseRecord>(collection: RecordCollection<T>): RecordReader<T> {
   const { storageInstance } = collection as unknown as RecordCollection;
 
-  function getValidRecords(documents: RecordDocument[]): Stored<T>[] {
-    const records: Stored<T>[] = [];
-    for (const document of documents) {
-      if (isIntactDocument(collection.name, document)) records.push(document.record as Stored<T>);
-      else onDamagedRecord(document.id);
-    }
-    return records;
-  }
+  const getRecords = (documents: RecordDocument[]): Stored<T>[] =>
+    documents.map(({ record }) => record as Stored<T>);
 
   async function readInBatches(batchSize: number, onBatch: BatchListener<T>): Promise<void> {
     let batch: { documents: RecordDocument[]; checkpoint: unknown } | undefined;
     do {
       batch = await getChangedDocumentsSince(storageInstance, batchSize, batch?.checkpoint);
-      await onBatch(getValidRecords(batch.documents));
+      await onBatch(getRecords(batch.documents));
     } while (batch.documents.length === batchSize);
   }
 
   return {
-    readByIds: async (ids) => getValidRecords(await storageInstance.findDocumentsById(ids, false)),
+    readByIds: async (ids) => getRecords(await storageInstance.findDocumentsById(ids, false)),
     readInBatches,
     async readAll() {
       const recordsById = new Map<string, Stored<T>>();
@@ -63,7 +49,7 @@ export function createRecordReader<T extends BaseRecord>(
         skip: 0,
         limit,
       });
-      return getValidRecords((await storageInstance.query(query)).documents);
+      return getRecords((await storageInstance.query(query)).documents);
     },
   };
 }

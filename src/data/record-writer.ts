@@ -1,5 +1,3 @@
-import { dequal as isDeepEqual } from 'dequal/lite';
-import { getDefaultRevision, getDefaultRxDocumentMeta, type BulkWriteRow } from 'rxdb/plugins/core';
 import { groupBy } from '../domain/lists';
 import { findRecordError, type CollectionName } from '../domain/records/collections';
 import {
@@ -12,7 +10,7 @@ import {
 import { mergeRecords } from '../domain/records/merge';
 import { isTombstone, type BaseRecord, type Stored } from '../domain/records/record';
 import { toDocument, type RecordCollection, type RecordDocument } from './record-document';
-import { isIntactDocument } from './record-reader';
+import { writeDocuments } from './write-documents';
 
 export class MissingRecordError extends Error {
   override name = 'MissingRecordError';
@@ -43,37 +41,10 @@ export interface RecordWriter<T extends BaseRecord> {
   modify(ids: string[], transform: Transform<T>): Promise<void>;
 }
 
-async function modifyRecords<T extends BaseRecord>(
-  collection: RecordCollection<T>,
-  ids: string[],
-  transform: Transform<T>,
-): Promise<void> {
-  const storedDocuments = await collection.storageInstance.findDocumentsById(ids, true);
-  const storedById = new Map(storedDocuments.map((document) => [document.id, document]));
-  const writes: BulkWriteRow<RecordDocument<T>>[] = [];
-  for (const id of new Set(ids)) {
-    const previous = storedById.get(id);
-    // A damaged record counts as absent, so that a good copy can replace it.
-    const isIntact = previous && isIntactDocument(collection.name, previous);
-    const record = transform(isIntact ? previous.record : undefined, id);
-    if (!record || isDeepEqual(record, previous?.record)) continue;
-    const recordError = findRecordError(collection.name as CollectionName, record);
-    if (recordError) throw new Error(`Invalid record for collection ${collection.name}: ${recordError}`);
-    const metadata = {
-      _deleted: false,
-      _attachments: {},
-      _rev: getDefaultRevision(),
-      _meta: getDefaultRxDocumentMeta(),
-    };
-    writes.push({ previous, document: { ...toDocument(record), ...metadata } });
-  }
-  if (writes.length === 0) return;
-
-  const { error: writeErrors } = await collection.storageInstance.bulkWrite(writes, 'record-writer');
-  const failure = writeErrors.find(({ status }) => status !== 409);
-  if (failure) throw new Error(`Write to collection ${collection.name} failed with status ${failure.status}`);
-  const conflictingIds = writeErrors.map(({ documentId }) => documentId);
-  if (conflictingIds.length > 0) await modifyRecords(collection, conflictingIds, transform);
+function toValidDocument<T extends BaseRecord>(collectionName: string, record: Stored<T>): RecordDocument<T> {
+  const recordError = findRecordError(collectionName as CollectionName, record);
+  if (recordError) throw new Error(`Invalid record for collection ${collectionName}: ${recordError}`);
+  return toDocument(record);
 }
 
 /** `defaultRecord` stands in for a record that has not been stored yet, as the profile does before its first edit. */
@@ -89,7 +60,11 @@ export function createRecordWriter<T extends BaseRecord>(
   }
 
   const writer: RecordWriter<T> = {
-    modify: (ids, transform) => modifyRecords(collection, ids, transform),
+    modify: (ids, transform) =>
+      writeDocuments(collection, ids, (stored, id) => {
+        const record = transform(stored, id);
+        return record && toValidDocument(collection.name, record);
+      }),
     async create(input) {
       const record = createRecord(createId(), input, Date.now());
       await writer.merge([record]);

@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 import { createDisposalFormSchema } from './disposal';
 import { createDateField } from './forms/typed-fields';
-import { resolvePreferences } from './preferences';
 
 const TODAY = '2025-06-01';
-const dateField = createDateField(resolvePreferences('US', null, 'USD'), TODAY);
+const dateField = createDateField({ locale: 'en-US', weightSystem: 'imperial', currency: 'USD' }, TODAY);
 const schema = createDisposalFormSchema(dateField, '2020-05-10', TODAY);
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { CachedCollectionName } from '../data/database';
 import { useDatabase } from '../data/hooks/app-context';
 import { useAction } from '../data/hooks/use-action';
@@ -16,8 +16,10 @@ interface DeleteSheetProps {
 /** Confirms, then moves records to Recently deleted. */
 export function DeleteSheet({ title, collection, ids, onDeleted, onCancel }: DeleteSheetProps): ReactElement {
   const database = useDatabase();
+  // Fixed when the sheet opens, since sync can change what the screen behind it shows.
+  const [idsToDelete] = useState(ids);
   const deletion = useAction(`Delete from ${collection}`, async () => {
-    await database[collection].setDeleted(ids, true);
+    await database[collection].setDeleted(idsToDelete, true);
     onDeleted();
   });
   return (

@@ -8,11 +8,13 @@ import { Button } from '../ui/primitives/button';
 import { Notice } from '../ui/primitives/notice';
 import { Text } from '../ui/primitives/text';
 
-export function EraseDeviceSheet({ onCancel }: { onCancel: () => void }): ReactElement {
+export const ERASE_DEVICE_TITLE = 'Delete all data here?';
+
+export function EraseDeviceConfirmation(): ReactElement {
   const erase = useAction('Erase device', useEraseDevice());
   const unsyncedCount = useUnsyncedCount() ?? 0;
   return (
-    <Sheet title="Delete all data here?" closeLabel="Cancel" onClose={onCancel}>
+    <>
       <Text color="ink2">
         Every page, tin, pipe, draft and setting on this device will be erased. Whatever is not synced or
         backed up is lost for good.
@@ -25,6 +27,14 @@ export function EraseDeviceSheet({ onCancel }: { onCancel: () => void }): ReactE
       )}
       <Notice isError message={erase.error} />
       <Button variant="danger" label="Delete everything" onPress={erase.run} />
+    </>
+  );
+}
+
+export function EraseDeviceSheet({ onCancel }: { onCancel: () => void }): ReactElement {
+  return (
+    <Sheet title={ERASE_DEVICE_TITLE} closeLabel="Cancel" onClose={onCancel}>
+      <EraseDeviceConfirmation />
     </Sheet>
   );
 }

@@ -32,8 +32,17 @@ describe('Backup', () => {
     const { files } = await launchApp();
     await openBackupScreen();
     await pressControl('Make a backup');
+    await pressControl('Yes, I did');
     await screen.findByText('Mar 14, 2027');
     expect(files.sharedFiles).toMatchObject([{ name: 'tasting-journal-2027-03-14.pipejournal' }]);
+  });
+
+  it('is not recorded until the collector says that the file was kept', async () => {
+    await launchApp();
+    await openBackupScreen();
+    await pressControl('Make a backup');
+    await screen.findByText('Did you save or send the file?');
+    expect(screen.getByText('None made on this device')).toBeVisible();
   });
 
   it('shows in Settings when the last was made', async () => {
@@ -41,6 +50,7 @@ describe('Backup', () => {
     await launchApp();
     await openBackupScreen();
     await pressControl('Make a backup');
+    await pressControl('Yes, I did');
     await pressControl('Back');
     expect(
       await screen.findByRole('button', { name: 'Backup and restore: Last made Mar 14, 2027' }),

@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTombstone } from '../../src/domain/records/record';
-import { buildCustomBlendInput, buildPageInput } from '../support/record-builders';
+import { buildCustomBlendInput, buildPage, buildPageInput } from '../support/record-builders';
 import { pickDateTime } from './support/pick-date-time';
 import { createTestApp, launchApp, setClock } from './support/test-app';
 import { enterText, pickBlend, pressControl, writePage } from './support/user-actions';
@@ -144,6 +144,18 @@ describe('the page editor', () => {
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thou');
   });
 
+  test('leaves no draft after a mere look at the wheels', async () => {
+    await launchApp();
+    await pressControl('New Page');
+    await pressControl(/^Aroma: /);
+    await pressControl('Done');
+
+    await pressControl('Back');
+
+    await screen.findByText('Your first page awaits');
+    expect(screen.queryByText('You have an unfinished page.')).toBeNull();
+  });
+
   test('discards a draft on request', async () => {
     await launchApp();
     await pressControl('New Page');
@@ -240,6 +252,24 @@ describe('deleting', () => {
 
     expect(listShownBlends()).toEqual(['Jar Ends']);
   });
+});
+
+test('choosing the other version of the notes asks before it erases the first', async () => {
+  const app = await createTestApp();
+  const page = {
+    ...buildPage(),
+    notes: { older: 'Older words', newer: 'Newer words' },
+    editTimes: { 'notes.newer': 1 },
+  };
+  await app.getDatabase().pages.merge([page]);
+  await app.launch();
+  await pressControl(/^Nightcap/);
+
+  await pressControl('Use this one');
+  await pressControl('Erase it');
+
+  await waitFor(() => expect(screen.queryByText('Newer words')).toBeNull());
+  expect(screen.getByText('Older words')).toBeOnTheScreen();
 });
 
 describe('blend detail', () => {

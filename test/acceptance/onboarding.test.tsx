@@ -47,6 +47,19 @@ describe('Age gate', () => {
     expect(screen.getByText(/you cannot use this journal/)).toBeOnTheScreen();
   });
 
+  test('someone who comes of age stays admitted when the legal age later rises', async () => {
+    const app = await launchAtGate('IE');
+    await enterBirthDate('2009', '6', '1');
+    await pressControl('Yes, that is right');
+
+    for (const localTime of ['2027-06-01T12:00', '2028-02-01T12:00']) {
+      setClock(localTime);
+      await app.launch();
+    }
+
+    expect(screen.getByText('Your signature')).toBeOnTheScreen();
+  });
+
   test('a slip is shown in words and can be corrected', async () => {
     await launchAtGate();
     await enterBirthDate('2015', '4', '23');

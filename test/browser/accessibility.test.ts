@@ -7,17 +7,19 @@ import { seedJournal } from './support/seed-journal';
 
 const MAX_TAB_PRESS_COUNT = 60;
 
+async function listViolations(axe: AxeBuilder) {
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** The dark theme changes only colors, so it needs only the rules about color. */
 async function expectNoViolations(page: Page) {
+  const createAxe = () => new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
   await expect(page.getByRole('heading').first()).toBeVisible();
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const summaries = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(summaries, `${page.url()} in ${colorScheme}`).toEqual([]);
-  }
+  expect.soft(await listViolations(createAxe()), `${page.url()} in light`).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  expect.soft(await listViolations(createAxe().withTags('cat.color')), `${page.url()} in dark`).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'light' });
 }
 
 async function tabToControl(page: Page, control: Locator) {

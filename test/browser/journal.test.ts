@@ -39,6 +39,19 @@ test('a half-written page returns after a reload', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Aroma: Smoky' })).toBeVisible();
 });
 
+test('a draft survives another tab saving a page of its own', async ({ page, context }) => {
+  await completeOnboarding(page);
+  await pressControl(page, 'New Page');
+  await enterText(page, 'Notes', 'From the first tab');
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+
+  await writePage(otherTab, { blend: 'penzance', notes: 'From the second tab' });
+  await page.reload();
+
+  await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('From the first tab');
+});
+
 test('a double click on Save makes one page', async ({ page }) => {
   await completeOnboarding(page);
   await pressControl(page, 'New Page');

@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 import Fastify from 'fastify';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { MAX_PHOTO_FILE_BYTES } from '../../src/ports/photos';
-import { findChromium } from '../support/chromium';
+import { getLaunchOptions } from '../support/chromium';
 
 const HTML = `<!doctype html><meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="default-src 'self' data: blob:">
@@ -37,7 +37,7 @@ beforeAll(async () => {
   });
   writeFileSync(join(outputDirectory, 'index.html'), HTML);
   await server.listen({ host: '127.0.0.1', port: 0 });
-  browser = await chromium.launch({ executablePath: findChromium() });
+  browser = await chromium.launch(getLaunchOptions());
 }, 90_000);
 
 beforeEach(async () => {

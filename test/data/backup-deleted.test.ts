@@ -26,6 +26,10 @@ async function openBackedUpDevice() {
 async function purgeActiveRecords(database: Database, ...collections: ContentCollection[]) {
   for (const collection of collections) {
     const { active } = await database[collection].load();
+    await database[collection].setDeleted(
+      active.map(({ id }) => id),
+      true,
+    );
     await purgeRecords(
       database,
       collection,

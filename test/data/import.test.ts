@@ -7,6 +7,7 @@ import { loadJournal } from '../../src/data/import/load-journal';
 import { HEARTBEAT_TIMEOUT_MS, undoImport, undoInterruptedImport } from '../../src/data/import/undo-import';
 import { writeImport } from '../../src/data/import/write-import';
 import { UNFINISHED_IMPORT_ID } from '../../src/data/sync-hold';
+import { createSyncState } from '../../src/data/sync/sync-state';
 import { omitTombstones } from '../../src/domain/import/import-context';
 import { previewLines } from '../support/import-previews';
 import { buildPageInput } from '../support/record-builders';
@@ -107,6 +108,13 @@ describe('undoImport', () => {
     );
     await undoImport(storage, importId);
     expect(await listRecords()).toEqual([]);
+  });
+
+  it('lets the file be imported afresh into a journal that syncs', async () => {
+    await storage.database.syncState.write(createSyncState(null, 'epoch'));
+    await undoImport(storage, (await importLines(SMALL_CELLAR)).importId);
+    await importLines(SMALL_CELLAR);
+    expect(storage.database.cellarItems.getSnapshot().active).toHaveLength(3);
   });
 
   it('takes only that import off the list', async () => {

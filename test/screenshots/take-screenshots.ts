@@ -2,7 +2,7 @@
 import { chromium, type Browser } from '@playwright/test';
 import { createSampleJournal } from '../../dev/demo/sample-journal';
 import { seedJournal } from '../browser/support/seed-journal';
-import { findChromium } from '../support/chromium';
+import { getLaunchOptions } from '../support/chromium';
 import { startProductionBackend } from '../support/server/production-backend';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
@@ -32,7 +32,7 @@ async function captureScreens(browser: Browser, options: object, pathsByName: Re
 
 async function takeScreenshots() {
   const backend = await startProductionBackend();
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   const baseURL = backend.url;
   try {
     const pagePath = `/pages/${journal.pages.at(-1)!.id}`;

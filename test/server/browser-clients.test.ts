@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
-import { findChromium } from '../support/chromium';
+import { getLaunchOptions } from '../support/chromium';
 import { advanceTime } from '../support/server/advance-time';
 import { REPOSITORY_ROOT } from '../support/server/server-environment';
 import { createEmail } from '../support/server/signed-in-device';
@@ -27,7 +27,7 @@ await build({
 });
 
 const backend = await startSharedBackend({ WEB_DIRECTORY: webDirectory });
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 afterAll(() => browser.close());
 
 async function signInWithTwoTabs() {

@@ -3,7 +3,7 @@ import which from 'which';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
-export function findChromium(): string {
+function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -13,4 +13,30 @@ export function findChromium(): string {
     );
   }
   return executablePath;
+}
+
+/**
+ * Chromium otherwise loads its address bar as a web page for every new context, which takes longer than most tests.
+ * This list replaces Playwright's own, so it repeats the features that reach for the network or change navigation.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'InitialWebUI',
+  'SpareRendererForSitePerProcess',
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'LensOverlay',
+  'Translate',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+];
+
+export function getLaunchOptions(): { executablePath: string; args: string[] } {
+  return { executablePath: findChromium(), args: [`--disable-features=${DISABLED_FEATURES.join()}`] };
 }

@@ -1,9 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
+import { undoImport } from '../../src/data/import/undo-import';
 import { purgeRecords, purgeUnusedPhotos } from '../../src/data/purge-records';
 import { createTombstone } from '../../src/domain/records/record';
 import { getText, listOtherVersions } from '../../src/domain/records/versioned-text';
 import { buildRecordByCollection, startSharedBackend } from '../server/helpers';
-import { buildPipeInput } from '../support/record-builders';
+import { buildPageInput, buildPipeInput } from '../support/record-builders';
 import { DAY_MS, launchSyncedDevices, runAtTime, syncDevices } from './test-device';
 
 const backend = await startSharedBackend();
@@ -77,9 +78,32 @@ describe('edits', () => {
     expect((await tablet.readRecord('pages', page.id)).rating).toBe(1);
   });
 
+  it('that restore a page spare it from a pending Delete forever', async () => {
+    const { phone, tablet, page } = await launchSyncedDevices(backend);
+    await runAtTime(Date.now() - 1000, () => phone.database.pages.setDeleted([page.id], true));
+    await tablet.editPage(page.id, { notes: 'Still needed' });
+    await syncDevices(tablet, phone);
+    await purgeRecords(phone.database, 'pages', [createTombstone(page.id, page.stampCode)]);
+    expect(getText(await phone.readRecord('pages', page.id), 'notes')).toBe('Still needed');
+  });
+
+  it('made offline survive the undoing of their record’s import', async () => {
+    const { phone, tablet } = await launchSyncedDevices(backend);
+    const page = await phone.database.pages.create(
+      buildPageInput({ importSource: { importId: 'import-1', rowKey: 'row' } }),
+    );
+    await syncDevices(phone, tablet);
+    await tablet.editPage(page.id, { notes: 'Written offline' });
+    await undoImport(phone, 'import-1');
+    await syncDevices(phone, tablet);
+    const merged = await phone.readRecord('pages', page.id);
+    expect([merged.isDeleted, getText(merged, 'notes')]).toEqual([false, 'Written offline']);
+  });
+
   it('do not bring back a page that was deleted forever', async () => {
     const { phone, tablet, page } = await launchSyncedDevices(backend);
     const tombstone = createTombstone(page.id, page.stampCode);
+    await phone.database.pages.setDeleted([page.id], true);
     await purgeRecords(phone.database, 'pages', [tombstone]);
     await tablet.editPage(page.id, { notes: 'Too late' });
     await syncDevices(phone, tablet);
@@ -131,6 +155,7 @@ describe('a photo', () => {
   it('is purged when the other device deleted its pipe forever', async () => {
     const { phone, tablet, pipe, account } = await launchDevicesWithPipe();
     const photo = await replacePhoto(phone, pipe);
+    await tablet.database.pipes.setDeleted([pipe.id], true);
     await purgeRecords(tablet.database, 'pipes', [createTombstone(pipe.id, 'Stanwell')]);
     await syncDevices(phone, tablet);
     expect(await account.pullAllRecords('photos')).toEqual([createTombstone(photo.id, '')]);

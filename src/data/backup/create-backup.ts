@@ -2,8 +2,8 @@ import { createArchiveWriter } from '../../domain/backup/archive-writer';
 import { toPortableProfile } from '../../domain/backup/backup-profile';
 import { CONTENT_COLLECTIONS } from '../../domain/backup/restore-record';
 import { COLLECTION_NAMES } from '../../domain/records/collections';
-import type { Database } from '../database';
-import { getUntypedTable, type BackupContext, type ProgressListener } from './backup-context';
+import { getUntypedTable, type Database } from '../database';
+import { type BackupContext, type ProgressListener } from './backup-context';
 
 const RECORD_BATCH_SIZE = 250;
 const PHOTO_BATCH_SIZE = 5;

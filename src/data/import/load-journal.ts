@@ -1,9 +1,13 @@
-import type { JournalRecords } from '../../domain/import/import-context';
-import type { BaseRecord, Stored } from '../../domain/records/record';
+import type { ImportedRecord, JournalRecords } from '../../domain/import/import-context';
+import { isTombstone, type Stored } from '../../domain/records/record';
 import type { CachedTable, Database } from '../database';
 
-async function loadRecords<T extends BaseRecord>(table: CachedTable<T>): Promise<Stored<T>[]> {
-  return [...(await table.load()).byId.values()];
+/** Leaves out the records of an undone import, so that its file can be imported afresh. */
+async function loadRecords<T extends ImportedRecord>(table: CachedTable<T>): Promise<Stored<T>[]> {
+  const { byId } = await table.load();
+  return [...byId.values()].filter(
+    (record) => isTombstone(record) || !(record.isDeleted && record.isImportUndone),
+  );
 }
 
 export async function loadJournal(database: Database): Promise<JournalRecords> {

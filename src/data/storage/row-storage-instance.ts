@@ -20,9 +20,16 @@ import {
 } from 'rxdb/plugins/core';
 import { Subject, type Observable } from 'rxjs';
 import type { Row, RowStore } from '../../ports/row-store';
+import { parseWithChecksum, stringifyWithChecksum } from './checksum';
 import { canUseSortIndex, findSortField } from './sort-index';
 
 const REVISION_PATTERN = /^\d+-/;
+
+export interface DamagePolicy {
+  /** Asked only about a row that fails its checksum, since validating every row would triple the time to load. */
+  isValidDocument(collectionName: string, document: object): boolean;
+  onDamagedRow(json: string): void;
+}
 
 interface Checkpoint {
   sequence?: number;
@@ -48,7 +55,7 @@ export class RowStorageInstance<T> implements RxStorageInstance<T, unknown, unkn
   constructor(
     private readonly rowStore: RowStore,
     parameters: RxStorageInstanceCreationParams<T, unknown>,
-    private readonly onDamagedRow: (json: string) => void,
+    private readonly damagePolicy: DamagePolicy,
   ) {
     this.databaseName = parameters.databaseName;
     this.collectionName = parameters.collectionName;
@@ -152,20 +159,29 @@ export class RowStorageInstance<T> implements RxStorageInstance<T, unknown, unkn
 
   private toRow(document: RxDocumentData<T>): Row {
     const sortKey = this.sortField && !document._deleted ? (document[this.sortField] as string) : null;
-    return { id: this.getId(document), sortKey, json: JSON.stringify(document) };
+    return { id: this.getId(document), sortKey, json: stringifyWithChecksum(document) };
+  }
+
+  private isUsable(document: RxDocumentData<T>): boolean {
+    const hasMetadata = this.getId(document) && REVISION_PATTERN.test(document._rev) && document._meta.lwt;
+    return Boolean(hasMetadata) && this.damagePolicy.isValidDocument(this.collectionName, document);
+  }
+
+  private parseRow(json: string): RxDocumentData<T> | null {
+    try {
+      const { document, isUnchanged } = parseWithChecksum<RxDocumentData<T>>(json);
+      return isUnchanged || this.isUsable(document) ? document : null;
+    } catch {
+      return null;
+    }
   }
 
   private parseRows(jsonRows: string[]): RxDocumentData<T>[] {
     const documents: RxDocumentData<T>[] = [];
     for (const json of jsonRows) {
-      try {
-        const document = JSON.parse(json) as RxDocumentData<T>;
-        if (this.getId(document) && REVISION_PATTERN.test(document._rev) && document._meta.lwt)
-          documents.push(document);
-        else this.onDamagedRow(json);
-      } catch {
-        this.onDamagedRow(json);
-      }
+      const document = this.parseRow(json);
+      if (document) documents.push(document);
+      else this.damagePolicy.onDamagedRow(json);
     }
     return documents;
   }

@@ -1,15 +1,10 @@
 import { getChangedDocumentsSince } from 'rxdb/plugins/core';
 import { filter, merge, type Observable } from 'rxjs';
-import {
-  COLLECTION_NAMES,
-  findRecordError,
-  type CollectionName,
-  type RecordOf,
-} from '../../domain/records/collections';
+import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../domain/records/collections';
 import type { Stored } from '../../domain/records/record';
 import { getFullBatchSize } from '../../domain/sync/retry-policy';
-import type { Database } from '../database';
-import type { RecordCollection, RecordDocument } from '../record-document';
+import { getUntypedTable, type Database } from '../database';
+import type { RecordDocument } from '../record-document';
 import { getProgress } from './sync-state';
 
 interface ChangeRange {
@@ -25,24 +20,20 @@ interface ChangeBatch {
   hasMore: boolean;
 }
 
-export function getRecordCollection(database: Database, collection: CollectionName): RecordCollection {
-  return database[collection].collection as unknown as RecordCollection;
-}
-
-/** Of the next `limit` written records, those that the server may lack. A damaged record is never sent. */
+/** Of the next `limit` written records, those that the server may lack. */
 export async function readLocalChanges(
   database: Database,
   collection: CollectionName,
   { epoch, since, limit }: ChangeRange,
 ): Promise<ChangeBatch> {
-  const { storageInstance } = getRecordCollection(database, collection);
+  const { storageInstance } = getUntypedTable(database, collection).collection;
   const { documents, checkpoint } = await getChangedDocumentsSince<RecordDocument, { sequence: number }>(
     storageInstance,
     limit,
     { sequence: since },
   );
   const records = documents
-    .filter(({ pullEpoch, record }) => pullEpoch !== epoch && !findRecordError(collection, record))
+    .filter(({ pullEpoch }) => pullEpoch !== epoch)
     .map(({ record }) => record as Stored<RecordOf<CollectionName>>);
   return { records, checkpoint: checkpoint.sequence, hasMore: documents.length === limit };
 }
@@ -69,7 +60,9 @@ export async function countUnsyncedRecords(database: Database): Promise<number |
 
 /** Emits after each write, in any tab, that leaves something to push. Completes when the database closes. */
 export function observeLocalChanges(database: Database): Observable<unknown> {
-  return merge(...COLLECTION_NAMES.map((name) => getRecordCollection(database, name).eventBulks$)).pipe(
+  return merge(
+    ...COLLECTION_NAMES.map((name) => getUntypedTable(database, name).collection.eventBulks$),
+  ).pipe(
     filter(({ events }) => events.some(({ documentData }) => !(documentData as RecordDocument).pullEpoch)),
   );
 }

@@ -1,11 +1,28 @@
+import { dequal as isDeepEqual } from 'dequal/lite';
 import { findRecordError, type CollectionName } from '../../domain/records/collections';
+import { mergeRecords } from '../../domain/records/merge';
 import type { Stored } from '../../domain/records/record';
 import type { Pipe } from '../../domain/records/schemas';
 import type { PulledBatch } from '../../ports/sync-client';
-import { getRecordCollection } from './local-changes';
+import { getUntypedTable } from '../database';
+import { toDocument } from '../record-document';
+import { writeDocuments } from '../write-documents';
 import { trackReplacedPhotos } from './replaced-photos';
-import { storePulledRecords } from './store-pulled-records';
 import type { SyncRun } from './sync-run';
+
+/** A result that equals the server's copy is tagged with the sync epoch, so that it is not pushed back. */
+function mergePulledRecords(run: SyncRun, collection: CollectionName, records: Stored[]): Promise<void> {
+  const pulledById = new Map(records.map((record) => [record.id, record]));
+  return writeDocuments(
+    getUntypedTable(run.database, collection).collection,
+    [...pulledById.keys()],
+    (stored, id) => {
+      const pulled = pulledById.get(id) as Stored;
+      const merged = stored ? mergeRecords(stored, pulled) : pulled;
+      return { ...toDocument(merged), pullEpoch: isDeepEqual(merged, pulled) ? run.state.epoch : undefined };
+    },
+  );
+}
 
 /** A record that fails validation is not stored: it stays on the server, and any local copy stays as it is. */
 async function storeBatch(
@@ -28,7 +45,7 @@ async function storeBatch(
   }
   if (collection === 'pipes' && validRecords.length > 0)
     await trackReplacedPhotos(run, validRecords as Stored<Pipe>[]);
-  await storePulledRecords(getRecordCollection(run.database, collection), validRecords, run.state.epoch);
+  await mergePulledRecords(run, collection, validRecords);
   const since = unreadable?.since ?? pullCheckpoint;
   await run.saveProgress(collection, {
     pullCheckpoint: batch.checkpoint,

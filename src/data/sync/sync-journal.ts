@@ -8,7 +8,9 @@ import { purgeReplacedPhotos } from './replaced-photos';
 import type { SyncRun } from './sync-run';
 
 async function adoptAccountProfile(run: SyncRun): Promise<void> {
-  const [accountProfile] = (await run.pullBatch('profile', 0)).records;
+  const { records, mark } = await run.pullBatch('profile', 0);
+  await run.saveState({ mark });
+  const [accountProfile] = records;
   if (accountProfile) {
     if (findRecordError('profile', accountProfile) || isTombstone(accountProfile)) {
       return run.saveProgress('profile', { unreadable: { ids: [PROFILE_ID], since: 0 } });

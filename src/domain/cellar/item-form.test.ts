@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildCellarItem } from '../../../test/support/record-builders';
-import { resolvePreferences } from '../preferences';
+import { getRegionalWeightSystem } from '../preferences';
 import { GRAMS_PER_UNIT } from '../quantities/weight';
 import { diffRecord } from '../records/edit';
 import { createEmptyItemForm, createFinishFormSchema, createItemFormSchema, toItemForm } from './item-form';
 
 const TODAY = '2027-06-15';
-const PREFERENCES = resolvePreferences('US', null, 'USD');
+const PREFERENCES = { locale: 'en-US', weightSystem: 'imperial', currency: 'USD' };
 
 function parseNewItem(overrides) {
   return createItemFormSchema(PREFERENCES, TODAY).safeParse({
@@ -80,7 +80,11 @@ test('an unedited form changes nothing, in any region and for any stored item', 
     .map(buildCellarItem);
   fc.assert(
     fc.property(itemArbitrary, fc.constantFrom('US', 'DE', 'GB', 'JP', 'SE', 'IN'), (item, region) => {
-      const preferences = resolvePreferences(region, null, 'EUR');
+      const preferences = {
+        locale: `en-${region}`,
+        weightSystem: getRegionalWeightSystem(region),
+        currency: 'EUR',
+      };
       const { fields } = createItemFormSchema(preferences, TODAY, item).parse(
         toItemForm(item, preferences, TODAY),
       );

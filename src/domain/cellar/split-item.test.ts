@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildCellarItem } from '../../../test/support/record-builders';
-import { resolvePreferences } from '../preferences';
 import { sumByCurrency } from '../quantities/money';
 import { GRAMS_PER_UNIT } from '../quantities/weight';
 import { createSplitFormSchema, planSplit } from './split-item';
@@ -71,10 +70,11 @@ test('jars keep the dates of the bag', () => {
 });
 
 test('jars that hold more than the bag are refused', () => {
-  const schema = createSplitFormSchema(
-    buildCellarItem({ grams: 250 }),
-    resolvePreferences('DE', null, 'EUR'),
-  );
+  const schema = createSplitFormSchema(buildCellarItem({ grams: 250 }), {
+    locale: 'en-DE',
+    weightSystem: 'metric',
+    currency: 'EUR',
+  });
   expect(
     schema.safeParse({ jarCount: '3', jarWeight: { amount: '100', unit: 'g' } }).error.issues,
   ).toMatchObject([{ path: ['jarWeight'], message: 'These jars hold more than the 250 g that you have' }]);

@@ -35,7 +35,11 @@ const ORDINAL_PATTERN = /(\d)(st|nd|rd|th|er)\b/gi;
 const SHORT_YEAR_PATTERN = /(\D[-/]|')\d\d$/;
 
 export function getDateOrder(locale: string): DateOrder {
-  const formatter = new Intl.DateTimeFormat(locale, { timeZone: 'UTC', calendar: 'gregory' });
+  const formatter = new Intl.DateTimeFormat(locale, {
+    timeZone: 'UTC',
+    calendar: 'gregory',
+    numberingSystem: 'latn',
+  });
   const text = normalizeInput(formatter.format(new Date('2033-11-22')));
   if (text.indexOf('33') < text.indexOf('11')) return 'ymd';
   return text.indexOf('22') < text.indexOf('11') ? 'dmy' : 'mdy';

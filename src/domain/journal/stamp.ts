@@ -33,10 +33,13 @@ export function parseStampCode(code: string): StampCodeParts {
 
 /** `existingCodes` must include the codes of deleted pages, so that no sequence is reused. */
 export function getNextStampSequence(existingCodes: Iterable<string>, year: number): number {
+  const yearPart = `-${year}-`;
   let highestSequence = 0;
   for (const code of existingCodes) {
-    const parts = parseStampCode(code);
-    if (parts.year === year) highestSequence = Math.max(highestSequence, parts.sequence);
+    const sequence = code.startsWith(yearPart, LETTER_COUNT)
+      ? Number(code.slice(LETTER_COUNT + yearPart.length))
+      : 0;
+    if (sequence > highestSequence) highestSequence = sequence;
   }
   return highestSequence + 1;
 }

@@ -38,6 +38,8 @@ const disposalSchema = z.object({ kind: z.enum(DISPOSAL_KINDS), date: partialDat
 const importableRecordSchema = baseRecordSchema.extend({
   /** Present on imported records: the import that wrote the record, and a fingerprint of its source row. */
   importSource: z.object({ importId: recordIdSchema, rowKey: z.string().max(100) }).optional(),
+  /** Set when undoing a synced import moved the record to Recently deleted. */
+  isImportUndone: z.boolean().optional(),
 });
 
 const blendReferenceShape = { blendId: recordIdSchema, formerName: blendNameSchema.nullable() };

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import type { Feature } from '../../widgets/navigation/feature';
 import { UnfinishedRestoreBanner } from './unfinished-restore-banner';
 
@@ -8,9 +7,7 @@ declare global {
   }
 }
 
-const BackupScreen = lazy(async () => ({ default: (await import('./backup-screen')).BackupScreen }));
-
 export const backupFeature: Feature = {
-  screens: { Backup: { path: 'settings/backup', title: 'Backup', component: BackupScreen } },
+  routes: { Backup: { path: 'settings/backup', title: 'Backup' } },
   Banner: UnfinishedRestoreBanner,
 };

@@ -1,27 +1,34 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LAST_BACKUP_DATE } from '../../data/backup/backup-status';
 import { createBackup } from '../../data/backup/create-backup';
-import { useServices } from '../../data/hooks/app-context';
+import { useDeviceStore, useServices } from '../../data/hooks/app-context';
+import { useAction } from '../../data/hooks/use-action';
 import { useDeviceValue } from '../../data/hooks/use-device-value';
 import { usePreferences } from '../../data/hooks/use-preferences';
 import { BACKUP_FILE_EXTENSION } from '../../domain/backup/backup-format';
-import { toCalendarDate } from '../../domain/dates/calendar-date';
+import { toCalendarDate, type CalendarDate } from '../../domain/dates/calendar-date';
 import { formatDate } from '../../domain/dates/format-date';
 import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
 import { Fact } from '../../ui/primitives/fact';
 import { Notice } from '../../ui/primitives/notice';
+import { ProgressBar } from '../../ui/primitives/progress-bar';
 import { SectionHeading } from '../../ui/primitives/section-heading';
 import { Text } from '../../ui/primitives/text';
 import { JOURNAL_TOO_LARGE_MESSAGE } from './backup-messages';
-import { ProgressBar } from './progress-bar';
 import { useBackupTask } from './use-backup-task';
 
 export function BackupSection(): ReactElement {
   const { files } = useServices();
   const { locale } = usePreferences();
   const lastBackupDate = useDeviceValue(LAST_BACKUP_DATE);
+  const deviceStore = useDeviceStore();
+  const [unconfirmedDate, setUnconfirmedDate] = useState<CalendarDate | null>(null);
 
+  const recordBackup = useAction('Record backup', (date: CalendarDate) => {
+    setUnconfirmedDate(null);
+    deviceStore.set(LAST_BACKUP_DATE, date);
+  });
   const backup = useBackupTask('Make backup', async (context, onProgress) => {
     onProgress(0);
     const today = toCalendarDate(new Date());
@@ -31,7 +38,9 @@ export function BackupSection(): ReactElement {
       mimeType: 'application/octet-stream',
       bytes: await createBackup(context, onProgress),
     });
-    if (result.kind !== 'cancelled') context.deviceStore.set(LAST_BACKUP_DATE, today);
+    if (result.kind === 'downloaded') recordBackup.run(today);
+    // A phone's share sheet does not say whether the file was saved or the sheet dismissed.
+    setUnconfirmedDate(result.kind === 'shared' ? today : null);
   });
 
   return (
@@ -49,6 +58,12 @@ export function BackupSection(): ReactElement {
         <Button label="Make a backup" onPress={() => backup.run()} />
       ) : (
         <ProgressBar label="Making your backup…" fraction={backup.progress} />
+      )}
+      {unconfirmedDate !== null && (
+        <Notice
+          message="Did you save or send the file?"
+          action={{ label: 'Yes, I did', onPress: () => recordBackup.run(unconfirmedDate) }}
+        />
       )}
       <Notice isError message={backup.refusalReason ? JOURNAL_TOO_LARGE_MESSAGE : backup.error} />
     </Stack>

@@ -11,11 +11,11 @@ import { BackupRefusedError, MAX_BACKUP_FILE_BYTES } from '../../domain/backup/b
 import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
+import { ProgressBar } from '../../ui/primitives/progress-bar';
 import { SectionHeading } from '../../ui/primitives/section-heading';
 import { Text } from '../../ui/primitives/text';
 import { useUnloadWarning } from '../../widgets/navigation/use-unload-warning';
 import { REFUSAL_MESSAGES } from './backup-messages';
-import { ProgressBar } from './progress-bar';
 import { RestoreSheet, type RestorePreview } from './restore-sheet';
 import { useBackupTask } from './use-backup-task';
 

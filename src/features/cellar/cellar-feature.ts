@@ -1,7 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { ItemEditorScreen } from './editor/item-editor-screen';
-import { HistoryScreen } from './history-screen';
-import { ItemScreen } from './item/item-screen';
 
 declare global {
   interface StackParams {
@@ -13,9 +10,9 @@ declare global {
 }
 
 export const cellarFeature: Feature = {
-  screens: {
-    CellarItem: { path: 'items/:itemId', title: 'Cellar item', component: ItemScreen },
-    CellarItemEditor: { path: 'item-editor/:itemId?', title: 'Item editor', component: ItemEditorScreen },
-    CellarHistory: { path: 'cellar-history', title: 'Cellar history', component: HistoryScreen },
+  routes: {
+    CellarItem: { path: 'items/:itemId', title: 'Cellar item' },
+    CellarItemEditor: { path: 'item-editor/:itemId?', title: 'Item editor' },
+    CellarHistory: { path: 'cellar-history', title: 'Cellar history' },
   },
 };

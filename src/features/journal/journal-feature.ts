@@ -1,8 +1,5 @@
 import type { WheelId } from '../../domain/flavors/flavor-wheels';
 import type { Feature } from '../../widgets/navigation/feature';
-import { FlavorsScreen } from './editor/flavors-screen';
-import { PageEditorScreen } from './editor/page-editor-screen';
-import { PageScreen } from './page/page-screen';
 
 declare global {
   interface StackParams {
@@ -14,9 +11,9 @@ declare global {
 }
 
 export const journalFeature: Feature = {
-  screens: {
-    Page: { path: 'pages/:pageId', title: 'Page', component: PageScreen },
-    PageEditor: { path: 'editor/:pageId?', title: 'Page editor', component: PageEditorScreen },
-    Flavors: { path: 'flavors/:pageId?', title: 'Flavors', component: FlavorsScreen },
+  routes: {
+    Page: { path: 'pages/:pageId', title: 'Page' },
+    PageEditor: { path: 'editor/:pageId?', title: 'Page editor' },
+    Flavors: { path: 'flavors/:pageId?', title: 'Flavors' },
   },
 };

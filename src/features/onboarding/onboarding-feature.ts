@@ -1,5 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { RedrawSignatureScreen } from './redraw-signature-screen';
 
 declare global {
   interface StackParams {
@@ -8,7 +7,7 @@ declare global {
 }
 
 export const onboardingFeature: Feature = {
-  screens: {
-    Signature: { path: 'settings/signature', title: 'Your signature', component: RedrawSignatureScreen },
+  routes: {
+    Signature: { path: 'settings/signature', title: 'Your signature' },
   },
 };

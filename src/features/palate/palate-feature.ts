@@ -1,5 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { FamilyScreen } from './family-screen';
 
 declare global {
   interface StackParams {
@@ -8,7 +7,7 @@ declare global {
 }
 
 export const palateFeature: Feature = {
-  screens: {
-    FlavorFamily: { path: 'palate/:familyId', title: 'Flavor family', component: FamilyScreen },
+  routes: {
+    FlavorFamily: { path: 'palate/:familyId', title: 'Flavor family' },
   },
 };

@@ -1,7 +1,5 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { PaywallScreen } from './paywall-screen';
 import { PremiumProvider } from './premium-provider';
-import { TermsScreen } from './terms-screen';
 
 declare global {
   interface StackParams {
@@ -11,9 +9,9 @@ declare global {
 }
 
 export const premiumFeature: Feature = {
-  screens: {
-    Paywall: { path: 'premium', title: 'Premium', component: PaywallScreen },
-    PremiumTerms: { path: 'premium/terms', title: 'Terms of use', component: TermsScreen },
+  routes: {
+    Paywall: { path: 'premium', title: 'Premium' },
+    PremiumTerms: { path: 'premium/terms', title: 'Terms of use' },
   },
   Provider: PremiumProvider,
 };

@@ -1,6 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { PipeEditorScreen } from './pipe-editor-screen';
-import { PipeScreen } from './pipe-screen';
 
 declare global {
   interface StackParams {
@@ -10,8 +8,8 @@ declare global {
 }
 
 export const rackFeature: Feature = {
-  screens: {
-    Pipe: { path: 'pipes/:pipeId', title: 'Pipe', component: PipeScreen },
-    PipeEditor: { path: 'pipe-editor/:pipeId?', title: 'Pipe editor', component: PipeEditorScreen },
+  routes: {
+    Pipe: { path: 'pipes/:pipeId', title: 'Pipe' },
+    PipeEditor: { path: 'pipe-editor/:pipeId?', title: 'Pipe editor' },
   },
 };

@@ -1,10 +1,6 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { CreditsScreen } from './credits-screen';
-import { ErrorLogScreen } from './error-log-screen';
 import { DamagedRecordsBanner } from './damaged-records-banner';
-import { PrivacyScreen } from './privacy-screen';
 import { ReminderProvider } from './reminder-provider';
-import { SettingsScreen } from './settings-screen';
 
 declare global {
   interface StackParams {
@@ -16,11 +12,11 @@ declare global {
 }
 
 export const settingsFeature: Feature = {
-  screens: {
-    Settings: { path: 'settings', title: 'Settings', component: SettingsScreen },
-    Privacy: { path: 'settings/privacy', title: 'Privacy', component: PrivacyScreen },
-    Credits: { path: 'settings/credits', title: 'Credits', component: CreditsScreen },
-    ErrorLog: { path: 'settings/error-log', title: 'Error log', component: ErrorLogScreen },
+  routes: {
+    Settings: { path: 'settings', title: 'Settings' },
+    Privacy: { path: 'settings/privacy', title: 'Privacy' },
+    Credits: { path: 'settings/credits', title: 'Credits' },
+    ErrorLog: { path: 'settings/error-log', title: 'Error log' },
   },
   Provider: ReminderProvider,
   Banner: DamagedRecordsBanner,

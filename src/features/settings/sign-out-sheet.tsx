@@ -7,7 +7,7 @@ import { Sheet } from '../../ui/overlays/sheet';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { Text } from '../../ui/primitives/text';
-import { EraseDeviceSheet } from '../../widgets/erase-device-sheet';
+import { ERASE_DEVICE_TITLE, EraseDeviceConfirmation } from '../../widgets/erase-device-sheet';
 
 export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactElement {
   const { server } = useServices();
@@ -18,7 +18,14 @@ export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactEleme
     if (result?.kind !== 'ok') throw new Error(`Sign-out failed with result ${result?.kind}`);
   });
 
-  if (isErasing) return <EraseDeviceSheet onCancel={onCancel} />;
+  // The same `Sheet` element either way: iOS cannot present one modal while it dismisses another.
+  if (isErasing) {
+    return (
+      <Sheet title={ERASE_DEVICE_TITLE} closeLabel="Cancel" onClose={onCancel}>
+        <EraseDeviceConfirmation />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Sign out?" closeLabel="Cancel" onClose={onCancel}>
       <Text color="ink2">

@@ -1,6 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { SharePageScreen } from './share-page-screen';
-import { YearRecapScreen } from './year-recap-screen';
 
 declare global {
   interface StackParams {
@@ -10,8 +8,8 @@ declare global {
 }
 
 export const sharingFeature: Feature = {
-  screens: {
-    SharePage: { path: 'pages/:pageId/share', title: 'Share image', component: SharePageScreen },
-    YearRecap: { path: 'recap/:year', title: 'Year recap', component: YearRecapScreen },
+  routes: {
+    SharePage: { path: 'pages/:pageId/share', title: 'Share image' },
+    YearRecap: { path: 'recap/:year', title: 'Year recap' },
   },
 };

@@ -7,6 +7,7 @@ import { Notice } from '../../ui/primitives/notice';
 import { Rule } from '../../ui/primitives/rule';
 import { Text } from '../../ui/primitives/text';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
+import { DiscardGuard } from '../../widgets/navigation/discard-guard';
 import { RecentImports } from './recent-imports';
 import { type ImportSource, useImportSource } from './use-import-source';
 
@@ -45,7 +46,6 @@ export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): Re
       <Rule />
       <TextField
         multiline
-        numberOfLines={4}
         label="Or paste cells"
         hint="Copy the rows in your spreadsheet, with their headings."
         autoCapitalize="none"
@@ -57,6 +57,7 @@ export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): Re
         <Button label="Preview pasted cells" onPress={() => reader.readPastedText(pastedText)} />
       )}
       <RecentImports />
+      <DiscardGuard hasChanges={hasPastedText} />
     </DetailScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import type { Feature } from '../../widgets/navigation/feature';
 import { ImportRecoveryProvider, InterruptedImportBanner } from './import-recovery';
 
@@ -9,14 +8,10 @@ declare global {
   }
 }
 
-// Loaded on first use, to keep the file readers out of the first download.
-const ImportScreen = lazy(async () => ({ default: (await import('./import-screen')).ImportScreen }));
-const ExportScreen = lazy(async () => ({ default: (await import('./export-screen')).ExportScreen }));
-
 export const transferFeature: Feature = {
-  screens: {
-    Import: { path: 'import', title: 'Import', component: ImportScreen },
-    Export: { path: 'export', title: 'Export', component: ExportScreen },
+  routes: {
+    Import: { path: 'import', title: 'Import' },
+    Export: { path: 'export', title: 'Export' },
   },
   Provider: ImportRecoveryProvider,
   Banner: InterruptedImportBanner,

@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useDatabase } from '../../data/hooks/app-context';
+import { useDatabase, useDeviceStore } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
+import { definePageDrafts } from '../../data/page-drafts';
 import { purgeRecords } from '../../data/purge-records';
 import { groupBy } from '../../domain/lists';
 import { createTombstone } from '../../domain/records/record';
@@ -18,6 +19,7 @@ import { useDeletedEntries, type DeletedEntry } from './use-deleted-entries';
 
 function PurgeSheet({ entries, onClose }: { entries: DeletedEntry[]; onClose: () => void }): ReactElement {
   const database = useDatabase();
+  const deviceStore = useDeviceStore();
   const purge = useAction('Delete forever', async () => {
     for (const [collection, group] of groupBy(entries, (entry) => entry.collection)) {
       await purgeRecords(
@@ -25,6 +27,9 @@ function PurgeSheet({ entries, onClose }: { entries: DeletedEntry[]; onClose: ()
         collection,
         group.map((entry) => createTombstone(entry.id, entry.tombstoneLabel)),
       );
+    }
+    for (const { collection, id } of entries) {
+      if (collection === 'pages') deviceStore.remove(definePageDrafts(id));
     }
     onClose();
   });

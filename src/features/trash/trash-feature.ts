@@ -1,5 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { RecentlyDeletedScreen } from './recently-deleted-screen';
 
 declare global {
   interface StackParams {
@@ -8,11 +7,7 @@ declare global {
 }
 
 export const trashFeature: Feature = {
-  screens: {
-    RecentlyDeleted: {
-      path: 'recently-deleted',
-      title: 'Recently deleted',
-      component: RecentlyDeletedScreen,
-    },
+  routes: {
+    RecentlyDeleted: { path: 'recently-deleted', title: 'Recently deleted' },
   },
 };

@@ -1,12 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { ScreenDefinition } from '../../widgets/navigation/feature';
 import type { StackParamList } from '../../widgets/navigation/use-app-navigation';
 import { FEATURES } from '../features';
 import { TAB_NAMES } from './tabs';
 
-export const STACK_SCREENS = FEATURES.flatMap(
-  (feature) => Object.entries(feature.screens) as [name: string, definition: ScreenDefinition<object>][],
-);
+export const STACK_ROUTES = FEATURES.flatMap((feature) => Object.entries(feature.routes));
 
 export const LINKING: LinkingOptions<StackParamList> = {
   prefixes: ['tastingjournal://'],
@@ -15,7 +12,7 @@ export const LINKING: LinkingOptions<StackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: Object.fromEntries(TAB_NAMES.map((name) => [name, name.toLowerCase()])) },
-      ...Object.fromEntries(STACK_SCREENS.map(([name, { path }]) => [name, path])),
+      ...Object.fromEntries(STACK_ROUTES.map(([name, { path }]) => [name, path])),
     },
   },
 };

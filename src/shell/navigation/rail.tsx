@@ -9,7 +9,7 @@ import { COVER_THEME } from '../../ui/theme/themes';
 import { SIZES, SPACING } from '../../ui/theme/tokens';
 import type { StackParamList } from '../../widgets/navigation/use-app-navigation';
 import { TabButton } from './tab-button';
-import { TAB_NAMES, TABS } from './tabs';
+import { TAB_ICONS, TAB_NAMES } from './tabs';
 
 type RootNavigation = NavigationContainerRef<StackParamList>;
 
@@ -28,7 +28,7 @@ export function Rail({ navigation }: { navigation: RootNavigation }): ReactEleme
   const selectedTab = useSyncExternalStore(subscribe, () => getSelectedTab(navigation));
   return (
     <ThemeContext value={COVER_THEME}>
-      <View role="navigation" style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View role="navigation" style={[styles.rail, { marginTop: insets.top, paddingBottom: insets.bottom }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.emblem}>
             <Emblem size={48} />
@@ -39,7 +39,7 @@ export function Rail({ navigation }: { navigation: RootNavigation }): ReactEleme
                 key={name}
                 isInRail
                 label={name}
-                icon={TABS[name].icon}
+                icon={TAB_ICONS[name]}
                 isSelected={name === selectedTab}
                 onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: name }))}
               />

@@ -7,8 +7,8 @@ import { useIsWide } from '../../ui/layout/use-is-wide';
 import { useTheme } from '../../ui/theme/theme-context';
 import type { StackParamList } from '../../widgets/navigation/use-app-navigation';
 import { FEATURES } from '../features';
-import { LINKING, STACK_SCREENS } from './linking';
-import { LoadedContent } from './loaded-content';
+import { DeferredScreen, DeferredScreensProvider } from './deferred-screen';
+import { LINKING, STACK_ROUTES } from './linking';
 import { Rail } from './rail';
 import { TabNavigator } from './tab-navigator';
 
@@ -23,11 +23,9 @@ function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Group screenLayout={({ children }) => <LoadedContent>{children}</LoadedContent>}>
-        {STACK_SCREENS.map(([name, { component, title }]) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
-        ))}
-      </Stack.Group>
+      {STACK_ROUTES.map(([name, { title }]) => (
+        <Stack.Screen key={name} name={name} component={DeferredScreen} options={{ title }} />
+      ))}
     </Stack.Navigator>
   );
 }
@@ -54,7 +52,9 @@ export function RootNavigator({ shouldIgnoreUrl }: { shouldIgnoreUrl: boolean })
         <View style={styles.frame}>
           {isWide && <Rail navigation={navigation} />}
           <Fill role="main">
-            <StackNavigator />
+            <DeferredScreensProvider>
+              <StackNavigator />
+            </DeferredScreensProvider>
           </Fill>
         </View>
       </NavigationContainer>

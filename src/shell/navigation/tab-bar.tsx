@@ -5,7 +5,7 @@ import { useIsWide } from '../../ui/layout/use-is-wide';
 import { createStylesHook } from '../../ui/theme/theme-context';
 import { FEATURES } from '../features';
 import { TabButton } from './tab-button';
-import { TAB_NAMES, TABS } from './tabs';
+import { TAB_ICONS, TAB_NAMES } from './tabs';
 
 /** The features' banners, and below them the tabs, unless the rail shows those. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -20,7 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <TabButton
               key={name}
               label={name}
-              icon={TABS[name].icon}
+              icon={TAB_ICONS[name]}
               isSelected={index === state.index}
               onPress={() => navigation.navigate(name)}
             />

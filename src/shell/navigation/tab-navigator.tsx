@@ -1,30 +1,32 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { IsPausedContext } from '../../data/hooks/use-records';
-import { LoadedContent } from './loaded-content';
+import { JournalScreen } from '../../features/journal/journal-screen';
+import { DeferredScreen } from './deferred-screen';
 import { TabBar } from './tab-bar';
-import { TAB_NAMES, TABS } from './tabs';
+import { TAB_NAMES } from './tabs';
 
 const Tab = createBottomTabNavigator();
+/** A browser's Back retraces every step. Android's returns to the first tab, then leaves the app. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 function TabLayout({ name, children }: { name: string; children: ReactNode }): ReactElement {
   const isSelected = useNavigationState((state) => state.routes[state.index]?.name === name);
-  // The journal shows its newest pages while the rest are still being read.
-  const content = name === 'Journal' ? children : <LoadedContent>{children}</LoadedContent>;
-  return <IsPausedContext value={!isSelected}>{content}</IsPausedContext>;
+  return <IsPausedContext value={!isSelected}>{children}</IsPausedContext>;
 }
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
+      backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <TabLayout name={route.name}>{children}</TabLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={TABS[name].component as ComponentType} />
+        <Tab.Screen key={name} name={name} component={name === 'Journal' ? JournalScreen : DeferredScreen} />
       ))}
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/text';
+import { useAnnouncement } from '../primitives/use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -10,9 +11,10 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
+  useAnnouncement(error);
   if (!error) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="meta" color="red">
+    <Text role="alert" variant="meta" color="red">
       {error}
     </Text>
   );

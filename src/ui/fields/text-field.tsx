@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, ScrollView, TextInput, View, type TextInputProps } from 'react-native';
 import { Chip } from '../primitives/chip';
 import { createStylesHook, useTheme } from '../theme/theme-context';
 import { FONTS, RADII, SIZES, SPACING } from '../theme/tokens';
@@ -45,7 +45,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.ink2}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          scrollEnabled={inputProps.multiline ? false : undefined}
+
           {...inputProps}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
@@ -102,6 +102,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   multiline: {
     fieldSizing: 'content',
     minHeight: 132,
+    // On a phone the field scrolls past this height, so that the caret stays above the keyboard.
+    maxHeight: Platform.select({ native: 180, default: 420 }),
     fontSize: 17,
     lineHeight: 24,
     textAlignVertical: 'top',

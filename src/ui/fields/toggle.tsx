@@ -14,7 +14,9 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
   return (
     <View>
       <Switch
-        aria-label={label}
+        accessible
+        accessibilityLabel={label}
+        accessibilityState={{ checked: isOn }}
         value={isOn}
         onValueChange={onChange}
         thumbColor={LIGHT_THEME.colors.page}

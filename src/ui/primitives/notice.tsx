@@ -7,6 +7,7 @@ import { RADII, SIZES, SPACING } from '../theme/tokens';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   /** Nothing is rendered without a message. */
@@ -18,13 +19,14 @@ interface NoticeProps {
 /** An inline message that screen readers announce when it appears. */
 export function Notice({ message, isError, action }: NoticeProps): ReactElement | null {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={[styles.notice, isError && styles.error]}>
       <Icon icon={isError ? CircleAlert : Info} size={18} color={isError ? 'red' : 'ink2'} />
       <Text
         role={isError ? 'alert' : 'status'}
-        aria-live="polite"
+
         variant="meta"
         color={isError ? 'red' : 'ink'}
         style={styles.message}

@@ -28,17 +28,16 @@ export interface TabProps<Name extends keyof TabParams> {
   route: { params?: TabParams[Name] };
 }
 
-export interface ScreenDefinition<Props> {
+export interface RouteDefinition {
   /** The URL pattern, such as `pages/:pageId`. */
   path: string;
   /** The browser tab's title. */
   title: string;
-  component: ComponentType<Props>;
 }
 
 /** What a feature adds to the shell. */
 export interface Feature {
-  screens: { [Name in keyof StackParams]?: ScreenDefinition<ScreenProps<Name>> };
+  routes: Partial<Record<keyof StackParams, RouteDefinition>>;
   /** Wraps the navigator for as long as the journal is open, to run work in the background. */
   Provider?: ComponentType<{ children: ReactNode }>;
   /** Mounted above the tab bar for as long as the journal is open. Renders a `Banner` or nothing. */

@@ -21,6 +21,9 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
+// React captures a stack for every element, and Jest's default of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The database and timers are real, so state also changes outside `act`, as it does on a phone.

@@ -1,5 +1,4 @@
-import { getUntypedTable } from '../../../src/data/backup/backup-context';
-import type { Database } from '../../../src/data/database';
+import { getUntypedTable, type Database } from '../../../src/data/database';
 import { compareText } from '../../../src/domain/lists';
 import { COLLECTION_NAMES, type CollectionName } from '../../../src/domain/records/collections';
 import type { Stored } from '../../../src/domain/records/record';

@@ -8,10 +8,10 @@ import {
   RECENT_IMPORTS,
   WAS_IMPORT_INTERRUPTED,
 } from '../../../src/data/import/import-log';
+import { definePageDrafts } from '../../../src/data/page-drafts';
 import { UNFINISHED_IMPORT_ID } from '../../../src/data/sync-hold';
 import { createCommunityWheel } from '../../../src/domain/community/protocol';
 import { createEmptyPageForm } from '../../../src/domain/journal/page-form';
-import { definePageDraft } from '../../../src/features/journal/editor/page-draft';
 import { AGE_CHECK } from '../../../src/features/onboarding/age-check';
 import { REMINDER } from '../../../src/features/settings/reminder-setting';
 import { buildPage } from '../record-builders';
@@ -34,8 +34,11 @@ export const DEVICE_VALUE_SAMPLES: [DeviceValue<unknown>, unknown][] = [
   [APPEARANCE, 'dark'],
   [REMINDER, { status: 'on', time: '21:30' }],
   [ERROR_LOG, [{ loggedAt: INSTANT, source: 'Save page', detail: 'Error: disk I/O error' }]],
-  [definePageDraft(undefined), { base: null, values: DRAFT_VALUES }],
-  [definePageDraft('page-1'), { base: { ...buildPage(), id: 'page-1' }, values: DRAFT_VALUES }],
+  [definePageDrafts(undefined), [{ id: 'draft-1', base: null, values: DRAFT_VALUES }]],
+  [
+    definePageDrafts('page-1'),
+    [{ id: 'draft-2', base: { ...buildPage(), id: 'page-1' }, values: DRAFT_VALUES }],
+  ],
   [WHEEL_QUEUE, [{ wheel: createSampleWheel(), optInTime: Date.parse(INSTANT) }]],
   [LAST_BACKUP_DATE, '2025-06-01'],
   [UNFINISHED_RESTORE_TIME, Date.parse(INSTANT)],

@@ -12,7 +12,7 @@ import type { ServerClients } from '../../../src/ports/services';
 import { STORAGE_FORMAT_VERSION } from '../../../src/ports/row-store';
 import { createDurablePersistence } from '../../data/support/durable-persistence';
 import { readStoredRecords } from '../../data/support/stored-records';
-import { findChromium } from '../chromium';
+import { getLaunchOptions } from '../chromium';
 import { injectModule } from '../inject-module';
 import { startTestBackend } from '../server/in-process-server';
 import { signInDevice, unwrapResult } from '../server/signed-in-device';
@@ -47,7 +47,7 @@ async function writePhoneFiles(server: ServerClients) {
 }
 
 async function writeIndexedDbDump(serverUrl: string, syncState: SyncState) {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     await page.goto(`${serverUrl}/health`);

@@ -13,6 +13,7 @@ export function createFakeDevice(region: string | null = 'US', currency = 'USD')
     currency,
     emitReconnect: () => listeners.forEach((listener) => listener()),
     getRegion: () => device.region,
+    getLanguageTag: () => 'en',
     getCurrency: () => device.currency,
     subscribeToReconnect(listener) {
       listeners.add(listener);

@@ -8,6 +8,7 @@ import { Text } from '../../../ui/primitives/text';
 import { createStylesHook } from '../../../ui/theme/theme-context';
 import { SPACING } from '../../../ui/theme/tokens';
 import { DeleteSheet } from '../../../widgets/delete-sheet';
+import { useAndroidBack } from '../../../widgets/navigation/use-android-back';
 import { MoveSheet, RevalueSheet } from './bulk-edit-sheets';
 import type { ItemSelection } from './use-item-selection';
 
@@ -24,6 +25,7 @@ export function SelectionBar({
   const styles = useStyles();
   const [openAction, setOpenAction] = useState<(typeof ACTIONS)[number] | null>(null);
   const { itemIds, endSelection } = selection;
+  useAndroidBack(endSelection);
   const isAllSelected = itemIds.length === itemCount;
   const closeSheet = (): void => setOpenAction(null);
   const sheetProps = { itemIds, onSaved: endSelection, onCancel: closeSheet };

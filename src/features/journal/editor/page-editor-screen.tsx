@@ -1,32 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { useDeviceStore } from '../../../data/hooks/app-context';
+import { useDeviceStore, useServices } from '../../../data/hooks/app-context';
+import { definePageDrafts, type PageDraft } from '../../../data/page-drafts';
 import type { ScreenProps } from '../../../widgets/navigation/feature';
 import { MissingRecordScreen } from '../../../widgets/navigation/missing-record-screen';
-import { definePageDraft } from './page-draft';
 import { PageEditor } from './page-editor';
 import { useDraftFactory } from './use-draft-factory';
 
-/** Opens the editor on the stored draft if there is one, and otherwise afresh. */
+/** Opens the editor on the latest stored draft if there is one, and otherwise afresh. */
 export function PageEditorScreen({ route }: ScreenProps<'PageEditor'>): ReactElement {
   const deviceStore = useDeviceStore();
+  const { createId } = useServices().persistence;
   const createDraft = useDraftFactory(route.params);
-  const draftDefinition = definePageDraft(route.params?.pageId);
-  const [{ draft, isRestored }, setSource] = useState(() => {
-    const storedDraft = deviceStore.get(draftDefinition);
-    return { draft: storedDraft ?? createDraft(), isRestored: storedDraft !== null };
-  });
-
-  function discardDraft(): void {
-    deviceStore.remove(draftDefinition);
-    setSource({ draft: createDraft(), isRestored: false });
-  }
+  const [{ draft, restoredId }, setSource] = useState<{ draft: PageDraft | null; restoredId?: string }>(
+    () => {
+      const [storedDraft] = deviceStore.get(definePageDrafts(route.params?.pageId));
+      return storedDraft
+        ? { draft: { ...storedDraft, id: createId() }, restoredId: storedDraft.id }
+        : { draft: createDraft() };
+    },
+  );
 
   if (!draft) return <MissingRecordScreen noun="page" />;
   return (
     <PageEditor
-      key={String(isRestored)}
+      key={draft.id}
       draft={draft}
-      onDiscardDraft={isRestored ? discardDraft : undefined}
+      restoredId={restoredId}
+      onStartOver={() => setSource({ draft: createDraft() })}
     />
   );
 }

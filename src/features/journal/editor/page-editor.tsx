@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDeviceStore } from '../../../data/hooks/app-context';
+import { saveDraft, type PageDraft } from '../../../data/page-drafts';
 import type { WheelId } from '../../../domain/flavors/flavor-wheels';
 import { MAX_NOTES_LENGTH } from '../../../domain/records/schemas';
 import { FormTextField } from '../../../ui/fields/form-text-field';
@@ -14,11 +15,11 @@ import { Rule } from '../../../ui/primitives/rule';
 import { BackButton } from '../../../widgets/navigation/back-button';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
 import { BlendSection } from './blend-section';
-import { saveDraft, type PageDraft } from './page-draft';
 import { PipeRow } from './pipe-row';
 import { RatingField } from './rating-field';
 import { RestoredDraftNotice } from './restored-draft-notice';
 import { TinRow } from './tin-row';
+import { useDraftStorage } from './use-draft-storage';
 import { usePageForm } from './use-page-form';
 import { useSavePage } from './use-save-page';
 import { WheelButtons } from './wheel-buttons';
@@ -26,23 +27,30 @@ import { WhenRow } from './when-row';
 
 interface PageEditorProps {
   draft: PageDraft;
-  /** Given when `draft` was restored from storage. */
-  onDiscardDraft?: () => void;
+  /** The id of the stored draft that `draft` continues, if any. */
+  restoredId: string | undefined;
+  onStartOver: () => void;
 }
 
-export function PageEditor({ draft, onDiscardDraft }: PageEditorProps): ReactElement {
+export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps): ReactElement {
   const { base } = draft;
   const navigation = useAppNavigation();
   const deviceStore = useDeviceStore();
-  const { form, isDraftSafe } = usePageForm(draft);
+  const form = usePageForm(draft.values);
+  const { isDraftSafe, discardDraft } = useDraftStorage(form, draft, restoredId);
   const { control } = form;
   const { errors } = useFormState({ control });
-  const save = useSavePage(form, base);
+  const save = useSavePage(form, base, discardDraft);
   // Repeated beside Save, because the field may be scrolled out of view.
   const formError = errors.blend || errors.rating ? 'A page needs a blend and a rating.' : null;
 
+  function startOver(): void {
+    discardDraft();
+    onStartOver();
+  }
+
   function openFlavors(wheel: WheelId): void {
-    saveDraft(deviceStore, { base, values: form.getValues() });
+    saveDraft(deviceStore, { ...draft, values: form.getValues() });
     navigation.navigate('Flavors', base ? { pageId: base.id, wheel } : { wheel });
   }
 
@@ -50,7 +58,7 @@ export function PageEditor({ draft, onDiscardDraft }: PageEditorProps): ReactEle
     <Screen>
       <HeaderBar title={base ? 'Edit page' : 'New page'} left={<BackButton />} />
       <ScrollColumn>
-        {onDiscardDraft && <RestoredDraftNotice onDiscard={onDiscardDraft} />}
+        {restoredId !== undefined && <RestoredDraftNotice onDiscard={startOver} />}
         <BlendSection form={form} />
         <View>
           <Rule />

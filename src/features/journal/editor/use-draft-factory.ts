@@ -1,6 +1,7 @@
-import { useDatabase } from '../../../data/hooks/app-context';
+import { useDatabase, useServices } from '../../../data/hooks/app-context';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
 import { useRecord } from '../../../data/hooks/use-records';
+import type { PageDraft } from '../../../data/page-drafts';
 import { findDefaultTin } from '../../../domain/cellar/tin-choices';
 import { toWallClockTime } from '../../../domain/dates/calendar-date';
 import {
@@ -9,7 +10,6 @@ import {
   toPageForm,
   type PageFormValues,
 } from '../../../domain/journal/page-form';
-import type { PageDraft } from './page-draft';
 
 /** Returns a function that builds what the editor starts from, or null when the page to edit does not exist. */
 export function useDraftFactory({
@@ -18,6 +18,7 @@ export function useDraftFactory({
   cellarItemId,
 }: StackParams['PageEditor'] = {}): () => PageDraft | null {
   const database = useDatabase();
+  const { createId } = useServices().persistence;
   const { findBlend } = useBlendLookup();
   const page = useRecord('pages', pageId);
   const requestedTin = useRecord('cellarItems', cellarItemId);
@@ -39,7 +40,7 @@ export function useDraftFactory({
   }
 
   return () => {
-    if (pageId === undefined) return { base: null, values: createNewPageForm() };
-    return page ? { base: page, values: toPageForm(page) } : null;
+    if (pageId === undefined) return { id: createId(), base: null, values: createNewPageForm() };
+    return page ? { id: createId(), base: page, values: toPageForm(page) } : null;
   };
 }

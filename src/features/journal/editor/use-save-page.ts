@@ -9,11 +9,10 @@ import type { Page } from '../../../domain/records/schemas';
 import { useIsWide } from '../../../ui/layout/use-is-wide';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
 import { requestStampAnimation } from '../page/animated-stamp';
-import { definePageDraft } from './page-draft';
 import type { PageForm } from './use-page-form';
 
 /** Validates and saves the form, drops its draft, and shows the stamped page. `base` is null for a new page. */
-export function useSavePage(form: PageForm, base: Page | null): Action<[]> {
+export function useSavePage(form: PageForm, base: Page | null, discardDraft: () => void): Action<[]> {
   const database = useDatabase();
   const deviceStore = useDeviceStore();
   const services = useServices();
@@ -38,7 +37,7 @@ export function useSavePage(form: PageForm, base: Page | null): Action<[]> {
     else requestStampAnimation(page.id);
     isSaved.current = true;
     if (!base) enqueueWheel(page, database, deviceStore, services);
-    deviceStore.remove(definePageDraft(base?.id));
+    discardDraft();
     showPage(page.id);
   }
 

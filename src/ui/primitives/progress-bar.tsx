@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../ui/primitives/text';
-import { createStylesHook } from '../../ui/theme/theme-context';
-import { SIZES, SPACING } from '../../ui/theme/tokens';
+import { Text } from './text';
+import { createStylesHook } from '../theme/theme-context';
+import { SIZES, SPACING } from '../theme/tokens';
 
 /** Takes the height of the button that it replaces. `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
