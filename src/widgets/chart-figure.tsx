@@ -23,7 +23,7 @@ export function ChartFigure({ title, legend, entries, renderChart }: ChartFigure
   const description = entries.map(({ name, value }) => `${name}, ${value}`).join('; ');
   return (
     <View {...measureProps}>
-      <Touchable label={`${title}: ${description}`} onPress={() => setIsOpen(true)}>
+      <Touchable isNamedByContent label={`${title}: ${description}`} onPress={() => setIsOpen(true)}>
         <Stack gap="sm">
           <Row canWrap style={styles.heading}>
             <Text variant="label" color="ink2">

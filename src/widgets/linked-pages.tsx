@@ -38,6 +38,7 @@ function LinkedPageRow({ page, isSingleBlend }: { page: Page; isSingleBlend?: bo
   const excerpt = getPageExcerpt(page);
   return (
     <Touchable
+      isNamedByContent
       label={describePage(page, blendName, locale)}
       onPress={() => navigation.push('Page', { pageId: page.id })}
       style={styles.row}

@@ -9,5 +9,5 @@ const ageCheckSchema = z.object({
   isAdmitted: z.boolean(),
 });
 
-/** The birth date is stored here alone, and never leaves the device. */
+/** The birth date is stored here alone, and is neither synced nor put in a backup file. */
 export const AGE_CHECK = defineDeviceValue('ageCheck', ageCheckSchema.nullable(), null);

@@ -27,6 +27,7 @@ export function RecommendationCard({ blend, enjoyedPage, sharedFamilies }: Recom
   return (
     <Card style={styles.card}>
       <Touchable
+        isNamedByContent
         label={`${blend.name}, ${details}. Because you enjoyed ${enjoyedName}. In common: ${sharedLabels}`}
         onPress={() => navigation.navigate('Blend', { blendId: blend.id })}
         style={styles.blendButton}
@@ -44,6 +45,7 @@ export function RecommendationCard({ blend, enjoyedPage, sharedFamilies }: Recom
         <FamilyLegend families={sharedFamilies} />
       </Touchable>
       <Touchable
+        isNamedByContent
         label={`Your page on ${enjoyedName}`}
         onPress={() => navigation.navigate('Page', { pageId: enjoyedPage.id })}
         style={styles.pageButton}

@@ -41,6 +41,7 @@ export function HonorSeals({ honors, period, sealSize, isOnCover }: HonorSealsPr
     const progress = describeProgress(honor);
     return (
       <Touchable
+        isNamedByContent
         key={key}
         label={`${name}, ${period}, ${isEarned ? 'earned' : 'not earned'}: ${progress}`}
         onPress={() => setOpenKey(key)}

@@ -37,7 +37,11 @@ export function RecapCard({ volume: { year, pages } }: { volume: Volume }): Reac
   );
   if (!hasPages) return card;
   return (
-    <Touchable label="Year recap" onPress={() => navigation.navigate('YearRecap', { year: String(year) })}>
+    <Touchable
+      isNamedByContent
+      label="Year recap"
+      onPress={() => navigation.navigate('YearRecap', { year: String(year) })}
+    >
       {card}
     </Touchable>
   );

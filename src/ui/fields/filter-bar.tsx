@@ -11,6 +11,7 @@ interface FilterBarProps {
   searchLabel: string;
   query: string;
   onQueryChange: (query: string) => void;
+  onSearchFocus?: () => void;
   /** Called when the chips are put away, so that no filter stays in effect unseen. */
   onClearFilters: () => void;
   /** The filter chips. */
@@ -22,6 +23,7 @@ export function FilterBar({
   searchLabel,
   query,
   onQueryChange,
+  onSearchFocus,
   onClearFilters,
   children,
 }: FilterBarProps): ReactElement {
@@ -36,7 +38,7 @@ export function FilterBar({
     <View>
       <Row gap="xs" style={styles.searchRow}>
         <Fill>
-          <SearchField label={searchLabel} value={query} onChange={onQueryChange} />
+          <SearchField label={searchLabel} value={query} onChange={onQueryChange} onFocus={onSearchFocus} />
         </Fill>
         <IconButton
           label={isExpanded ? 'Clear filters' : 'Filters'}

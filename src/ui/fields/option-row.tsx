@@ -33,6 +33,7 @@ export function OptionRow({ role, isChecked, label, description, onPress }: Opti
   const { row } = useRuledRowStyles();
   return (
     <Touchable
+      isNamedByContent
       role={role}
       aria-checked={isChecked}
       label={label}

@@ -12,11 +12,19 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   onSubmit?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, onSubmit, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onFocus,
+  onSubmit,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -37,7 +45,10 @@ export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Sea
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
       />

@@ -27,6 +27,7 @@ export function LedgerRow({
   const isCheckbox = isChecked !== undefined;
   return (
     <Touchable
+      isNamedByContent
       {...touchableProps}
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isChecked}

@@ -1,10 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { getKeyboardProps } from './keyboard-props';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** The accessible name. Required, so that no control goes without one. */
   label: string;
+  /**
+   * For a control that shows more text than `label` holds. A browser then names it by that text, so that voice
+   * control can address it by what is on screen.
+   */
+  isNamedByContent?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -13,6 +25,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** The base of every control. */
 export function Touchable({
   label,
+  isNamedByContent,
   role = 'button',
   onPress,
   style,
@@ -23,7 +36,7 @@ export function Touchable({
       {...getKeyboardProps()}
       {...props}
       role={role}
-      aria-label={label}
+      aria-label={isNamedByContent && Platform.OS === 'web' ? undefined : label}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

@@ -42,6 +42,7 @@ export function BlendSearchPanel({
         {choices.map(({ reference, blend, reason }) => (
           <View key={getReferenceKey(reference)} role="listitem">
             <Touchable
+              isNamedByContent
               label={formatBlendName(reference.formerName ?? blend)}
               onPress={() => onPick(reference, blend)}
               style={styles.choice}

@@ -54,7 +54,7 @@ export function ChartPlaceholder({ icon, title, message, action }: ChartPlacehol
   );
   if (!action) return card;
   return (
-    <Touchable label={`${title}. ${message} ${action.label}`} onPress={action.onPress}>
+    <Touchable isNamedByContent label={`${title}. ${message} ${action.label}`} onPress={action.onPress}>
       {card}
     </Touchable>
   );

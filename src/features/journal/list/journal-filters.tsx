@@ -5,6 +5,7 @@ import { FilterBar } from '../../../ui/fields/filter-bar';
 import { MenuChip } from '../../../ui/fields/menu-chip';
 import type { Option } from '../../../ui/fields/option';
 import { STYLE_OPTIONS } from '../../../widgets/blend-fact-chips';
+import { useSearchWarmUp } from './use-search-warm-up';
 
 const RATING_FILTERS: Option<number | null>[] = [
   { value: null, label: 'Any rating' },
@@ -19,11 +20,13 @@ export function JournalFilters({
   filter: PageFilter;
   onChange: (filter: PageFilter) => void;
 }): ReactElement {
+  const startWarmUp = useSearchWarmUp();
   return (
     <FilterBar
       searchLabel="Search blends, flavors, notes"
       query={filter.query}
       onQueryChange={(query) => onChange({ ...filter, query })}
+      onSearchFocus={startWarmUp}
       onClearFilters={() => onChange({ ...EMPTY_PAGE_FILTER, query: filter.query })}
     >
       <MenuChip

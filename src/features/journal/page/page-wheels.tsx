@@ -26,6 +26,7 @@ export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
         const families = listScoredFamilies(wheel, flavors).slice(0, 2);
         return (
           <Touchable
+            isNamedByContent
             key={wheel}
             label={describeWheel({ wheel, intensities })}
             onPress={() => setOpenWheel(wheel)}
