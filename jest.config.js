@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** React Native is written in Flow, and Expo relies on its Babel preset. esbuild converts the rest far faster. */
 const BABEL_PATTERN = 'node_modules/(react-native|@react-native|@expo|jest-expo|expo[^/]*)/.*\\.[jt]sx?$';
 const ESBUILD_TRANSFORMER = '<rootDir>/test/acceptance/support/esbuild-transformer.js';
@@ -38,4 +40,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 120_000,
+};

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { expectAccessible } from './support/expect-accessible';
 import { test } from './support/fixtures';
 import { completeOnboarding, pressControl, writePage } from './support/journeys';
 
@@ -24,7 +24,7 @@ test('a downloaded backup restores the journal after all data is deleted', async
   await expect(page.getByText('1 page', { exact: true })).toBeVisible();
   await pressControl(page, 'Restore');
   await expect(page.getByText('Your backup was restored.')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   await pressControl(page, 'Back');
   await expect(page.getByText('Tar and crème brûlée.')).toBeVisible();

@@ -14,7 +14,7 @@ async function addItem(page: Page, blend: string, fields: Record<string, string>
 }
 
 function getRows(page: Page) {
-  return page.getByRole('button', { name: /, value / });
+  return page.getByRole('button', { name: /\d × / });
 }
 
 test('Aging badge: an item cellared 366 days ago has the badge and sorts first under "Aged longest"', async ({
@@ -43,7 +43,7 @@ test('Finishing: a finished item is out of the total and in the history after a 
   await page.goto('/cellar');
   await expect(page.getByLabel('Total value: $60')).toBeVisible();
   await pressControl(page, 'History');
-  await pressControl(page, /^Nightcap, .*Finished/);
+  await pressControl(page, /^Nightcap .*Finished/);
   await expect(page.getByRole('button', { name: 'Buy again: No', exact: true })).toBeVisible();
 });
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { createCommunityWheel } from '../../src/domain/community/protocol';
 import { applyChanges } from '../../src/domain/records/edit';
 import { DEFAULT_PROFILE } from '../../src/domain/records/schemas';
 import { TOKEN_STORE_KEY } from '../../src/ports/token-store';
 import { signInDevice } from '../support/server/signed-in-device';
+import { expectAccessible } from './support/expect-accessible';
 import { test } from './support/fixtures';
 import { completeOnboarding, pressControl, writePage } from './support/journeys';
 import { localStoreTest } from './support/local-store-fixtures';
@@ -24,10 +24,6 @@ async function enableSharing(page: Page) {
   await pressControl(page, 'Community sharing', 'switch');
   await expect(page.getByRole('switch', { name: 'Community sharing' })).toBeChecked();
   await pressControl(page, 'Back');
-}
-
-async function expectAccessible(page: Page) {
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
 localStoreTest(

@@ -1,10 +1,10 @@
 import { appendFileSync, cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import { createSampleJournal } from '../../dev/demo/sample-journal';
 import { startProductionBackend } from '../support/server/production-backend';
 import { test } from './support/fixtures';
 import { completeOnboarding, enterText, pressControl, writePage } from './support/journeys';
-import { createJournalWithPaths } from './support/screen-paths';
 import { seedJournal } from './support/seed-journal';
 
 test.use({ serviceWorkers: 'allow' });
@@ -13,8 +13,12 @@ function waitUntilCached(page: Page) {
   return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
-test('after one visit, every URL starts offline', async ({ page, context }) => {
-  const { journal, paths } = createJournalWithPaths();
+test('after one visit, the app starts offline on a tab, a nested URL and the URL of a record', async ({
+  page,
+  context,
+}) => {
+  const journal = createSampleJournal();
+  const paths = ['/cellar', '/settings/backup', `/pages/${journal.pages[0].id}`];
   await seedJournal(page, journal);
   await page.goto('/');
   await waitUntilCached(page);

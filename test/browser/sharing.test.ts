@@ -99,7 +99,7 @@ test.describe('the image of a page', () => {
 test.describe('Year recap', () => {
   test('with 1 page is 1080 × 1350, with its stamp, the chart and the signature', async ({ page }) => {
     await openWithRecords(page, '/passport?year=2025', { pages: [NIGHTCAP_PAGE] });
-    await pressControl(page, 'Year recap');
+    await pressControl(page, /^Year recap/);
     const image = await downloadImage(page);
     expect([image.width, image.height]).toEqual([1080, 1350]);
     expect(countPixels(image, REGIONS.recapStamps, stampInks.carmine)).toBeGreaterThan(3000);

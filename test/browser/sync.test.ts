@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { advanceTime } from '../support/server/advance-time';
 import { createEmail } from '../support/server/signed-in-device';
+import { expectAccessible } from './support/expect-accessible';
 import { test } from './support/fixtures';
 import {
   completeOnboarding,
@@ -106,7 +106,7 @@ test('/delete-account lets a visitor without the app delete an account', async (
   await completeSignIn(page, backend, email);
   await expect(page.getByText(email, { exact: true })).toBeVisible();
   expect(await listUsers()).toHaveLength(1);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   await pressControl(page, 'Delete account and data');
   await pressControl(page, 'Delete my account');

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { expectAccessible } from './support/expect-accessible';
 import { test } from './support/fixtures';
 import { completeOnboarding, enterText, pressControl } from './support/journeys';
 
@@ -38,8 +38,7 @@ test('a home-made sheet is previewed, answered and imported', async ({ page }) =
 
 test('the preview passes the accessibility checks', async ({ page }) => {
   await previewFile(page, US_SHEET_PATH);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
-  expect(violations).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('an exported cellar adds nothing when it is imported again', async ({ page }) => {

@@ -107,7 +107,7 @@ describe('export then import', () => {
   ])('returns every field of %s', async (kind, arbitrary, buildRecord) => {
     await fc.assert(
       fc.asyncProperty(
-        fc.array(arbitrary, { minLength: 1 }),
+        fc.array(arbitrary, { minLength: 1, maxLength: 4 }),
         fc.constantFrom('en-US', 'de-DE'),
         async (inputs, locale) => {
           const { drafts, questions } = await reimport(

@@ -33,6 +33,10 @@ function getSearchText(page: Page, blendName: BlendName): string {
   return searchText;
 }
 
+export function cacheSearchTexts(pages: Page[], { getBlendName }: BlendLookup): void {
+  for (const page of pages) getSearchText(page, getBlendName(page));
+}
+
 function isFilterEmpty({ query, rating, style }: PageFilter): boolean {
   return query.trim() === '' && rating === null && style === null;
 }

@@ -22,7 +22,7 @@ const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 // React captures a stack for every element, and Jest's default of 100 frames makes that slow.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 4;
 
 configure({ asyncUtilTimeout: 20_000 });
 

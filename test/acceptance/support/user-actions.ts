@@ -1,11 +1,16 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 type Role = 'button' | 'link' | 'tab' | 'radio' | 'checkbox';
 
 /** Presses a control. Of several with one name it takes the last, which is the one in an open sheet. */
 export async function pressControl(name: string | RegExp, role: Role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  await fireEventAsync.press(controls[controls.length - 1]);
+  // Every control has a label, and finding by that is far quicker than by role and name.
+  const control = await waitFor(() => {
+    const match = screen.queryAllByLabelText(name).findLast(({ props }) => props.role === role);
+    if (!match) throw new Error(`No ${role} is labelled ${name}`);
+    return match;
+  });
+  await fireEventAsync.press(control);
 }
 
 export async function enterText(label: string, text: string) {

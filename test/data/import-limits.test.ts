@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { unzipSync, zipSync } from 'fflate';
 import { afterAll, describe, expect, it } from 'vitest';
-import { previewLines, readImportFixture } from '../../../test/support/import-previews';
+import { previewLines, readImportFixture } from '../support/import-previews';
 import {
   MAX_CELL_COUNT,
   MAX_IMPORT_BYTES,
@@ -12,9 +12,11 @@ import {
   TOO_LARGE_MESSAGE,
   TOO_MANY_CELLS_MESSAGE,
   TOO_MANY_RECORDS_MESSAGE,
-} from './limits';
+} from '../../src/domain/import/limits';
+import { bundleScript } from './support/bundle-script';
 
 const HEAP_LIMIT_MEGABYTES = 512;
+const scriptPath = bundleScript('../../../scripts/import-preview.ts');
 const directory = mkdtempSync(join(tmpdir(), 'import-limits-'));
 
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -23,12 +25,7 @@ afterAll(() => rmSync(directory, { recursive: true }));
 function runPreview(content) {
   const path = join(directory, 'import');
   writeFileSync(path, content);
-  const nodeArguments = [
-    `--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`,
-    '--import=tsx',
-    'scripts/import-preview.ts',
-    path,
-  ];
+  const nodeArguments = [`--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`, scriptPath, path];
   const { status, stdout, stderr } = spawnSync(process.execPath, nodeArguments, {
     encoding: 'utf8',
     maxBuffer: Infinity,
