@@ -6,18 +6,6 @@ import type { Device } from '../ports/device';
 const DEFAULT_CURRENCY = 'USD';
 const CURRENCY_BY_REGION: Record<string, string> = countryToCurrency;
 
-function getRegion(): string | null {
-  const [{ regionCode }] = getLocales();
-  // A numeric code, as in es-419, names a group of countries.
-  return regionCode && /^[A-Z]{2}$/.test(regionCode) ? regionCode : null;
-}
-
-function getCurrency(): string {
-  // currencyCode is always null in browsers.
-  const [{ currencyCode }] = getLocales();
-  return currencyCode ?? CURRENCY_BY_REGION[getRegion() ?? ''] ?? DEFAULT_CURRENCY;
-}
-
 function subscribeToReconnect(listener: () => void): () => void {
   let wasOnline = false;
   const subscription = addNetworkStateListener(({ isConnected, isInternetReachable }) => {
@@ -30,5 +18,15 @@ function subscribeToReconnect(listener: () => void): () => void {
 }
 
 export function createDevice(): Device {
-  return { getRegion, getLanguageTag: () => getLocales()[0].languageTag, getCurrency, subscribeToReconnect };
+  // Read once, because it is a native call and every row of a list asks.
+  const [{ regionCode, currencyCode, languageTag }] = getLocales();
+  // A numeric code, as in es-419, names a group of countries.
+  const region = regionCode && /^[A-Z]{2}$/.test(regionCode) ? regionCode : null;
+  return {
+    getRegion: () => region,
+    getLanguageTag: () => languageTag,
+    // currencyCode is always null in browsers.
+    getCurrency: () => currencyCode ?? CURRENCY_BY_REGION[region ?? ''] ?? DEFAULT_CURRENCY,
+    subscribeToReconnect,
+  };
 }

@@ -10,7 +10,7 @@ export type UnstampedPage = Omit<RecordInput<Page>, 'stampCode'>;
 /** Every code issued so far, those of deleted pages included. */
 async function listStampCodes(database: Database): Promise<string[]> {
   const { byId } = await database.pages.load();
-  return Array.from(byId.values(), (page) => (isTombstone(page) ? page.label : page.stampCode));
+  return [...byId.values()].map((page) => (isTombstone(page) ? page.label : page.stampCode));
 }
 
 /** Saves a new page with the next stamp number of its year. */

@@ -8,13 +8,13 @@ import {
 } from '../../ports/row-store';
 
 type StoredRow = Row & SequencedRow & { table: string };
-type RowKey = [table: string, id: string];
 
 interface Schema extends DBSchema {
   documents: {
-    key: RowKey;
+    // Keyed by sequence, because reading a whole table through an index takes half as long again.
+    key: [table: string, sequence: number];
     value: StoredRow;
-    indexes: { sequence: [string, number]; sortKey: [string, string] };
+    indexes: { id: [string, string]; sortKey: [string, string, string] };
   };
   counters: { key: 'sequence'; value: number };
 }
@@ -26,22 +26,26 @@ function getTableRange(table: string, afterSequence: number = 0): IDBKeyRange {
   return IDBKeyRange.bound([table, afterSequence], [table, []], true);
 }
 
-async function readJsonByIds(
-  documents: { get(key: RowKey): Promise<StoredRow | undefined> },
+async function findRows(
+  idIndex: { get(key: [string, string]): Promise<StoredRow | undefined> },
   table: string,
   ids: string[],
-): Promise<string[]> {
-  const rows = await Promise.all(ids.map((id) => documents.get([table, id])));
-  return rows.flatMap((row) => row?.json ?? []);
+): Promise<StoredRow[]> {
+  const rows = await Promise.all(ids.map((id) => idIndex.get([table, id])));
+  return rows.filter((row) => row !== undefined);
+}
+
+function listJson(rows: StoredRow[]): string[] {
+  return rows.map((row) => row.json);
 }
 
 async function openDatabase(name: string, onForcedClose: () => void): Promise<IDBPDatabase<Schema>> {
   try {
     const database = await openDB<Schema>(name, STORAGE_FORMAT_VERSION, {
       upgrade(newDatabase) {
-        const documents = newDatabase.createObjectStore('documents', { keyPath: ['table', 'id'] });
-        documents.createIndex('sequence', ['table', 'sequence']);
-        documents.createIndex('sortKey', ['table', 'sortKey']);
+        const documents = newDatabase.createObjectStore('documents', { keyPath: ['table', 'sequence'] });
+        documents.createIndex('id', ['table', 'id']);
+        documents.createIndex('sortKey', ['table', 'sortKey', 'id']);
         newDatabase.createObjectStore('counters');
       },
       blocking() {
@@ -78,22 +82,26 @@ export async function openIndexedDbRowStore(name: string, onForcedClose: () => v
       runTransaction(async (transaction) => {
         const documents = transaction.objectStore('documents');
         const counters = transaction.objectStore('counters');
-        const [lastSequence = 0, existingJson] = await Promise.all([
+        const [lastSequence = 0, existingRows] = await Promise.all([
           counters.get('sequence'),
-          readJsonByIds(documents, table, ids),
+          findRows(documents.index('id'), table, ids),
         ]);
-        const rows = buildRows(existingJson);
+        const rows = buildRows(listJson(existingRows));
         // Opening the database makes such empty writes, which must succeed even when storage is full.
         if (rows.length === 0) return;
         // Unwrapped to avoid a promise per row: a failed put aborts the transaction.
-        rows.forEach((row, index) =>
-          unwrap(documents).put({ ...row, table, sequence: lastSequence + index + 1 }),
-        );
+        const sequenceById = new Map(existingRows.map((row) => [row.id, row.sequence]));
+        rows.forEach((row, index) => {
+          const [previousSequence, sequence] = [sequenceById.get(row.id), lastSequence + index + 1];
+          if (previousSequence) unwrap(documents).delete([table, previousSequence]);
+          unwrap(documents).put({ ...row, table, sequence });
+          sequenceById.set(row.id, sequence);
+        });
         unwrap(counters).put(lastSequence + rows.length, 'sequence');
       }),
-    readByIds: async (table, ids) => readJsonByIds(database.transaction('documents').store, table, ids),
-    readAll: async (table) =>
-      (await database.getAll('documents', getTableRange(table))).map((row) => row.json),
+    readByIds: async (table, ids) =>
+      listJson(await findRows(database.transaction('documents').store.index('id'), table, ids)),
+    readAll: async (table) => listJson(await database.getAll('documents', getTableRange(table))),
     async readHighestSorted(table, limit) {
       const jsonRows: string[] = [];
       const sortIndex = database.transaction('documents').store.index('sortKey');
@@ -105,13 +113,13 @@ export async function openIndexedDbRowStore(name: string, onForcedClose: () => v
       return jsonRows;
     },
     readChangedSince: (table, sequence, limit) =>
-      database.getAllFromIndex('documents', 'sequence', getTableRange(table, sequence), limit),
+      database.getAll('documents', getTableRange(table, sequence), limit),
     deleteRows: (table, shouldDelete) =>
       runTransaction(async (transaction) => {
         const documents = transaction.objectStore('documents');
         const rows = await documents.getAll(getTableRange(table));
         await Promise.all(
-          rows.filter((row) => shouldDelete(row.json)).map((row) => documents.delete([table, row.id])),
+          rows.filter((row) => shouldDelete(row.json)).map((row) => documents.delete([table, row.sequence])),
         );
       }),
     close: () => Promise.resolve(database.close()),

@@ -5,7 +5,7 @@ import type { CachedCollectionName, CachedTables } from '../database';
 import type { RecordSnapshot } from '../record-cache';
 import { useDatabase } from './app-context';
 
-/** True inside a tab that is not selected. Its screen then does no work on a save, and catches up when shown. */
+/** True inside a tab that is hidden or covered. Its screen then does no work on a save, and catches up when shown. */
 export const IsPausedContext = createContext(false);
 
 function subscribeToNothing(): () => void {

@@ -1,11 +1,15 @@
 const CHECKSUM_KEY = ',"_checksum":';
 const FNV_PRIME = 0x01000193;
 
-/** FNV-1a over the first `length` code units. Encoding them as bytes first would cost more than the hash. */
+/** An FNV hash of the first `length` code units, two at a time. Encoding them as bytes first would cost more than the hash. */
 function computeChecksum(text: string, length: number): number {
   let checksum = 0;
-  for (let index = 0; index < length; index += 1)
-    checksum = Math.imul(checksum ^ text.charCodeAt(index), FNV_PRIME);
+  for (let index = length; index > 0; index -= 2) {
+    checksum = Math.imul(
+      checksum ^ text.charCodeAt(index - 1) ^ (text.charCodeAt(Math.max(index - 2, 0)) << 16),
+      FNV_PRIME,
+    );
+  }
   return checksum;
 }
 
@@ -19,6 +23,7 @@ export function stringifyWithChecksum(document: object): string {
 export function parseWithChecksum<T>(json: string): { document: T; isUnchanged: boolean } {
   const document = JSON.parse(json) as T & { _checksum?: number };
   const isUnchanged = document._checksum === computeChecksum(json, json.lastIndexOf(CHECKSUM_KEY));
-  delete document._checksum;
+  // Not `delete`, which would make every later access to the object slower.
+  document._checksum = undefined;
   return { document, isUnchanged };
 }

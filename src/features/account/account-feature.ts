@@ -1,5 +1,4 @@
 import type { Feature } from '../../widgets/navigation/feature';
-import { requireServer } from './require-server';
 import { SyncBanner } from './sync-banner';
 import { SyncProvider } from './sync-provider';
 

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IsPausedContext } from '../../data/hooks/use-records';
@@ -12,9 +12,8 @@ const Tab = createBottomTabNavigator();
 /** A browser's Back retraces every step. Android's returns to the first tab, then leaves the app. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
-function TabLayout({ name, children }: { name: string; children: ReactNode }): ReactElement {
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.name === name);
-  return <IsPausedContext value={!isSelected}>{children}</IsPausedContext>;
+function TabLayout({ children }: { children: ReactNode }): ReactElement {
+  return <IsPausedContext value={!useIsFocused()}>{children}</IsPausedContext>;
 }
 
 export function TabNavigator(): ReactElement {
@@ -22,7 +21,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <TabLayout name={route.name}>{children}</TabLayout>}
+      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (

@@ -16,7 +16,7 @@ import { createFakeImageRenderer } from '../../support/stand-ins/fake-image-rend
 import { createFakePhotos } from '../../support/stand-ins/fake-photos';
 import { createFakeReminders } from '../../support/stand-ins/fake-reminders';
 
-export const TEST_SIGNATURE = {
+const TEST_SIGNATURE = {
   kind: 'drawn',
   path: 'M0 40Q30 0 60 20L120 10',
   width: 120,

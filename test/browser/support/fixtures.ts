@@ -2,7 +2,7 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 import { startProductionBackend, type ProductionBackend } from '../../support/server/production-backend';
 
 /** Collects console warnings, page errors, and requests to any origin but the app's. */
-export function watchForProblems(context: BrowserContext, appUrl: string) {
+function watchForProblems(context: BrowserContext, appUrl: string) {
   const problems: string[] = [];
   context.on('console', (message) => {
     const isFromTestRunner = message.text().includes('blocked by Playwright');

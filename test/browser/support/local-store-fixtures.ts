@@ -23,7 +23,7 @@ const EMPTY_NODE_BUILTINS: Plugin = {
  * Uses esbuild because Metro keys its cache by paths relative to the project root, so an export of dev/ would
  * transform every module again.
  */
-export async function buildLocalStoreApp(outputDirectory: string) {
+async function buildLocalStoreApp(outputDirectory: string) {
   await build({
     entryPoints: [join(__dirname, 'local-store-entry.ts')],
     outdir: outputDirectory,

@@ -50,7 +50,7 @@ export function describeRowStoreContract(createPersistence: () => Persistence) {
       const store = await openStore();
       const rows = Array.from({ length: 250 }, (_, index) => buildRow(`row-${index}`));
       await expect(
-        store.writeRows('pages', [], () => [...rows, buildRow(null as never, '')]),
+        store.writeRows('pages', [], () => [...rows, buildRow(Symbol() as never, '')]),
       ).rejects.toThrow();
       expect(await store.readAll('pages')).toEqual([]);
     });

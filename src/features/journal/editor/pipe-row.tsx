@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useRecords } from '../../../data/hooks/use-records';
 import { getPipeName } from '../../../domain/rack/pipe-name';
 import { isActive } from '../../../domain/records/record';
@@ -15,10 +15,14 @@ export function PipeRow({
 }): ReactElement {
   const { byId } = useRecords('pipes');
   // The linked pipe stays on offer after it is deleted or sold.
-  const pipeOptions = [...byId.values()]
-    .filter((pipe) => pipe.id === pipeId || (isActive(pipe) && !pipe.disposal))
-    .map((pipe) => ({ value: pipe.id, label: getPipeName(pipe) }))
-    .sort((left, right) => left.label.localeCompare(right.label));
+  const pipeOptions = useMemo(
+    () =>
+      [...byId.values()]
+        .filter((pipe) => pipe.id === pipeId || (isActive(pipe) && !pipe.disposal))
+        .map((pipe) => ({ value: pipe.id, label: getPipeName(pipe) }))
+        .sort((left, right) => left.label.localeCompare(right.label)),
+    [byId, pipeId],
+  );
   return (
     <MenuRow
       icon={PipeIcon}

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
+import { usePreferences } from '../../../data/hooks/use-preferences';
 import { useRecords } from '../../../data/hooks/use-records';
 import { filterPages, type PageFilter } from '../../../domain/journal/page-filter';
 import { listVolumes } from '../../../domain/journal/volumes';
@@ -24,6 +25,7 @@ export const JournalList = memo(function JournalList({
   onOpenPage,
 }: JournalListProps): ReactElement {
   const { active: pages, isLoaded } = useRecords('pages');
+  const { locale } = usePreferences();
   const blends = useBlendLookup();
   const [collapsedYears, setCollapsedYears] = useState<number[]>([]);
 
@@ -40,6 +42,7 @@ export const JournalList = memo(function JournalList({
         <PageRow
           page={row}
           blendName={blends.getBlendName(row)}
+          locale={locale}
           isSelected={row.id === selectedPageId}
           onOpen={onOpenPage}
         />

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '../../../data/hooks/use-preferences';
 import type { BlendName } from '../../../domain/catalog/blend-facts';
 import { getDisplayHouse } from '../../../domain/catalog/blend-name';
 import { getStampDateParts } from '../../../domain/dates/format-date';
@@ -19,6 +18,7 @@ import { getStampFacts } from '../../../widgets/page-stamp-facts';
 interface PageRowProps {
   page: Page;
   blendName: BlendName;
+  locale: string;
   isSelected: boolean;
   onOpen: (pageId: string) => void;
 }
@@ -26,11 +26,11 @@ interface PageRowProps {
 export const PageRow = memo(function PageRow({
   page,
   blendName,
+  locale,
   isSelected,
   onOpen,
 }: PageRowProps): ReactElement {
   const styles = useStyles();
-  const { locale } = usePreferences();
   const { day, month } = getStampDateParts(page.tastedAt);
   const house = getDisplayHouse(blendName);
   const hasOtherVersion = listOtherVersions(page, 'notes').length > 0;
