@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
@@ -14,6 +15,9 @@ import { registerOpenApi } from './http/openapi';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { registerSyncRoutes } from './sync/routes';
+
+/** Most bytes of a pull are photos in base64, which a higher quality makes slower but no smaller. */
+const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } };
 
 const REQUEST_TIMEOUT_MS = 30_000;
 /** For every route but push. A wheel with every note scored fits. */
@@ -42,7 +46,11 @@ export async function buildApp(dependencies: Dependencies): Promise<Api> {
 
   await registerSecurityHeaders(api, settings);
   await api.register(rateLimit, { max: settings.requestsPerMinute, timeWindow: '1 minute' });
-  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: BROTLI_OPTIONS,
+  });
   registerAuthentication(api, pool);
   registerErrorHandlers(api, logError);
   await registerOpenApi(api);

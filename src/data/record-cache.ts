@@ -30,9 +30,10 @@ function patchSnapshot<T extends BaseRecord>(
   compare: Comparator<T>,
 ): RecordSnapshot<T> {
   const byId = new Map(snapshot.byId);
-  const replaced = new Set(records.map((record) => byId.get(record.id)));
+  const replaced = new Set(records.flatMap((record) => byId.get(record.id) ?? []));
   for (const record of records) byId.set(record.id, record);
-  const unchanged = snapshot.active.filter((record) => !replaced.has(record));
+  const unchanged =
+    replaced.size === 0 ? snapshot.active : snapshot.active.filter((record) => !replaced.has(record));
   const added = records.filter(isActive);
   return {
     isLoaded: snapshot.isLoaded,
