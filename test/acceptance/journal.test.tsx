@@ -189,7 +189,7 @@ describe('the journal list', () => {
   test.each(['full virginia', 'gawith', 'fig', 'CREME'])('finds a page by "%s"', async (query) => {
     await launchWithPages({}, flakePage);
 
-    await enterText('Search blends, flavors, notes', query);
+    await enterText('Search the journal', query);
 
     expect(listShownBlends()).toEqual(['Full Virginia Flake']);
   });

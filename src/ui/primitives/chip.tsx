@@ -52,6 +52,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   target: {
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
     borderRadius: RADII.chip,
   },

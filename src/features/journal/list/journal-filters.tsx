@@ -23,7 +23,7 @@ export function JournalFilters({
   const startWarmUp = useSearchWarmUp();
   return (
     <FilterBar
-      searchLabel="Search blends, flavors, notes"
+      searchLabel="Search the journal"
       query={filter.query}
       onQueryChange={(query) => onChange({ ...filter, query })}
       onSearchFocus={startWarmUp}
