@@ -14,7 +14,7 @@ async function addItem(page: Page, blend: string, fields: Record<string, string>
 }
 
 function getRows(page: Page) {
-  return page.getByRole('button', { name: /\d × / });
+  return page.getByRole('button', { name: /^\D.* \d × / });
 }
 
 test('Aging badge: an item cellared 366 days ago has the badge and sorts first under "Aged longest"', async ({
