@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { logError } from '../data/error-log';
 import { useDeviceStore } from '../data/hooks/app-context';
-import { FailureScreen } from './failure-screen';
+import { MessageScreen } from './message-screen';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <FailureScreen
+    <MessageScreen
       title="Something went wrong"
       message="Everything you saved is safe, and so is any page you were writing. The details are in the error log in Settings, on this device only."
       actionLabel="Back to the journal"

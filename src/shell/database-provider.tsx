@@ -3,7 +3,7 @@ import type { DatabaseLifecycle } from '../data/database-lifecycle';
 import { getOpenFailureMessage } from '../data/failure-message';
 import { DatabaseContext, EraseDeviceContext, useServices } from '../data/hooks/app-context';
 import { useSubject } from '../data/hooks/use-subject';
-import { FailureScreen } from './failure-screen';
+import { MessageScreen } from './message-screen';
 
 export function DatabaseProvider({
   lifecycle,
@@ -25,7 +25,7 @@ export function DatabaseProvider({
   if (state.status === 'closed') return null;
   if (state.status === 'failed') {
     return (
-      <FailureScreen
+      <MessageScreen
         title="Your journal could not be opened"
         message={getOpenFailureMessage(state.error)}
         actionLabel="Try again"

@@ -5,14 +5,14 @@ import { Button } from '../ui/primitives/button';
 import { Text } from '../ui/primitives/text';
 import { SplashDismissal } from './splash-dismissal';
 
-interface FailureScreenProps {
+interface MessageScreenProps {
   title: string;
   message: string;
   actionLabel: string;
   onAction: () => void;
 }
 
-export function FailureScreen({ title, message, actionLabel, onAction }: FailureScreenProps): ReactElement {
+export function MessageScreen({ title, message, actionLabel, onAction }: MessageScreenProps): ReactElement {
   return (
     <SplashDismissal>
       <Screen>
