@@ -1,7 +1,5 @@
 import { randomLcg } from 'd3-random';
-import type { CalendarDate } from '../../src/domain/dates/calendar-date';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { MILLISECONDS_PER_DAY, type CalendarDate } from '../../src/domain/dates/calendar-date';
 
 export interface Random {
   /** From `min` to `max`, both included. */

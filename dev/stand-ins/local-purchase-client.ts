@@ -1,10 +1,10 @@
+import { MILLISECONDS_PER_DAY } from '../../src/domain/dates/calendar-date';
 import type { Entitlement, Offer, PurchaseClient } from '../../src/ports/purchase-client';
 
 const STORAGE_KEY = 'local-purchase-client';
 const STORE = 'google';
 const TRIAL_DAYS = 14;
 const PAID_DAYS = 30;
-const DAY_MS = 86_400_000;
 const UNREACHABLE = { kind: 'unreachable' } as const;
 
 /** A subset of `localStorage`. */
@@ -77,7 +77,7 @@ export function createLocalPurchaseClient(
       if (hasTrial && !readOffer().trial) return Promise.resolve({ kind: 'failed' });
       if (client.purchaseOutcome !== 'active') return Promise.resolve({ kind: client.purchaseOutcome });
       const dayCount = hasTrial ? TRIAL_DAYS : PAID_DAYS;
-      const expiresAt = new Date(getNow().getTime() + dayCount * DAY_MS).toISOString();
+      const expiresAt = new Date(getNow().getTime() + dayCount * MILLISECONDS_PER_DAY).toISOString();
       client.setExpiry(expiresAt);
       return Promise.resolve({ kind: 'active', store: STORE, expiresAt });
     },

@@ -6,10 +6,10 @@ import {
   type RequestSubscriptionPropsByPlatforms,
   type SubscriptionOffer,
 } from 'expo-iap';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates/calendar-date';
 import type { Offer, Period } from '../../ports/purchase-client';
 import { PREMIUM_PRODUCT_ID, type Store } from './store';
 
-const DAY_MS = 86_400_000;
 /** Longer than the monthly billing period, so that paid time outlasts an unreachable store. */
 const LEASE_DAYS = 33;
 const PERIOD_UNITS: Record<string, Period['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
@@ -60,7 +60,7 @@ function buildRequest(
 /** Play tells only a server the expiry. The lease ends at UTC midnight, so it changes at most once a day. */
 function getPurchaseExpiry(purchase: PurchaseAndroid): number | null {
   if (purchase.purchaseState !== 'purchased' || purchase.isSuspendedAndroid) return null;
-  return (Math.floor(Date.now() / DAY_MS) + LEASE_DAYS) * DAY_MS;
+  return (Math.floor(Date.now() / MILLISECONDS_PER_DAY) + LEASE_DAYS) * MILLISECONDS_PER_DAY;
 }
 
 async function fetchPurchases(): Promise<PurchaseAndroid[]> {

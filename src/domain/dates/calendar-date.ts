@@ -7,7 +7,7 @@ export type PartialDate = string;
 /** A `PartialDate` or `YYYY-MM-DDTHH:mm`, with no time zone. Sorts chronologically as text. */
 export type WallClockTime = string;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const PARTIAL_DATE_PATTERN = /^([12]\d{3})(?:-(0[1-9]|1[0-2])(?:-(0[1-9]|[12]\d|3[01]))?)?$/;
 const TIME_SUFFIX_PATTERN = /^(T([01]\d|2[0-3]):[0-5]\d)?$/;
 
