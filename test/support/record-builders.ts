@@ -1,3 +1,4 @@
+import { EMPTY_CUSTOM_BLEND } from '../../src/domain/blends/custom-blend-form';
 import { createRecord, type RecordInput } from '../../src/domain/records/edit';
 import type { CellarItem, CustomBlend, Page, Pipe } from '../../src/domain/records/schemas';
 
@@ -64,17 +65,7 @@ export function buildPipeInput(overrides: Partial<RecordInput<Pipe>> = {}): Reco
 export function buildCustomBlendInput(
   overrides: Partial<RecordInput<CustomBlend>> = {},
 ): RecordInput<CustomBlend> {
-  return {
-    name: 'Jar Ends',
-    house: '',
-    leaf: [],
-    flavorings: [],
-    cut: null,
-    strength: null,
-    countryMade: null,
-    style: null,
-    ...overrides,
-  };
+  return { ...EMPTY_CUSTOM_BLEND, name: 'Jar Ends', ...overrides };
 }
 
 export function buildPage(overrides: Partial<RecordInput<Page>> = {}): Page {
