@@ -35,6 +35,14 @@ describe('searchBlends', () => {
     expect(formatBlendName(findFirstBlend(query))).toBe(expectedName);
   });
 
+  it.each([
+    ['night', 'Peterson Nightcap'],
+    ['fire', 'Samuel Gawith Firedance Flake'],
+    ['esc', 'Escudo Navy De Luxe'],
+  ])('ranks a well-known blend that starts with "%s" before obscure matches', (query, expectedName) => {
+    expect(formatBlendName(findFirstBlend(query))).toBe(expectedName);
+  });
+
   it('ranks every blend first for its own house and name', () => {
     expect(listCatalogBlends().filter((blend) => findFirstBlend(formatBlendName(blend)) !== blend)).toEqual(
       [],

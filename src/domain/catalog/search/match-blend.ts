@@ -7,13 +7,7 @@ import {
   isShortForm,
   listMissingWords,
 } from './match-evidence';
-import {
-  isVerbatimMatch,
-  rankCandidates,
-  toBlendMatch,
-  type BlendMatch,
-  type Candidate,
-} from './rank-candidates';
+import { rankCandidates, toBlendMatch, type BlendMatch, type Candidate } from './rank-candidates';
 import type { SearchIndex } from './search-index';
 import { parseQuery } from './term-matches';
 import { isGenericWord } from './words';
@@ -34,15 +28,15 @@ function preferCandidates(
   return preferredCandidates.length > 0 ? preferredCandidates : candidates;
 }
 
-/** The only one of `candidates`, each of which matches all of `queryWords`, that the query can mean. */
-function findUnambiguousCandidate(candidates: Candidate[], queryWords: string[]): Candidate | undefined {
+/** The only one of `candidates`, each of which matches all of `queryText`, that the query can mean. */
+function findUnambiguousCandidate(candidates: Candidate[], queryText: string): Candidate | undefined {
   let finalists = preferCandidates(candidates, (candidate) => listMissingWords(candidate).length === 0);
   finalists = preferCandidates(
     finalists,
     (candidate) => hasDistinctiveWords(candidate) && !listMissingWords(candidate).some(isGenericWord),
   );
   finalists = preferCandidates(finalists, ({ matches }) => matches.every(({ quality }) => quality === 1));
-  finalists = preferCandidates(finalists, ({ entry }) => entry.nameWords.join(' ') === queryWords.join(' '));
+  finalists = preferCandidates(finalists, ({ entry }) => entry.nameText === queryText);
   const [finalist] = finalists;
   if (!finalist || finalists.length > 1) return undefined;
   if (listMissingWords(finalist).length > 0 && !isShortForm(finalist)) return undefined;
@@ -57,11 +51,12 @@ function findUnambiguousCandidate(candidates: Candidate[], queryWords: string[])
 export function matchBlendName({ house, name }: BlendName, indexes: SearchIndex[]): BlendMatchResult {
   const queryWords = parseQuery(`${house} ${name}`, indexes);
   const candidates = rankCandidates(queryWords, indexes);
-  const verbatimCandidate = candidates.find((candidate) => isVerbatimMatch(candidate, queryWords));
+  const queryText = queryWords.join(' ');
+  const verbatimCandidate = candidates.find(({ entry }) => entry.fullText === queryText);
   if (verbatimCandidate) return { kind: 'certain', match: toBlendMatch(verbatimCandidate) };
 
   const fullCandidates = candidates.filter((candidate) => !hasExtraWords(candidate, queryWords));
-  const finalist = findUnambiguousCandidate(fullCandidates, queryWords);
+  const finalist = findUnambiguousCandidate(fullCandidates, queryText);
   if (finalist?.matches.every((match) => isReliableMatch(match, finalist, indexes))) {
     return { kind: 'certain', match: toBlendMatch(finalist) };
   }

@@ -1,7 +1,7 @@
 import type { Blend, BlendName } from '../blend-facts';
 import type { IndexEntry, Posting, SearchIndex } from './search-index';
-import { listTermMatches, type TermMatch } from './term-matches';
-import { splitWords, sumWordWeights } from './words';
+import { listTermMatches, MIN_PREFIX_LENGTH, type TermMatch } from './term-matches';
+import { sumWordWeights } from './words';
 
 const QUERY_COVERAGE_POINTS = 10;
 const NAME_COVERAGE_POINTS = 2;
@@ -69,22 +69,22 @@ function collectCandidates(queryWords: string[], indexes: SearchIndex[]): Candid
   return [...candidatesByEntry.values()];
 }
 
-/** Whether `queryWords` spell exactly the candidate's house followed by its name. */
-export function isVerbatimMatch({ entry, nameCoverage }: Candidate, queryWords: string[]): boolean {
-  if (nameCoverage < 1 - FLOAT_TOLERANCE) return false;
-  const queryText = queryWords.join(' ');
+/** Whether `queryText` is the start of the name of `entry`, with or without its house. */
+function isNamePrefix(queryText: string, entry: IndexEntry): boolean {
   return (
-    queryText.endsWith(entry.nameWords.join(' ')) &&
-    queryText === [...splitWords(entry.house), ...entry.nameWords].join(' ')
+    queryText.length >= MIN_PREFIX_LENGTH &&
+    (entry.nameText.startsWith(queryText) || entry.fullText.startsWith(queryText))
   );
 }
 
-function computeScore(candidate: Candidate, queryWords: string[]): number {
+function computeScore({ entry, queryCoverage, nameCoverage }: Candidate, queryText: string): number {
+  // A prefix counts as a full match, so "night" matches Nightcap as well as it matches Bayou Night.
+  const coverage = isNamePrefix(queryText, entry) ? 1 : queryCoverage;
   return (
-    QUERY_COVERAGE_POINTS * candidate.queryCoverage +
-    NAME_COVERAGE_POINTS * candidate.nameCoverage * candidate.queryCoverage -
-    RANK_POINTS * Math.log(candidate.entry.rank) +
-    (isVerbatimMatch(candidate, queryWords) ? VERBATIM_POINTS : 0)
+    QUERY_COVERAGE_POINTS * coverage +
+    NAME_COVERAGE_POINTS * nameCoverage * coverage -
+    RANK_POINTS * Math.log(entry.rank) +
+    (queryText === entry.fullText ? VERBATIM_POINTS : 0)
   );
 }
 
@@ -98,13 +98,14 @@ function isBetterName(candidate: Candidate, other: Candidate): boolean {
 
 /** One candidate for each blend that matches `queryWords`, best first. */
 export function rankCandidates(queryWords: string[], indexes: SearchIndex[]): Candidate[] {
+  const queryText = queryWords.join(' ');
   const candidates = collectCandidates(queryWords, indexes);
   const bestCoverage = candidates.reduce((best, candidate) => Math.max(best, candidate.queryCoverage), 0);
   const minCoverage = Math.max(MIN_QUERY_COVERAGE, bestCoverage - MAX_QUERY_COVERAGE_GAP);
   const candidatesByBlend = new Map<Blend, Candidate>();
   for (const candidate of candidates) {
     if (candidate.queryCoverage < minCoverage) continue;
-    candidate.score = computeScore(candidate, queryWords);
+    candidate.score = computeScore(candidate, queryText);
     const other = candidatesByBlend.get(candidate.entry.blend);
     if (!other || isBetterName(candidate, other)) candidatesByBlend.set(candidate.entry.blend, candidate);
   }

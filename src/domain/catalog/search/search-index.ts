@@ -15,6 +15,9 @@ export interface IndexEntry {
   formerName: BlendName | null;
   house: string;
   nameWords: string[];
+  /** The words of the name, and those of the house and name, joined by spaces. */
+  nameText: string;
+  fullText: string;
   rank: number;
 }
 
@@ -30,20 +33,25 @@ export interface Posting {
 export type IndexField = 'name' | 'initials' | 'house' | 'houseWord' | 'related';
 export type SearchIndex = Record<IndexField, TermDictionary<Posting>>;
 
-function listEntries(blend: Blend): IndexEntry[] {
-  const rank = isCatalogBlend(blend) ? blend.rank : CUSTOM_BLEND_RANK;
-  const createEntry = ({ house, name }: BlendName, formerName: BlendName | null): IndexEntry => ({
+function createEntry(blend: Blend, { house, name }: BlendName, formerName: BlendName | null): IndexEntry {
+  const nameWords = splitWords(name);
+  return {
     blend,
     formerName,
     house,
-    nameWords: splitWords(name),
-    rank,
-  });
-  if (!isCatalogBlend(blend)) return [createEntry(blend, null)];
+    nameWords,
+    nameText: nameWords.join(' '),
+    fullText: [...splitWords(house), ...nameWords].join(' '),
+    rank: isCatalogBlend(blend) ? blend.rank : CUSTOM_BLEND_RANK,
+  };
+}
+
+function listEntries(blend: Blend): IndexEntry[] {
+  if (!isCatalogBlend(blend)) return [createEntry(blend, blend, null)];
   return [
-    createEntry(blend, null),
-    ...blend.aliases.map((name) => createEntry({ house: blend.house, name }, null)),
-    ...blend.formerNames.map((formerName) => createEntry(formerName, formerName)),
+    createEntry(blend, blend, null),
+    ...blend.aliases.map((name) => createEntry(blend, { house: blend.house, name }, null)),
+    ...blend.formerNames.map((formerName) => createEntry(blend, formerName, formerName)),
   ];
 }
 

@@ -6,8 +6,8 @@ import { listPhrases, splitWords, type Phrase } from './words';
 
 /** A house, a space and a name. */
 const MAX_QUERY_LENGTH = 2 * MAX_NAME_LENGTH + 1;
-/** Applies to every word but the last, which may still be incomplete. */
-const MIN_PREFIX_LENGTH = 3;
+/** A shorter prefix fits many names by chance. It matches only as the last word, which may be incomplete. */
+export const MIN_PREFIX_LENGTH = 3;
 const MAX_MISSPELLED_PHRASE_WORD_COUNT = 2;
 const NAME_PREFIX_QUALITY = 0.85;
 
