@@ -6,6 +6,22 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
+/** A stable sort that computes each key once. Items whose key is null sort last. */
+export function sortByKey<T, Key>(
+  items: readonly T[],
+  getKey: (item: T) => Key | null,
+  compare: Comparator<Key>,
+): T[] {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((left, right) =>
+      left.key === null || right.key === null
+        ? Number(left.key === null) - Number(right.key === null)
+        : compare(left.key, right.key),
+    )
+    .map(({ item }) => item);
+}
+
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   const chunks: T[][] = [];
   for (let start = 0; start < items.length; start += chunkSize)

@@ -1,7 +1,8 @@
 import type { BlendLookup } from '../blends/blend-lookup';
 import type { CalendarDate } from '../dates/calendar-date';
-import { compareText, type Comparator } from '../lists';
+import { compareText, sortByKey } from '../lists';
 import type { CellarItem, Money } from '../records/schemas';
+import { compareNames } from '../text/compare-names';
 import { getRemovalDate, isInCellar } from './cellar-state';
 import { getGroupValue } from './cellar-totals';
 import { getCellaringDate, resolveDay } from './item-age';
@@ -14,24 +15,6 @@ interface SortContext {
   blends: BlendLookup;
   /** Amounts in this currency sort ahead of all others. */
   currency: string;
-}
-
-const nameCollator = new Intl.Collator('en', { sensitivity: 'base', numeric: true });
-
-/** A stable sort that computes each key once. Groups whose key is null sort last. */
-function sortByKey<Key>(
-  groups: readonly ItemGroup[],
-  getKey: (group: ItemGroup) => Key | null,
-  compare: Comparator<Key>,
-): ItemGroup[] {
-  return groups
-    .map((group) => ({ group, key: getKey(group) }))
-    .sort((left, right) =>
-      left.key === null || right.key === null
-        ? Number(left.key === null) - Number(right.key === null)
-        : compare(left.key, right.key),
-    )
-    .map(({ group }) => group);
 }
 
 /** An item in the history sorts by the day on which it left the cellar. */
@@ -72,8 +55,7 @@ export function sortGroups(
       return sortByKey(
         groups,
         (group) => blends.getBlendName(group[0]),
-        (left, right) =>
-          nameCollator.compare(left.name, right.name) || nameCollator.compare(left.house, right.house),
+        (left, right) => compareNames(left.name, right.name) || compareNames(left.house, right.house),
       );
     case 'value':
       return sortByKey(groups, getGroupValue, (left, right) => compareValues(left, right, currency));

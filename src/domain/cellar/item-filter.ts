@@ -2,6 +2,7 @@ import type { BlendLookup } from '../blends/blend-lookup';
 import type { BlendName, Style } from '../catalog/blend-facts';
 import type { CellarItem } from '../records/schemas';
 import { getText } from '../records/versioned-text';
+import { compareNames } from '../text/compare-names';
 import { createTextMatcher, toSearchText } from '../text/text-matcher';
 import { getCellarState, getVerdict } from './cellar-state';
 
@@ -59,5 +60,5 @@ export function filterItems(
 export function listLocations(items: readonly CellarItem[]): string[] {
   const locations = new Set(items.map((item) => item.location));
   locations.delete('');
-  return [...locations].sort((left, right) => left.localeCompare(right));
+  return [...locations].sort(compareNames);
 }

@@ -1,27 +1,26 @@
-import { getYear } from '../dates/calendar-date';
-import { compareText, type Comparator } from '../lists';
+import { resolveDay } from '../cellar/item-age';
+import { getYear, type CalendarDate } from '../dates/calendar-date';
+import { compareText, sortByKey } from '../lists';
 import type { Pipe } from '../records/schemas';
+import { compareNames } from '../text/compare-names';
 import { formatCount } from '../text/format-text';
 import { getPipeName } from './pipe-name';
 
 export type RackOrder = 'newest' | 'oldest' | 'name';
 
-const nameCollator = new Intl.Collator('en', { sensitivity: 'base' });
-
-/** A pipe with no acquisition date counts from the day it was added. */
-function getSortDate(pipe: Pipe): string {
-  return pipe.acquiredAt ?? pipe.createdAt;
+function sortByAcquisition(pipes: Pipe[], order: 'newest' | 'oldest', today: CalendarDate): Pipe[] {
+  const direction = order === 'newest' ? -1 : 1;
+  return sortByKey(
+    pipes,
+    ({ acquiredAt }) => acquiredAt && resolveDay(acquiredAt, today),
+    (left, right) => direction * compareText(left, right),
+  );
 }
 
-const COMPARATORS: Record<RackOrder, Comparator<Pipe>> = {
-  newest: (left, right) => compareText(getSortDate(right), getSortDate(left)),
-  oldest: (left, right) => compareText(getSortDate(left), getSortDate(right)),
-  name: (left, right) => nameCollator.compare(getPipeName(left), getPipeName(right)),
-};
-
-/** Pipes that were sold, traded or given away come last. */
-export function sortPipes(pipes: readonly Pipe[], order: RackOrder): Pipe[] {
-  const sortedPipes = [...pipes].sort(COMPARATORS[order]);
+/** Equal and unknown dates sort by name. Pipes that were sold, traded or given away come last. */
+export function sortPipes(pipes: readonly Pipe[], order: RackOrder, today: CalendarDate): Pipe[] {
+  const pipesByName = sortByKey(pipes, getPipeName, compareNames);
+  const sortedPipes = order === 'name' ? pipesByName : sortByAcquisition(pipesByName, order, today);
   return [...sortedPipes.filter((pipe) => !pipe.disposal), ...sortedPipes.filter((pipe) => pipe.disposal)];
 }
 

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useRecord, useRecords } from '../../data/hooks/use-records';
+import { useToday } from '../../data/hooks/use-today';
 import { sortPipes, summarizeRack, type RackOrder } from '../../domain/rack/rack-list';
 import { PipeIcon } from '../../ui/drawings/glyphs';
 import { MenuChip } from '../../ui/fields/menu-chip';
@@ -32,7 +33,8 @@ export function RackScreen({ route }: TabProps<'Rack'>): ReactElement {
   const isWide = useIsWide();
   const [order, setOrder] = useState<RackOrder>('newest');
   const { active } = useRecords('pipes');
-  const pipes = useMemo(() => sortPipes(active, order), [active, order]);
+  const today = useToday();
+  const pipes = useMemo(() => sortPipes(active, order, today), [active, order, today]);
   const selectedPipe = useRecord('pipes', route.params?.pipeId) ?? pipes[0];
   const addPipe = (): void => navigation.navigate('PipeEditor');
   const openPipe = (pipeId: string): void =>

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useRecords } from '../../../data/hooks/use-records';
 import { getPipeName } from '../../../domain/rack/pipe-name';
 import { isActive } from '../../../domain/records/record';
+import { compareNames } from '../../../domain/text/compare-names';
 import { PipeIcon } from '../../../ui/drawings/glyphs';
 import { MenuRow } from '../../../ui/fields/menu-row';
 import { Text } from '../../../ui/primitives/text';
@@ -20,7 +21,7 @@ export function PipeRow({
       [...byId.values()]
         .filter((pipe) => pipe.id === pipeId || (isActive(pipe) && !pipe.disposal))
         .map((pipe) => ({ value: pipe.id, label: getPipeName(pipe) }))
-        .sort((left, right) => left.label.localeCompare(right.label)),
+        .sort((left, right) => compareNames(left.label, right.label)),
     [byId, pipeId],
   );
   return (
