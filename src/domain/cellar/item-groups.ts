@@ -1,12 +1,12 @@
 import { getReferenceKey } from '../blends/suggested-blends';
 import { groupBy } from '../lists';
+import { memoizeByIdentity } from '../memoize';
 import type { CellarItem } from '../records/schemas';
 
 /** Containers that are identical in every recorded field. They are listed as one row. */
 export type ItemGroup = [CellarItem, ...CellarItem[]];
 
 const MILLIGRAMS_PER_GRAM = 1000;
-const groupKeyCache = new WeakMap<CellarItem, string>();
 
 function buildGroupKey(item: CellarItem): string {
   return JSON.stringify([
@@ -32,11 +32,7 @@ function buildGroupKey(item: CellarItem): string {
   ]);
 }
 
-function getGroupKey(item: CellarItem): string {
-  const key = groupKeyCache.get(item) ?? buildGroupKey(item);
-  groupKeyCache.set(item, key);
-  return key;
-}
+const getGroupKey = memoizeByIdentity(buildGroupKey);
 
 export function groupIdenticalItems(items: readonly CellarItem[]): ItemGroup[] {
   return [...groupBy(items, getGroupKey).values()];

@@ -1,6 +1,6 @@
 import type { Style } from '../catalog/blend-facts';
 import { listCatalogBlends, type CatalogBlend } from '../catalog/catalog';
-import { getCellarState } from '../cellar/cellar-state';
+import { isInCellar } from '../cellar/cellar-state';
 import type { CellarItem } from '../records/schemas';
 
 export type Scope = 'all' | 'inProduction' | 'inCellar';
@@ -19,7 +19,6 @@ export function listCandidates(
   const blends = listCatalogBlends().filter((blend) => style === null || blend.style === style);
   if (scope === 'all') return blends;
   if (scope === 'inProduction') return blends.filter((blend) => blend.isInProduction);
-  const ownedItems = cellarItems.filter((item) => ['sealed', 'open'].includes(getCellarState(item)));
-  const ownedBlendIds = new Set(ownedItems.map((item) => item.blendId));
+  const ownedBlendIds = new Set(cellarItems.filter(isInCellar).map((item) => item.blendId));
   return blends.filter((blend) => ownedBlendIds.has(blend.id));
 }

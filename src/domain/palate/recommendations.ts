@@ -5,6 +5,7 @@ import type { Blend } from '../catalog/blend-facts';
 import type { CatalogBlend } from '../catalog/catalog';
 import { FAMILIES, type FlavorFamily } from '../flavors/flavor-wheels';
 import { groupBy } from '../lists';
+import { memoizeByIdentity } from '../memoize';
 import type { Page } from '../records/schemas';
 import { computeCosineSimilarity } from './cosine-similarity';
 import { compareByRating } from './page-order';
@@ -43,13 +44,9 @@ export interface Recommendation extends ScoredBlend {
 export type NoRecommendationReason =
   'noEnjoyedBlend' | 'noAromaScore' | 'noEnjoyedProfile' | 'noCandidates' | 'allJournaled' | 'noSimilarBlend';
 
-const estimatedProfiles = new WeakMap<Blend, readonly number[]>();
-
-function getEstimatedProfile(blend: Blend): readonly number[] {
-  const profile = estimatedProfiles.get(blend) ?? estimateAromaProfile(blend) ?? [];
-  estimatedProfiles.set(blend, profile);
-  return profile;
-}
+const getEstimatedProfile = memoizeByIdentity(
+  (blend: Blend): readonly number[] => estimateAromaProfile(blend) ?? [],
+);
 
 function getJournaledProfile(blend: Blend | undefined, blendPages: Page[]): readonly number[] {
   if (blend?.leaf.length) return getEstimatedProfile(blend);

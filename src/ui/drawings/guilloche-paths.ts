@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from '../../domain/memoize';
 import { buildPolylinePath, getPolarPoint, joinSubpaths } from './geometry';
-import { memoizeByIdentity } from './memoize';
 
 const FULL_TURN = 2 * Math.PI;
 const SEGMENTS_PER_LOBE = 16;

@@ -8,10 +8,10 @@ import { getRosettePath, type Rosette } from './guilloche-paths';
 import { Lettering, type LetteringLayout } from './lettering';
 
 const BOX_SIZE = 100;
-/** A smaller seal has no lettering and a larger glyph. */
-const MIN_LETTERED_SIZE = 70;
 const DOTTED_RING_RADIUS = 48.5;
+const DOT_COUNT = 80;
 const DOT_LENGTH = 0.1;
+const DOT_PITCH = (2 * Math.PI * DOTTED_RING_RADIUS) / DOT_COUNT;
 const GLYPHS_BY_HONOR = { explorer: 'leaf', grandTour: 'house', scribe: 'quill' } as const;
 
 const SCALLOPED_EDGE: Rosette = { radius: 49, amplitude: 0.8, lobeCount: 60, curveCount: 1 };
@@ -44,10 +44,9 @@ interface SealProps {
 
 interface SealBaseProps {
   color: string;
-  isLettered: boolean;
 }
 
-function FoilDisc({ color, isLettered }: SealBaseProps): ReactElement {
+function FoilDisc({ color }: SealBaseProps): ReactElement {
   const { foil } = useTheme().colors;
   return (
     <G>
@@ -55,23 +54,21 @@ function FoilDisc({ color, isLettered }: SealBaseProps): ReactElement {
       <G {...LINE_PROPS} stroke={color}>
         <Circle r={45.5} strokeWidth={0.4} />
         <Circle r={43} strokeWidth={0.8} />
-        {isLettered && <Path d={getRosettePath(CENTER_ROSETTE)} strokeWidth={0.3} strokeOpacity={0.55} />}
+        <Path d={getRosettePath(CENTER_ROSETTE)} strokeWidth={0.3} strokeOpacity={0.55} />
       </G>
     </G>
   );
 }
 
-function DottedRing({ color, isLettered }: SealBaseProps): ReactElement {
-  const dotCount = isLettered ? 80 : 50;
-  const dotPitch = (2 * Math.PI * DOTTED_RING_RADIUS) / dotCount;
+function DottedRing({ color }: SealBaseProps): ReactElement {
   return (
     <G {...LINE_PROPS} stroke={color}>
       <Circle
         r={DOTTED_RING_RADIUS}
-        strokeWidth={isLettered ? 1.3 : 2}
-        strokeDasharray={[DOT_LENGTH, dotPitch - DOT_LENGTH]}
+        strokeWidth={1.3}
+        strokeDasharray={[DOT_LENGTH, DOT_PITCH - DOT_LENGTH]}
       />
-      <Circle r={isLettered ? 43 : 41} strokeWidth={isLettered ? 0.6 : 1.2} />
+      <Circle r={43} strokeWidth={0.6} />
     </G>
   );
 }
@@ -79,7 +76,6 @@ function DottedRing({ color, isLettered }: SealBaseProps): ReactElement {
 export const Seal = memo(function Seal({ honorKey, name, caption, isEarned, size }: SealProps): ReactElement {
   const { colors } = useTheme();
   const color = isEarned ? colors.cover : colors.ink2;
-  const isLettered = size >= MIN_LETTERED_SIZE;
   const SealBase = isEarned ? FoilDisc : DottedRing;
   return (
     <Drawing
@@ -88,22 +84,18 @@ export const Seal = memo(function Seal({ honorKey, name, caption, isEarned, size
       label={`${name} seal, ${caption}, ${isEarned ? 'earned' : 'not earned'}`}
     >
       <G transform={buildPlacementTransform(getCenteredPlacement(size), BOX_SIZE)}>
-        <SealBase color={color} isLettered={isLettered} />
-        {isLettered && (
-          <G>
-            <Circle r={25} {...LINE_PROPS} stroke={color} strokeWidth={0.6} />
-            <Path d={DIAMONDS} fill={color} />
-            <Lettering text={name.toUpperCase()} layout={NAME_LAYOUT} color={color} />
-            <Lettering text={caption.toUpperCase()} layout={CAPTION_LAYOUT} color={color} />
-          </G>
-        )}
+        <SealBase color={color} />
+        <Circle r={25} {...LINE_PROPS} stroke={color} strokeWidth={0.6} />
+        <Path d={DIAMONDS} fill={color} />
+        <Lettering text={name.toUpperCase()} layout={NAME_LAYOUT} color={color} />
+        <Lettering text={caption.toUpperCase()} layout={CAPTION_LAYOUT} color={color} />
         <GlyphGraphic
           name={GLYPHS_BY_HONOR[honorKey]}
           x={0}
           y={0}
-          size={isLettered ? 24 : 41}
+          size={24}
           color={color}
-          strokeWidth={isLettered ? 1.25 : 1.6}
+          strokeWidth={1.25}
         />
       </G>
     </Drawing>

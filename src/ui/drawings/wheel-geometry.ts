@@ -1,7 +1,7 @@
 import { arc } from 'd3-shape';
 import { FAMILIES, MAX_INTENSITY, type FlavorFamily, type WheelId } from '../../domain/flavors/flavor-wheels';
+import { memoizeByIdentity } from '../../domain/memoize';
 import { toDegrees, toRadians, type Point } from './geometry';
-import { memoizeByIdentity } from './memoize';
 
 /** An annulus centered on the origin, with a constant `gap` between its sectors. */
 interface Ring {

@@ -1,4 +1,4 @@
-/** Caches `compute` by the identity of its argument, so that constant geometry is built once, on first use. */
+/** Caches `compute` by the identity of its argument, which must be immutable. */
 export function memoizeByIdentity<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
