@@ -1,7 +1,13 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import type { DatabaseLifecycle } from '../data/database-lifecycle';
 import { getOpenFailureMessage } from '../data/failure-message';
-import { DatabaseContext, EraseDeviceContext, useServices } from '../data/hooks/app-context';
+import {
+  DatabaseContext,
+  EraseDeviceContext,
+  useServices,
+  type EraseConfirmation,
+} from '../data/hooks/app-context';
+import { useSignOut } from '../data/hooks/use-sign-out';
 import { useSubject } from '../data/hooks/use-subject';
 import { MessageScreen } from './message-screen';
 
@@ -12,15 +18,21 @@ export function DatabaseProvider({
   lifecycle: DatabaseLifecycle;
   children: ReactNode;
 }): ReactElement | null {
-  const { server, reminders } = useServices();
+  const { reminders } = useServices();
+  const signOut = useSignOut();
   const state = useSubject(lifecycle.state);
+  const [confirmation, setConfirmation] = useState<EraseConfirmation>();
 
-  const eraseDevice = useCallback(async () => {
-    const result = await server?.authClient.signOut();
-    if (result && result.kind !== 'ok') throw new Error(`Sign-out failed with result ${result.kind}`);
-    await reminders.cancelReminder();
-    await lifecycle.erase();
-  }, [server, reminders, lifecycle]);
+  const eraseDevice = useCallback(
+    async (nextConfirmation?: EraseConfirmation) => {
+      await signOut();
+      await reminders.cancelReminder();
+      setConfirmation(nextConfirmation);
+      await lifecycle.erase();
+      if (lifecycle.state.getValue().status === 'failed') setConfirmation(undefined);
+    },
+    [signOut, reminders, lifecycle],
+  );
 
   if (state.status === 'closed') return null;
   if (state.status === 'failed') {
@@ -32,6 +44,9 @@ export function DatabaseProvider({
         onAction={() => void lifecycle.open()}
       />
     );
+  }
+  if (confirmation) {
+    return <MessageScreen {...confirmation} actionLabel="Done" onAction={() => setConfirmation(undefined)} />;
   }
   return (
     <DatabaseContext value={state.database}>

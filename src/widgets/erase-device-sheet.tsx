@@ -11,7 +11,8 @@ import { Text } from '../ui/primitives/text';
 export const ERASE_DEVICE_TITLE = 'Delete all data here?';
 
 export function EraseDeviceConfirmation(): ReactElement {
-  const erase = useAction('Erase device', useEraseDevice());
+  const eraseDevice = useEraseDevice();
+  const erase = useAction('Erase device', () => eraseDevice());
   const unsyncedCount = useUnsyncedCount() ?? 0;
   return (
     <>

@@ -3,10 +3,18 @@ import type { Services } from '../../ports/services';
 import type { Database } from '../database';
 import type { DeviceStore } from '../device-store';
 
+/** Shown on a screen of its own once the device is erased, before the app restarts. */
+export interface EraseConfirmation {
+  title: string;
+  message: string;
+}
+
+type EraseDevice = (confirmation?: EraseConfirmation) => Promise<void>;
+
 export const ServicesContext = createContext<Services | null>(null);
 export const DeviceStoreContext = createContext<DeviceStore | null>(null);
 export const DatabaseContext = createContext<Database | null>(null);
-export const EraseDeviceContext = createContext<(() => Promise<void>) | null>(null);
+export const EraseDeviceContext = createContext<EraseDevice | null>(null);
 
 function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
   const value = use(context);
@@ -27,6 +35,6 @@ export function useDatabase(): Database {
 }
 
 /** Returns a function that signs out, deletes all data on this device, and restarts the app in every tab. */
-export function useEraseDevice(): () => Promise<void> {
+export function useEraseDevice(): EraseDevice {
   return useRequiredContext(EraseDeviceContext, 'EraseDeviceContext');
 }

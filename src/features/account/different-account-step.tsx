@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../data/hooks/use-action';
+import { useSignOut } from '../../data/hooks/use-sign-out';
 import type { SyncEngine } from '../../data/sync/sync-engine';
 import type { Session } from '../../domain/account/protocol';
-import type { AuthClient } from '../../ports/auth-client';
 import { Button } from '../../ui/primitives/button';
 import { Card } from '../../ui/primitives/card';
 import { Notice } from '../../ui/primitives/notice';
@@ -11,10 +11,8 @@ import { EraseDeviceSheet } from '../../widgets/erase-device-sheet';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 import { StepHeading } from './step-heading';
-import { useRequest } from './use-request';
 
 interface DifferentAccountStepProps {
-  authClient: AuthClient;
   engine: SyncEngine;
   session: Session;
   owner: Session | null;
@@ -27,19 +25,14 @@ function describeOwner(owner: Session | null, session: Session): string {
     : owner.email;
 }
 
-export function DifferentAccountStep({
-  authClient,
-  engine,
-  session,
-  owner,
-}: DifferentAccountStepProps): ReactElement {
+export function DifferentAccountStep({ engine, session, owner }: DifferentAccountStepProps): ReactElement {
   const navigation = useAppNavigation();
   const [isErasing, setIsErasing] = useState(false);
   const merge = useAction('Merge into account', () => engine.mergeIntoAccount(session));
-  const signOut = useRequest('Sign out', async () => {
-    const result = await authClient.signOut();
-    if (result.kind === 'ok') navigation.goBack();
-    return result;
+  const signOut = useSignOut();
+  const cancellation = useAction('Sign out', async () => {
+    await signOut();
+    navigation.goBack();
   });
   return (
     <DetailScreen title="Sign in">
@@ -59,8 +52,8 @@ export function DifferentAccountStep({
         </Text>
         <Button variant="danger" label="Clear this device" onPress={() => setIsErasing(true)} />
       </Card>
-      <Notice isError message={merge.error ?? signOut.error} />
-      <Button variant="plain" label="Sign out and change nothing" onPress={signOut.run} />
+      <Notice isError message={merge.error ?? cancellation.error} />
+      <Button variant="plain" label="Sign out and change nothing" onPress={cancellation.run} />
       {isErasing && <EraseDeviceSheet onCancel={() => setIsErasing(false)} />}
     </DetailScreen>
   );

@@ -28,7 +28,7 @@ export function SignInScreen({ server: { authClient }, engine }: ServerScreenPro
   }
 
   if (phase === 'differentAccount' && session) {
-    return <DifferentAccountStep authClient={authClient} engine={engine} session={session} owner={owner} />;
+    return <DifferentAccountStep engine={engine} session={session} owner={owner} />;
   }
   if (isEnteringCode && codeRequest) {
     return (

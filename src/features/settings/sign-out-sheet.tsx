@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
+import { useSignOut } from '../../data/hooks/use-sign-out';
 import { useUnsyncedCount } from '../../data/sync/sync-hooks';
 import { formatCount } from '../../domain/text/format-text';
 import { Sheet } from '../../ui/overlays/sheet';
@@ -10,13 +10,9 @@ import { Text } from '../../ui/primitives/text';
 import { ERASE_DEVICE_TITLE, EraseDeviceConfirmation } from '../../widgets/erase-device-sheet';
 
 export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactElement {
-  const { server } = useServices();
   const unsyncedCount = useUnsyncedCount() ?? 0;
   const [isErasing, setIsErasing] = useState(false);
-  const signOut = useAction('Sign out', async () => {
-    const result = await server?.authClient.signOut();
-    if (result?.kind !== 'ok') throw new Error(`Sign-out failed with result ${result?.kind}`);
-  });
+  const signOut = useAction('Sign out', useSignOut());
 
   // The same `Sheet` element either way: iOS cannot present one modal while it dismisses another.
   if (isErasing) {
