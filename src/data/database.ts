@@ -1,5 +1,5 @@
 import { createRxDatabase } from 'rxdb/plugins/core';
-import { BehaviorSubject } from 'rxjs';
+import type { BehaviorSubject } from 'rxjs';
 import { compareText, type Comparator } from '../domain/lists';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../domain/records/collections';
 import type { BaseRecord } from '../domain/records/record';
@@ -9,6 +9,7 @@ import { createRecordCache, type RecordCache } from './record-cache';
 import { createDocumentSchema, isValidDocument, type RecordCollection } from './record-document';
 import { createRecordReader, type RecordReader } from './record-reader';
 import { createRecordWriter, type RecordWriter } from './record-writer';
+import { DamagedRows } from './storage/damaged-rows';
 import { createRowStorage } from './storage/row-storage';
 import { createSyncStateStore, type SyncStateStore } from './sync/sync-state';
 
@@ -22,8 +23,9 @@ export type CachedTables = { [C in CachedCollectionName]: CachedTable<RecordOf<C
 
 export interface Database extends CachedTables {
   photos: Table<RecordOf<'photos'>>;
-  /** How many stored records could not be read so far. They stay in storage untouched. */
+  /** How many stored records could not be read so far. They stay in storage until a good copy replaces them. */
   damagedRecordCount: BehaviorSubject<number>;
+  countDamagedRecords(collection: CollectionName): number;
   syncState: SyncStateStore;
   close(): Promise<void>;
 }
@@ -46,9 +48,7 @@ export async function openDatabase(
   persistence: Persistence,
   onForcedClose: () => void = () => {},
 ): Promise<Database> {
-  const damagedRecordCount = new BehaviorSubject(0);
-  const damagedRows = new Set<string>();
-  const onDamagedRow = (json: string): void => damagedRecordCount.next(damagedRows.add(json).size);
+  const damagedRows = new DamagedRows();
 
   function createTable<T extends BaseRecord>(collection: RecordCollection<T>, defaultRecord?: T): Table<T> {
     const writer = createRecordWriter(collection, persistence.createId, defaultRecord);
@@ -65,7 +65,7 @@ export async function openDatabase(
   const rowStore = await persistence.openRowStore(onForcedClose);
   const rxDatabase = await createRxDatabase<Collections>({
     name: persistence.databaseName,
-    storage: createRowStorage(rowStore, { isValidDocument, onDamagedRow }),
+    storage: createRowStorage(rowStore, { isValidDocument, damagedRows }),
     multiInstance: persistence.isMultiInstance,
     hashFunction: (input) => persistence.hashText(input as string),
     // An attempt that failed halfway, such as on a full disk, must not block the next one.
@@ -82,7 +82,8 @@ export async function openDatabase(
     cellarItems: addCache(createTable(rxDatabase.cellarItems)),
     pages: addCache(createTable(rxDatabase.pages), comparePages),
     photos: createTable(rxDatabase.photos),
-    damagedRecordCount,
+    damagedRecordCount: damagedRows.count,
+    countDamagedRecords: (collection) => damagedRows.countInCollection(collection),
     syncState: createSyncStateStore(rowStore, persistence.createId),
     async close() {
       await rxDatabase.close();

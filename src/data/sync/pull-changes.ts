@@ -73,3 +73,17 @@ export async function rewindToUnreadableRecords(run: SyncRun, collection: Collec
   if (unreadable)
     await run.saveProgress(collection, { pullCheckpoint: unreadable.since, pullMark: undefined });
 }
+
+/** Pulls the whole collection again after new damage is found, since a damaged record's id is unknown. */
+export async function repairDamagedRecords(run: SyncRun, collection: CollectionName): Promise<void> {
+  const damagedCount = run.database.countDamagedRecords(collection);
+  if (damagedCount <= (run.getProgress(collection).unrepairedCount ?? 0)) return;
+  // The count is stored first, so that an interrupted repair continues as an ordinary pull instead of restarting.
+  await run.saveProgress(collection, {
+    pullCheckpoint: 0,
+    pullMark: undefined,
+    unrepairedCount: damagedCount,
+  });
+  await pullChanges(run, collection);
+  await run.saveProgress(collection, { unrepairedCount: run.database.countDamagedRecords(collection) });
+}

@@ -27,7 +27,7 @@ export async function purgeReplacedPhotos(run: SyncRun): Promise<void> {
   if (state.replacedPhotoIds.length === 0) return;
   // Loading is what detects a damaged pipe.
   await database.pipes.load();
-  if (run.getProgress('pipes').unreadable || database.damagedRecordCount.getValue() > 0) return;
+  if (run.getProgress('pipes').unreadable || database.countDamagedRecords('pipes') > 0) return;
   await purgeUnusedPhotos(database, state.replacedPhotoIds);
   await run.saveState({ replacedPhotoIds: [] });
 }

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, findRecordError, type CollectionName } from '../../do
 import { isTombstone } from '../../domain/records/record';
 import { PROFILE_ID } from '../../domain/records/schemas';
 import { adoptProfile } from '../../domain/sync/adopt-profile';
-import { pullChanges, rewindToUnreadableRecords } from './pull-changes';
+import { pullChanges, repairDamagedRecords, rewindToUnreadableRecords } from './pull-changes';
 import { pushChanges, retryRefusedRecords } from './push-changes';
 import { purgeReplacedPhotos } from './replaced-photos';
 import type { SyncRun } from './sync-run';
@@ -25,6 +25,7 @@ async function adoptAccountProfile(run: SyncRun): Promise<void> {
 async function syncCollection(run: SyncRun, collection: CollectionName): Promise<void> {
   const hasPushed = await pushChanges(run, collection);
   if (!hasPushed && !run.isUpToDate(collection)) await pullChanges(run, collection);
+  await repairDamagedRecords(run, collection);
   if (collection === 'pipes') await purgeReplacedPhotos(run);
 }
 

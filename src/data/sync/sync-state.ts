@@ -18,6 +18,8 @@ const progressSchema = z.object({
   refusals: z.array(refusalSchema),
   /** The pulled records that this release cannot validate, and a pull checkpoint that precedes them all. */
   unreadable: z.object({ ids: z.array(z.string()), since: z.int() }).nullable(),
+  /** How many damaged local records the last repair left, because the server has no copy of them. */
+  unrepairedCount: z.int().optional(),
 });
 
 const syncStateSchema = z.object({

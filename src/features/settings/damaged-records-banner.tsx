@@ -7,11 +7,11 @@ import { Banner } from '../../widgets/navigation/banner';
 export function DamagedRecordsBanner(): ReactElement | null {
   const damagedCount = useSubject(useDatabase().damagedRecordCount);
   const [dismissedCount, setDismissedCount] = useState(0);
-  if (damagedCount === dismissedCount) return null;
+  if (damagedCount <= dismissedCount) return null;
   return (
     <Banner
       isError
-      message={`${formatCount(damagedCount, 'record')} on this device could not be read. Everything else is intact. Restoring a backup can repair it.`}
+      message={`${formatCount(damagedCount, 'record')} on this device could not be read. Everything else is intact. Syncing or restoring a backup can repair it.`}
       action={{ label: 'Dismiss', onPress: () => setDismissedCount(damagedCount) }}
     />
   );

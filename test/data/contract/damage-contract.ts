@@ -45,5 +45,12 @@ export function describeDamageContract(createPersistence: () => Persistence) {
       await pages.merge([DAMAGED_PAGE]);
       expect(await pages.readAll()).toEqual([INTACT_PAGE, DAMAGED_PAGE]);
     });
+
+    it('is no longer counted once it is repaired', async () => {
+      const { pages, damagedRecordCount } = await openDamagedDatabase();
+      await pages.load();
+      await pages.merge([DAMAGED_PAGE]);
+      expect(damagedRecordCount.getValue()).toBe(0);
+    });
   });
 }
