@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { SINGLE_RECORD_TIMEOUT_MS } from '../src/domain/sync/limits';
 import { registerAccountRoutes } from './account/routes';
 import { registerSessionRoutes } from './auth/session-routes';
 import { registerSignInRoutes } from './auth/sign-in-routes';
@@ -19,7 +20,6 @@ import { registerSyncRoutes } from './sync/routes';
 /** Most bytes of a pull are photos in base64, which a higher quality makes slower but no smaller. */
 const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } };
 
-const REQUEST_TIMEOUT_MS = 30_000;
 /** For every route but push. A wheel with every note scored fits. */
 const MAX_BODY_BYTES = 16_000;
 
@@ -37,7 +37,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Api> {
     // Fastify's and its plugins' logs hold IP addresses and error messages. See log.ts.
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: SINGLE_RECORD_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);

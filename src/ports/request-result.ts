@@ -1,7 +1,7 @@
 export type RequestFailure =
   /** No connection, or the connection broke. The server may still have handled the request. */
   | { kind: 'unreachable' }
-  /** No complete reply within 10 seconds. The server may still have handled the request. */
+  /** No complete reply within the timeout. The server may still have handled the request. */
   | { kind: 'timeout' }
   /** The server failed, could not send mail, or sent a reply that is not the API's. Worth retrying. */
   | { kind: 'serverError' }

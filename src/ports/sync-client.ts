@@ -9,6 +9,8 @@ interface SyncRequest<C extends CollectionName> {
   collection: C;
   /** The mark of the latest reply for this account, from any collection. Null at first and after `unknownMark`. */
   mark: string | null;
+  /** For each HTTP request. The default is `REQUEST_TIMEOUT_MS`. */
+  timeoutMs?: number;
 }
 
 export interface PullRequest<C extends CollectionName> extends SyncRequest<C> {

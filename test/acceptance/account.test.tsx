@@ -179,8 +179,21 @@ test('"Delete account and data" erases the device only once the server has confi
   app.server.setOnline(true);
   await pressControl('Delete account and data');
   await pressControl('Delete my account');
+  await screen.findByText('Your account is deleted');
+  await pressControl('Done');
   await screen.findByText('For adults only');
   expect([await app.getDatabase().pages.readAll(), listAccountPages(app)]).toEqual([[], []]);
+});
+
+test('deleting a different account is confirmed, and keeps the journal here', async () => {
+  const { app, page } = await launchSyncedApp();
+  await act(() => signInClients(app.server, app.server.server, OTHER_EMAIL));
+  await openSettings();
+  await pressControl('Delete account and data');
+  await pressControl('Delete account and data');
+  await pressControl('Delete my account');
+  await screen.findByText('Your account is deleted');
+  expect(await app.getDatabase().pages.readAll()).toEqual([page]);
 });
 
 test('a build without a server says that sync is not set up', async () => {

@@ -95,27 +95,25 @@ test("a second tab waits for the first tab's request", async ({ page, context, b
   await expect(secondTab.getByText(/^Last synced /)).toBeVisible();
 });
 
-test.describe('account deletion', () => {
-  // A background sync that is under way when the account goes is refused, and the browser logs that.
-  test.use({ allowedProblems: /status of 40[13]/ });
+test('/delete-account lets a visitor without the app delete an account', async ({ page, backend }) => {
+  const email = createEmail();
+  const listUsers = () => backend.database.query('SELECT id FROM users WHERE email = $1', [email]);
+  await page.goto('/delete-account');
+  await passAgeGate(page);
+  await drawSignature(page);
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Sign in to delete your account');
+  await completeSignIn(page, backend, email);
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
+  expect(await listUsers()).toHaveLength(1);
+  await expectAccessible(page);
 
-  test('/delete-account lets a visitor without the app delete an account', async ({ page, backend }) => {
-    const email = createEmail();
-    const listUsers = () => backend.database.query('SELECT id FROM users WHERE email = $1', [email]);
-    await page.goto('/delete-account');
-    await passAgeGate(page);
-    await drawSignature(page);
-    await pressControl(page, 'Save');
-    await pressControl(page, 'Sign in to delete your account');
-    await completeSignIn(page, backend, email);
-    await expect(page.getByText(email, { exact: true })).toBeVisible();
-    expect(await listUsers()).toHaveLength(1);
-    await expectAccessible(page);
+  await pressControl(page, 'Delete account and data');
+  await pressControl(page, 'Delete my account');
 
-    await pressControl(page, 'Delete account and data');
-    await pressControl(page, 'Delete my account');
-
-    await expect(page.getByText('For adults only')).toBeVisible();
-    expect(await listUsers()).toEqual([]);
-  });
+  await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
+  expect(await listUsers()).toEqual([]);
+  await expectAccessible(page);
+  await pressControl(page, 'Done');
+  await expect(page.getByText('For adults only')).toBeVisible();
 });

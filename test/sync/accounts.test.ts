@@ -109,6 +109,37 @@ describe('after signing out', () => {
   });
 });
 
+it('asks for a new sign-in when the session of a different account is refused', async () => {
+  const phone = await launchDevice(createClients(backend));
+  await phone.signIn(backend);
+  const { userId } = await phone.signIn(backend);
+  await backend.database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+  await phone.launchApp();
+  await phone.engine.requestSync();
+  expect(phone.getStatus().phase).toBe('signInRequired');
+});
+
+it('deletes the account only after the request in flight has been answered', async () => {
+  const phone = await launchDevice(createClients(backend));
+  await phone.signIn(backend);
+  const { syncClient } = phone.server;
+  const { pull } = syncClient;
+  const deleteSpy = vi.spyOn(syncClient, 'deleteAccount');
+  let deletion, deleteCountAtReply;
+  const pullSpy = vi.spyOn(syncClient, 'pull').mockImplementationOnce(async (request) => {
+    deletion = phone.engine.deleteAccount();
+    const reply = await pull(request);
+    deleteCountAtReply = deleteSpy.mock.calls.length;
+    return reply;
+  });
+
+  await phone.engine.requestSync();
+  await phone.engine.requestSync();
+
+  expect([deleteCountAtReply, await deletion]).toEqual([0, { kind: 'ok' }]);
+  expect(pullSpy).toHaveBeenCalledOnce();
+});
+
 describe('an account deleted elsewhere', () => {
   async function launchDeviceOfDeletedAccount() {
     const { tablet, account } = await launchSyncedDevices(backend);

@@ -3,6 +3,7 @@ import { purgeUnusedPhotos } from '../../src/data/purge-records';
 import { SyncEngine } from '../../src/data/sync/sync-engine';
 import { PROFILE_ID } from '../../src/domain/records/schemas';
 import { MAX_ROW_BYTES } from '../../src/domain/sync/limits';
+import { damageStoredPage } from '../data/support/damage-row';
 import { startBlockedPush, startChildServer } from '../server/child-server';
 import { buildList, buildPhoto, startSecondServer, startSharedBackend } from '../server/helpers';
 import { startProxy } from '../server/http-proxy';
@@ -61,6 +62,36 @@ describe('requests', () => {
     expect(push.mock.calls.map(([request]) => request.records.length)).toEqual([7, 3, 3, 1]);
   });
 
+  it('get more time once timeouts have reduced them to one photo', async () => {
+    const { phone } = await launchSignedInDevice();
+    await phone.database.photos.merge([buildPhoto()]);
+    const push = vi.spyOn(phone.server.syncClient, 'push');
+    push.mockResolvedValueOnce({ kind: 'timeout' }).mockResolvedValueOnce({ kind: 'timeout' });
+    await phone.runSync('unreachable');
+    await phone.runSync('unreachable');
+    await phone.runSync();
+    expect(push.mock.calls.map(([request]) => request.timeoutMs)).toEqual([10_000, 10_000, 60_000]);
+  });
+
+  it('carry a page that is saved during an upload before the remaining photos', async () => {
+    const { phone } = await launchSignedInDevice();
+    await phone.database.photos.merge(buildList(30, () => buildPhoto()));
+    const { push } = phone.server.syncClient;
+    const pushSpy = vi.spyOn(phone.server.syncClient, 'push').mockImplementationOnce(async (request) => {
+      await phone.createPage();
+      void phone.engine.requestSync();
+      return push(request);
+    });
+    await phone.engine.requestSync();
+    await phone.runSync();
+    expect(pushSpy.mock.calls.map(([request]) => request.collection)).toEqual([
+      'photos',
+      'pages',
+      'photos',
+      'photos',
+    ]);
+  });
+
   it('never overlap, even from two engines on one database', async () => {
     const proxy = await startProxy(backend);
     const { phone, account } = await launchSignedInDevice(proxy);
@@ -112,6 +143,33 @@ describe('requests', () => {
     const pull = vi.spyOn(phone.server.syncClient, 'pull');
     await phone.runSync();
     expect(pull).toHaveBeenCalledOnce();
+  });
+});
+
+describe('a page that is damaged on the device', () => {
+  async function relaunchWithDamage(phone, pageId: string) {
+    await phone.closeApp();
+    await damageStoredPage(phone.persistence, pageId, (json) => json.slice(0, -20));
+    await phone.launchApp();
+  }
+
+  it("is repaired from the account's copy", async () => {
+    const { phone } = await launchSignedInDevice();
+    const page = await phone.createPage();
+    await phone.runSync();
+    await relaunchWithDamage(phone, page.id);
+    await phone.runSync();
+    expect(await phone.readRecord('pages', page.id)).toEqual(page);
+    expect(phone.database.damagedRecordCount.getValue()).toBe(0);
+  });
+
+  it('causes one full pull, and no more, when the account has no copy', async () => {
+    const { phone } = await launchSignedInDevice();
+    await relaunchWithDamage(phone, (await phone.createPage()).id);
+    const pull = vi.spyOn(phone.server.syncClient, 'pull');
+    await phone.runSync();
+    await phone.runSync();
+    expect(pull.mock.calls.filter(([request]) => request.collection === 'pages')).toHaveLength(1);
   });
 });
 

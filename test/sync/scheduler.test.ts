@@ -63,6 +63,15 @@ it('syncs on reconnecting without waiting for the backoff', async () => {
   expect(listServerPages()).toEqual([page]);
 });
 
+it('syncs after a save without waiting for the backoff', async () => {
+  const { phone, pull, listServerPages } = await launchScheduledDevice();
+  pull.mockResolvedValueOnce({ kind: 'timeout' });
+  await phone.runSync('unreachable');
+  const page = await phone.createPage();
+  await vi.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+  expect(listServerPages()).toEqual([page]);
+});
+
 it('sends nothing during an import, and resumes when it ends', async () => {
   const { phone, listServerPages } = await launchScheduledDevice();
   phone.deviceStore.set(UNFINISHED_IMPORT_ID, 'import-1');

@@ -1,9 +1,14 @@
-import { credentialsSchema } from '../../domain/account/protocol';
+import { credentialsSchema, sessionSchema } from '../../domain/account/protocol';
 import type { AuthClient } from '../../ports/auth-client';
 import { toSession, type CredentialStore } from './credential-store';
+import type { SendAuthorized } from './send-authorized';
 import type { SendRequest } from './send-request';
 
-export function createAuthClient(sendRequest: SendRequest, store: CredentialStore): AuthClient {
+export function createAuthClient(
+  sendRequest: SendRequest,
+  sendAuthorized: SendAuthorized,
+  store: CredentialStore,
+): AuthClient {
   return {
     signInWithOtp: (email) =>
       sendRequest({ method: 'POST', path: '/auth/otp', body: JSON.stringify({ email }) }),
@@ -18,9 +23,16 @@ export function createAuthClient(sendRequest: SendRequest, store: CredentialStor
       return result.kind === 'ok' ? store.saveSignIn(result.value) : result;
     },
 
-    async getSession() {
+    async getSession(options) {
       const stored = await store.read();
-      return stored.kind === 'ok' ? toSession(stored.value) : null;
+      if (stored.kind !== 'ok') return null;
+      const session = toSession(stored.value);
+      if (!options?.shouldVerify) return session;
+      const { kind } = await sendAuthorized(
+        { method: 'GET', path: '/auth/session', replySchema: sessionSchema },
+        session.userId,
+      );
+      return kind === 'forbidden' ? null : session;
     },
 
     onAuthStateChange: (listener) => store.subscribe(listener),

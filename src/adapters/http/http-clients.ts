@@ -16,9 +16,10 @@ interface HttpClientOptions {
 export function createHttpClients({ baseUrl, tokenStore }: HttpClientOptions): ServerClients {
   const sendRequest = createRequestSender(baseUrl);
   const store = createCredentialStore(tokenStore);
+  const sendAuthorized = createAuthorizedSender(sendRequest, store);
   return {
-    authClient: createAuthClient(sendRequest, store),
-    syncClient: createSyncClient(createAuthorizedSender(sendRequest, store), store),
+    authClient: createAuthClient(sendRequest, sendAuthorized, store),
+    syncClient: createSyncClient(sendAuthorized, store),
     communityClient: createCommunityClient(sendRequest),
   };
 }

@@ -1,9 +1,9 @@
 import type * as z from 'zod';
 import { errorReplySchema, type ErrorCode } from '../../domain/sync/error-reply';
+import { REQUEST_TIMEOUT_MS } from '../../domain/sync/limits';
 import type { RequestFailure, RequestResult } from '../../ports/request-result';
 import { parseJson } from '../../domain/sync/parse-json';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const NO_CONTENT_STATUS = 204;
 
 export interface ApiRequest<T> {
@@ -14,6 +14,7 @@ export interface ApiRequest<T> {
   body?: string;
   /** Absent for a route that replies 204. */
   replySchema?: z.ZodType<T>;
+  timeoutMs?: number;
 }
 
 export type SendRequest = <T = void>(
@@ -47,10 +48,10 @@ function interpretReply<T>(response: Response, text: string, replySchema?: z.Zod
 
 export function createRequestSender(baseUrl: string): SendRequest {
   const urlPrefix = baseUrl.replace(/\/$/, '');
-  return async ({ method, path, body, replySchema }, accessToken) => {
+  return async ({ method, path, body, replySchema, timeoutMs = REQUEST_TIMEOUT_MS }, accessToken) => {
     // React Native has no AbortSignal.timeout.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetch(urlPrefix + path, {
         method,

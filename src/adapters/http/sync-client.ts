@@ -16,22 +16,25 @@ function formatScopeQuery(collection: CollectionName, mark: string | null, since
 
 export function createSyncClient(sendAuthorized: SendAuthorized, store: CredentialStore): SyncClient {
   return {
-    async pull({ userId, collection, mark, since, limit }) {
+    async pull({ userId, collection, mark, since, limit, timeoutMs }) {
       const path = `/sync/pull?${formatScopeQuery(collection, mark, since)}&limit=${limit}`;
-      const result = await sendAuthorized({ method: 'GET', path, replySchema: pullReplySchema }, userId);
+      const result = await sendAuthorized(
+        { method: 'GET', path, replySchema: pullReplySchema, timeoutMs },
+        userId,
+      );
       if (result.kind !== 'ok') return result;
       const { rows, ...position } = result.value;
       return { kind: 'ok', value: { ...position, records: rows.map((row) => fromWireRow(collection, row)) } };
     },
 
-    async push({ userId, collection, mark, since, records }) {
+    async push({ userId, collection, mark, since, records, timeoutMs }) {
       const refusals: Refusal[] = [];
       let latestMark = mark;
       let checkpoint = since;
       for (const body of generatePushBodies(collection, records, (refusal) => refusals.push(refusal))) {
         const path = `/sync/push?${formatScopeQuery(collection, latestMark, checkpoint)}`;
         const result = await sendAuthorized(
-          { method: 'POST', path, body, replySchema: pushReplySchema },
+          { method: 'POST', path, body, replySchema: pushReplySchema, timeoutMs },
           userId,
         );
         if (result.kind !== 'ok') return result;

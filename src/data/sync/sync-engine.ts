@@ -2,6 +2,7 @@ import { BehaviorSubject } from 'rxjs';
 import type { Session } from '../../domain/account/protocol';
 import { BatchSizer } from '../../domain/sync/retry-policy';
 import type { Persistence } from '../../ports/persistence';
+import type { RequestResult } from '../../ports/request-result';
 import type { ServerClients } from '../../ports/services';
 import type { Database } from '../database';
 import type { DeviceStore } from '../device-store';
@@ -26,6 +27,7 @@ const PHASE_BY_REASON: Partial<Record<InterruptionReason, SyncPhase>> = {
   forbidden: 'signInRequired',
   tokenStoreError: 'deviceError',
   heldByImport: 'heldByImport',
+  superseded: 'syncing',
 };
 
 /** Syncs when asked, and reports through `status`. `startSyncScheduler` decides when to ask. */
@@ -35,7 +37,7 @@ export class SyncEngine {
   private queuedRun: Promise<void> | null = null;
   private readonly batchSizer = new BatchSizer();
   /** True at launch, since the app or the server may have been updated. */
-  private shouldRetrySkipped = true;
+  private isFullSyncDue = true;
 
   constructor(readonly dependencies: SyncDependencies) {}
 
@@ -50,9 +52,9 @@ export class SyncEngine {
     return this.queuedRun;
   }
 
-  /** As `requestSync`, and also retries refused and unreadable records. */
+  /** As `requestSync`, and also verifies the session and retries refused and unreadable records. */
   requestFullSync(): Promise<void> {
-    this.shouldRetrySkipped = true;
+    this.isFullSyncDue = true;
     return this.requestSync();
   }
 
@@ -74,6 +76,15 @@ export class SyncEngine {
     await this.requestSync();
   }
 
+  /** Deletes the account between runs, so that no request of any tab is refused for its absence. */
+  async deleteAccount(): Promise<RequestResult> {
+    const { persistence, server } = this.dependencies;
+    this.cancelRuns();
+    const result = await runWithSyncLock(persistence.databaseName, () => server.syncClient.deleteAccount());
+    if (result.kind !== 'ok') void this.requestFullSync();
+    return result;
+  }
+
   /** The current run and any queued one send nothing more, and discard the reply that they are waiting for. */
   cancelRuns(): void {
     this.abortController.abort();
@@ -81,38 +92,51 @@ export class SyncEngine {
     this.queuedRun = null;
   }
 
-  /** Publishes the stored session and state. Resolves to null unless that session may sync this journal. */
-  private async readAccount(
-    signal: AbortSignal,
-  ): Promise<{ session: Session; state: SyncState | null } | null> {
+  /** Reads the stored session and state, and publishes them. */
+  private async readAccount(signal: AbortSignal): Promise<{ status: SyncStatus; state: SyncState | null }> {
     const { database, server } = this.dependencies;
     const session = await server.authClient.getSession();
     const state = session && (await database.syncState.read());
     const status = createStatus(session, state);
     this.updateStatus(status, signal);
-    return session && status.phase === 'syncing' ? { session, state } : null;
+    return { status, state };
+  }
+
+  /** Detects a revoked session even when nothing may sync, as during an import or in a different account. */
+  private async verifySession(): Promise<void> {
+    const session = await this.dependencies.server.authClient.getSession({ shouldVerify: true });
+    if (!session) throw new SyncInterruption('forbidden');
+  }
+
+  private async createRun(
+    session: Session,
+    storedState: SyncState | null,
+    signal: AbortSignal,
+  ): Promise<SyncRun> {
+    const { database, deviceStore, persistence, server } = this.dependencies;
+    const state = storedState ?? createSyncState(session, persistence.createId());
+    if (!storedState) await database.syncState.write(state);
+    return new SyncRun(database, state, {
+      deviceStore,
+      syncClient: server.syncClient,
+      userId: session.userId,
+      batchSizer: this.batchSizer,
+      signal,
+      hasQueuedRun: () => this.queuedRun !== null,
+    });
   }
 
   private async runSync(signal: AbortSignal): Promise<void> {
     if (this.status.getValue().phase === 'signInRequired') return;
-    const account = await this.readAccount(signal);
-    if (!account) return;
+    const { isFullSyncDue } = this;
+    const { status, state } = await this.readAccount(signal);
+    if (!status.session || signal.aborted) return;
+    if (isFullSyncDue) await this.verifySession();
+    if (status.phase === 'differentAccount') return;
 
-    const { database, deviceStore, persistence, server } = this.dependencies;
-    const state = account.state ?? createSyncState(account.session, persistence.createId());
-    if (!account.state) await database.syncState.write(state);
-    const { userId } = account.session;
-    const options = {
-      deviceStore,
-      syncClient: server.syncClient,
-      userId,
-      batchSizer: this.batchSizer,
-      signal,
-    };
-    const run = new SyncRun(database, state, options);
-    const { shouldRetrySkipped } = this;
-    await this.syncWithRestoreRecovery(run, shouldRetrySkipped);
-    if (shouldRetrySkipped) this.shouldRetrySkipped = false;
+    const run = await this.createRun(status.session, state, signal);
+    await this.syncWithRestoreRecovery(run, isFullSyncDue);
+    if (isFullSyncDue) this.isFullSyncDue = false;
     this.updateStatus({ ...summarizeState(run.state), phase: 'synced' }, signal);
   }
 

@@ -1,4 +1,4 @@
 /** Runs `operation` after every earlier one for `databaseName`, in any tab. Closing a tab releases its lock. */
-export async function runWithSyncLock(databaseName: string, operation: () => Promise<void>): Promise<void> {
-  await navigator.locks.request(`${databaseName}/sync`, operation);
+export async function runWithSyncLock<T>(databaseName: string, operation: () => Promise<T>): Promise<T> {
+  return await navigator.locks.request(`${databaseName}/sync`, operation);
 }

@@ -40,10 +40,14 @@ export function startSyncScheduler(engine: SyncEngine, triggers: SyncTrigger[]):
     }
   }
 
-  /** In any other phase, whatever ends that phase also sends the change. */
+  /**
+   * A save does not wait for the backoff, since only a photo may have failed. In any phase not named here, whatever
+   * ends that phase also sends the change.
+   */
   function handleLocalChange(): void {
-    if (getPhase() === 'synced') scheduleSync(SAVE_DELAY_MS);
-    else if (getPhase() === 'syncing') requestSync();
+    const phase = getPhase();
+    if (phase === 'synced' || isFailurePhase(phase)) scheduleSync(SAVE_DELAY_MS);
+    else if (phase === 'syncing') requestSync();
   }
 
   function resumeAfterImport(): void {

@@ -1,3 +1,8 @@
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** For a batch that timeouts have reduced to one record. Enough for a usual photo at 20 kbit/s. */
+export const SINGLE_RECORD_TIMEOUT_MS = 60_000;
+
 /** The most rows in one push request or one pull reply. */
 export const MAX_BATCH_ROWS = 5000;
 

@@ -21,7 +21,13 @@ it.each([
   [0, 80, 1000],
 ])('sizes a batch after %i timeouts and then %i replies at %i rows', (timeoutCount, replyCount, expected) => {
   const batchSizer = new BatchSizer();
-  for (let index = 0; index < timeoutCount; index++) batchSizer.recordTimeout();
-  for (let index = 0; index < replyCount; index++) batchSizer.recordReply();
+  for (let index = 0; index < timeoutCount; index++) batchSizer.recordTimeout('pages');
+  for (let index = 0; index < replyCount; index++) batchSizer.recordReply('pages');
   expect(batchSizer.getBatchSize('pages')).toBe(expected);
+});
+
+it('keeps the batches of pages full when photos time out', () => {
+  const batchSizer = new BatchSizer();
+  batchSizer.recordTimeout('photos');
+  expect(batchSizer.getBatchSize('pages')).toBe(1000);
 });

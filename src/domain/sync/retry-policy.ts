@@ -1,4 +1,5 @@
 import type { CollectionName } from '../records/collections';
+import { REQUEST_TIMEOUT_MS, SINGLE_RECORD_TIMEOUT_MS } from './limits';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -7,7 +8,6 @@ const MAX_RETRY_DELAY_MS = 300_000;
 const RECORDS_PER_BATCH = 1000;
 const PHOTOS_PER_BATCH = 12;
 const BATCH_SCALE_STEP = 4;
-const MAX_BATCH_DIVISOR = 1024;
 const REPLIES_BEFORE_GROWTH = 8;
 
 /** Exponential backoff. `jitter`, from 0 to 1, spreads out the devices that saw the same outage. */
@@ -20,23 +20,33 @@ export function getFullBatchSize(collection: CollectionName): number {
   return collection === 'photos' ? PHOTOS_PER_BATCH : RECORDS_PER_BATCH;
 }
 
-/** Shrinks batches with each timeout, and grows them again once replies keep arriving. */
+/** Shrinks a collection's batches with each timeout, and grows them again once replies keep arriving. */
 export class BatchSizer {
-  private divisor = 1;
-  private replyCount = 0;
+  private readonly reductions = new Map<CollectionName, { batchSize: number; replyCount: number }>();
 
   getBatchSize(collection: CollectionName): number {
-    return Math.ceil(getFullBatchSize(collection) / this.divisor);
+    return this.reductions.get(collection)?.batchSize ?? getFullBatchSize(collection);
   }
 
-  recordTimeout(): void {
-    this.divisor = Math.min(this.divisor * BATCH_SCALE_STEP, MAX_BATCH_DIVISOR);
-    this.replyCount = 0;
+  /** A batch of one record cannot shrink further, so it gets more time instead. */
+  getTimeout(collection: CollectionName): number {
+    return this.getBatchSize(collection) === 1 ? SINGLE_RECORD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   }
 
-  recordReply(): void {
-    this.replyCount += 1;
-    if (this.replyCount % REPLIES_BEFORE_GROWTH === 0)
-      this.divisor = Math.max(1, this.divisor / BATCH_SCALE_STEP);
+  recordTimeout(collection: CollectionName): void {
+    this.setBatchSize(collection, Math.ceil(this.getBatchSize(collection) / BATCH_SCALE_STEP));
+  }
+
+  recordReply(collection: CollectionName): void {
+    const reduction = this.reductions.get(collection);
+    if (!reduction) return;
+    reduction.replyCount += 1;
+    if (reduction.replyCount === REPLIES_BEFORE_GROWTH)
+      this.setBatchSize(collection, reduction.batchSize * BATCH_SCALE_STEP);
+  }
+
+  private setBatchSize(collection: CollectionName, batchSize: number): void {
+    if (batchSize >= getFullBatchSize(collection)) this.reductions.delete(collection);
+    else this.reductions.set(collection, { batchSize, replyCount: 0 });
   }
 }

@@ -11,6 +11,12 @@ import type { ServerScreenProps } from './require-server';
 import { StepHeading } from './step-heading';
 import { useRequest } from './use-request';
 
+const DELETED_TITLE = 'Your account is deleted';
+const ERASED_CONFIRMATION = {
+  title: DELETED_TITLE,
+  message:
+    'Your email address and journal are gone from the server, and this device is erased. If you have a subscription, cancel it with Apple or Google.',
+};
 const UNCONFIRMED_MESSAGE =
   'The server did not confirm the deletion, so nothing was erased here. Check your connection and try again.';
 const FAILURE_MESSAGES = {
@@ -19,11 +25,12 @@ const FAILURE_MESSAGES = {
   forbidden: 'Your sign-in has expired, or the account is already deleted. Sign in again to make sure.',
 };
 
-export function DeleteAccountScreen({ server, engine }: ServerScreenProps): ReactElement {
+export function DeleteAccountScreen({ engine }: ServerScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const eraseDevice = useEraseDevice();
   const { phase, session, owner } = useSubject(engine.status);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
   const isSignedIn = session !== null && phase !== 'signInRequired';
   // A journal that belongs to a different account is not part of the one being deleted.
   const isJournalKept = session !== null && owner?.userId !== session.userId;
@@ -32,20 +39,32 @@ export function DeleteAccountScreen({ server, engine }: ServerScreenProps): Reac
     'Delete account',
     async () => {
       setIsConfirming(false);
-      const result = await server.syncClient.deleteAccount();
-      // A sync updates the status, which reveals a refused session.
-      if (result.kind !== 'ok') void engine.requestSync();
-      else if (isJournalKept) navigation.goBack();
-      else await eraseDevice();
+      const result = await engine.deleteAccount();
+      if (result.kind !== 'ok') return result;
+      if (isJournalKept) setIsDeleted(true);
+      else await eraseDevice(ERASED_CONFIRMATION);
       return result;
     },
     FAILURE_MESSAGES,
   );
 
+  if (isDeleted) {
+    return (
+      <DetailScreen
+        title="Delete account"
+        footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+      >
+        <StepHeading title={DELETED_TITLE}>
+          Its email address and journal are gone from the server. The journal on this device belongs to a
+          different account, and is kept.
+        </StepHeading>
+      </DetailScreen>
+    );
+  }
   const footer = (
     <>
       <Notice isError message={deletion.error} />
-      {isSignedIn ? (
+      {isSignedIn || deletion.isRunning ? (
         <Button
           variant="danger"
           label={deletion.isRunning ? 'Deleting…' : 'Delete account and data'}

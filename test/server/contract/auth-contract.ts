@@ -55,6 +55,23 @@ export function describeAuthContract({ createClients, signIn, mailbox }) {
       expect(await authClient.getSession()).toEqual({ userId, email });
     });
 
+    it('verifies a session with the server', async () => {
+      const { authClient, userId, email } = await signIn();
+      expect(await authClient.getSession({ shouldVerify: true })).toEqual({ userId, email });
+    });
+
+    it('fails to verify the session of a deleted account', async () => {
+      const { authClient, email } = await signIn();
+      await (await signIn(email)).syncClient.deleteAccount();
+      expect(await authClient.getSession({ shouldVerify: true })).toBeNull();
+    });
+
+    it('keeps a session that it cannot verify while offline', async () => {
+      const { authClient, setOnline, userId, email } = await signIn();
+      setOnline(false);
+      expect(await authClient.getSession({ shouldVerify: true })).toEqual({ userId, email });
+    });
+
     it('signs out while offline', async () => {
       const { authClient, setOnline } = await signIn();
       setOnline(false);

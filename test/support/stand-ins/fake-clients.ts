@@ -43,7 +43,10 @@ export function createFakeClients(server = new FakeServer()) {
       if (result.kind === 'ok') setSession(result.value);
       return result;
     },
-    getSession: async () => session,
+    async getSession(options) {
+      const isRefused = options?.shouldVerify && isOnline && session && !server.findSessionAccount(session);
+      return isRefused ? null : session;
+    },
     onAuthStateChange(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
