@@ -4,7 +4,7 @@ import { createDateField } from './forms/typed-fields';
 
 const TODAY = '2025-06-01';
 const dateField = createDateField({ locale: 'en-US', weightSystem: 'imperial', currency: 'USD' }, TODAY);
-const schema = createDisposalFormSchema(dateField, '2020-05-10', TODAY);
+const schema = createDisposalFormSchema(dateField, '2020-05-10');
 
 test.each([
   ['June 2, 2025', 'That date is in the future'],

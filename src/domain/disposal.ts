@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isCertainlyBefore, type CalendarDate, type PartialDate } from './dates/calendar-date';
+import { isCertainlyBefore, type PartialDate } from './dates/calendar-date';
 import { formatDate } from './dates/format-date';
 import type { TypedField } from './forms/typed-fields';
 import { DISPOSAL_KINDS, type Disposal } from './records/schemas';
@@ -13,14 +13,11 @@ export const DISPOSAL_LABELS: Record<Disposal['kind'], string> = {
 export function createDisposalFormSchema(
   dateField: TypedField<PartialDate>,
   acquiredAt: PartialDate | null,
-  today: CalendarDate,
 ): z.ZodType<Disposal, { kind: Disposal['kind']; date: string }> {
-  const dateSchema = dateField.schema
-    .refine((date) => !date || !isCertainlyBefore(today, date), 'That date is in the future')
-    .refine(
-      (date) => !date || !acquiredAt || !isCertainlyBefore(date, acquiredAt),
-      'That is before you had it',
-    );
+  const dateSchema = dateField.schema.refine(
+    (date) => !date || !acquiredAt || !isCertainlyBefore(date, acquiredAt),
+    'That is before you had it',
+  );
   return z.object({ kind: z.enum(DISPOSAL_KINDS), date: dateSchema });
 }
 

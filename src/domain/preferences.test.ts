@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createDateField, createMoneyField } from './forms/typed-fields';
+import { createMoneySchema } from './forms/money-input';
+import { createDateField } from './forms/typed-fields';
 import { resolveLocale } from './preferences';
 
 function createPreferences(region, languageTag) {
@@ -27,7 +28,7 @@ test.each([
   ['GR', 'el-GR', 125_000],
   ['TR', 'tr-TR', 125_000],
 ])('in region %s with language %s, 1.250 is %d minor units', (region, languageTag, expected) => {
-  expect(createMoneyField(createPreferences(region, languageTag)).schema.parse('1.250').minorUnits).toBe(
-    expected,
-  );
+  const schema = createMoneySchema(createPreferences(region, languageTag));
+
+  expect(schema.parse({ amount: '1.250', currency: 'EUR' }).minorUnits).toBe(expected);
 });

@@ -6,7 +6,7 @@ import { usePreferences } from '../data/hooks/use-preferences';
 import { useToday } from '../data/hooks/use-today';
 import type { PartialDate } from '../domain/dates/calendar-date';
 import { createDisposalFormSchema, DISPOSAL_LABELS } from '../domain/disposal';
-import { createDateField } from '../domain/forms/typed-fields';
+import { createDateField, TODAY_TEXT } from '../domain/forms/typed-fields';
 import { DISPOSAL_KINDS, type Disposal } from '../domain/records/schemas';
 import { FormTextField } from '../ui/fields/form-text-field';
 import { SegmentedControl } from '../ui/fields/segmented-control';
@@ -25,11 +25,10 @@ interface DisposalSheetProps {
 
 /** Marks a tin or a pipe as sold, traded or given away. */
 export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProps): ReactElement {
-  const today = useToday();
-  const dateField = createDateField(usePreferences(), today);
+  const dateField = createDateField(usePreferences(), useToday());
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createDisposalFormSchema(dateField, acquiredAt, today)),
-    defaultValues: { kind: 'sold' as const, date: dateField.toText(today) },
+    resolver: zodResolver(createDisposalFormSchema(dateField, acquiredAt)),
+    defaultValues: { kind: 'sold' as const, date: TODAY_TEXT },
   });
   const save = useAction(
     'Save disposal',

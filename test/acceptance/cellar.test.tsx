@@ -106,7 +106,21 @@ test('a $20 tin is still $20 in Germany, and is not added to a €15 tin', async
   ).toBeOnTheScreen();
 });
 
+test('a cost is saved in the currency that is chosen for it', async () => {
+  const app = await launchCellar([{ cost: toDollars(15), value: toDollars(30) }]);
+  await pressControl(/^Nightcap/);
+  await pressControl('Edit');
+  await pressControl('Currency of the cost: USD');
+  await pressControl(/^EUR/, 'radio');
+  await pressControl('Save');
+  await screen.findByText('Its pages');
+  expect(app.listItems()).toMatchObject([
+    { cost: { minorUnits: 1500, currency: 'EUR' }, value: toDollars(30) },
+  ]);
+});
+
 test.each([
+  ['Current value', '-5', 'Enter an amount that is not negative'],
   ['Weight', '0', 'Enter a weight greater than 0'],
   ['Cellared date', '31 Feb 2020', 'That date does not exist'],
   ['Opened date', '2018', 'That is before the purchase date'],

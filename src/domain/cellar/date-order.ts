@@ -1,12 +1,11 @@
 import type * as z from 'zod';
-import { isCertainlyBefore, type CalendarDate } from '../dates/calendar-date';
+import { isCertainlyBefore } from '../dates/calendar-date';
 import type { CellarItem } from '../records/schemas';
 import { toKnownDate } from './cellar-state';
 
 const DATE_NAMES = {
   tinDate: 'tin date',
   purchasedAt: 'purchase date',
-  cellaredAt: 'cellared date',
   openedAt: 'opened date',
   finishedAt: 'finished date',
 };
@@ -23,12 +22,11 @@ const ORDERED_PAIRS: [earlier: DateField, later: DateField][] = [
 ];
 
 /**
- * Returns a refinement that rejects future dates and certainly impossible orders in a form. Only dates that differ
- * from `base` are checked, so that inconsistent imported dates never block an unrelated edit.
+ * Returns a refinement that rejects certainly impossible orders of dates in a form. Only dates that differ from
+ * `base` are checked, so that inconsistent imported dates never block an unrelated edit.
  */
 export function createDateRefinement(
   base: CellarItem | undefined,
-  today: CalendarDate,
 ): (formDates: ItemDates, context: z.RefinementCtx) => void {
   return (formDates, context) => {
     const dates: ItemDates = { ...base, ...formDates };
@@ -37,11 +35,6 @@ export function createDateRefinement(
     const addError = (field: DateField, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
 
-    for (const field of Object.keys(DATE_NAMES) as DateField[]) {
-      const date = getDate(field);
-      if (date && isChanged(field) && isCertainlyBefore(today, date))
-        addError(field, 'That date is in the future');
-    }
     for (const [earlier, later] of ORDERED_PAIRS.filter((pair) => pair.some(isChanged))) {
       const [earlierDate, laterDate] = [getDate(earlier), getDate(later)];
       if (!earlierDate || !laterDate || !isCertainlyBefore(laterDate, earlierDate)) continue;

@@ -18,9 +18,9 @@ function parseNewItem(overrides) {
 }
 
 test.each([
-  [{ cost: '12,50' }, { cost: { minorUnits: 1250, currency: 'USD' } }],
-  [{ cost: '12.50' }, { cost: { minorUnits: 1250, currency: 'USD' } }],
-  [{ cost: '' }, { cost: null }],
+  [{ cost: { amount: '12,50', currency: 'USD' } }, { cost: { minorUnits: 1250, currency: 'USD' } }],
+  [{ cost: { amount: '12.50', currency: 'USD' } }, { cost: { minorUnits: 1250, currency: 'USD' } }],
+  [{ cost: { amount: '', currency: 'USD' } }, { cost: null }],
   [{ weight: { amount: '2', unit: 'oz' } }, { grams: 2 * GRAMS_PER_UNIT.oz }],
   [{ weight: { amount: '0,5', unit: 'lb' } }, { grams: GRAMS_PER_UNIT.lb / 2 }],
   [{ weight: { amount: '100 g', unit: 'oz' } }, { grams: 100 }],

@@ -1,57 +1,40 @@
-import { dequal as isDeepEqual } from 'dequal/lite';
 import * as z from 'zod';
 import type { BlendReference } from '../catalog/blend-facts';
 import type { CalendarDate } from '../dates/calendar-date';
-import { createMoneyField, typedNameSchema } from '../forms/typed-fields';
+import { createMoneySchema, toMoneyInput, type MoneyInput } from '../forms/money-input';
+import { preserveUnedited } from '../forms/schema-transforms';
+import { createDateField, typedNameSchema } from '../forms/typed-fields';
 import type { Preferences } from '../preferences';
 import type { RecordInput } from '../records/edit';
 import { cellarItemSchema, MAX_NOTES_LENGTH, UNDATED, type CellarItem } from '../records/schemas';
 import { getText } from '../records/versioned-text';
 import { createDateRefinement } from './date-order';
-import {
-  containerCountSchema,
-  createEventDateField,
-  createItemDateField,
-  parseWithinTransform,
-} from './item-fields';
+import { containerCountSchema, createEventDateField } from './item-fields';
 import { createWeightSchema, toWeightInput, type WeightInput } from './weight-input';
 
-type TextFieldName =
-  'cost' | 'value' | 'location' | 'tinDate' | 'purchasedAt' | 'cellaredAt' | 'openedAt' | 'notes';
+type TextFieldName = 'location' | 'tinDate' | 'purchasedAt' | 'cellaredAt' | 'openedAt' | 'notes';
 
 export interface ItemFormValues extends Record<TextFieldName, string> {
   blend: BlendReference | null;
   count: string;
   weight: WeightInput;
+  cost: MoneyInput;
+  value: MoneyInput;
   container: CellarItem['container'];
 }
 
 export interface ValidItemForm {
   count: number;
-  fields: Pick<RecordInput<CellarItem>, TextFieldName | keyof BlendReference | 'grams' | 'container'>;
+  fields: Pick<
+    RecordInput<CellarItem>,
+    TextFieldName | keyof BlendReference | 'grams' | 'cost' | 'value' | 'container'
+  >;
 }
 
 const blendSchema = cellarItemSchema
   .pick({ blendId: true, formerName: true })
   .nullable()
   .refine((blend) => blend !== null, 'Choose a blend.');
-
-/**
- * Yields `storedValue` unparsed while the input equals `initialInput`. The input may show that value rounded, and an
- * imported value may break the rules of `schema`.
- */
-function preserveUnedited<Value, Input>(
-  schema: z.ZodType<Value, Input>,
-  initialInput: Input | undefined,
-  storedValue: Value | undefined,
-): z.ZodType<Value, Input> {
-  if (storedValue === undefined) return schema;
-  return z
-    .custom<Input>()
-    .transform((input, context) =>
-      isDeepEqual(input, initialInput) ? storedValue : parseWithinTransform(schema, input, context),
-    );
-}
 
 /** `base` is the item being edited, if any. */
 export function createItemFormSchema(
@@ -61,8 +44,8 @@ export function createItemFormSchema(
 ): z.ZodType<ValidItemForm, ItemFormValues> {
   const initialValues = base && toItemForm(base, preferences, today);
   const weightSchema = createWeightSchema(preferences).refine((grams) => grams !== null, 'Enter the weight');
-  const moneySchema = createMoneyField(preferences).schema;
-  const dateSchema = createItemDateField(preferences, today).schema;
+  const moneySchema = createMoneySchema(preferences);
+  const dateSchema = createDateField(preferences, today).schema;
   const eventDateSchema = createEventDateField(preferences, today).schema;
   return z
     .object({
@@ -79,7 +62,7 @@ export function createItemFormSchema(
       tinDate: preserveUnedited(dateSchema, initialValues?.tinDate, base?.tinDate),
       location: preserveUnedited(typedNameSchema, initialValues?.location, base?.location),
     })
-    .superRefine(createDateRefinement(base, today))
+    .superRefine(createDateRefinement(base))
     .transform(({ blend, count, weight, ...fields }) => ({
       count,
       fields: { ...blend, grams: weight, ...fields },
@@ -92,8 +75,8 @@ export function createEmptyItemForm(blend: BlendReference | null, preferences: P
     count: '1',
     weight: toWeightInput(null, preferences),
     container: 'tin',
-    cost: '',
-    value: '',
+    cost: toMoneyInput(null, preferences),
+    value: toMoneyInput(null, preferences),
     purchasedAt: '',
     cellaredAt: '',
     openedAt: '',
@@ -104,15 +87,14 @@ export function createEmptyItemForm(blend: BlendReference | null, preferences: P
 }
 
 export function toItemForm(item: CellarItem, preferences: Preferences, today: CalendarDate): ItemFormValues {
-  const moneyField = createMoneyField(preferences);
   const dateField = createEventDateField(preferences, today);
   return {
     blend: { blendId: item.blendId, formerName: item.formerName },
     count: '1',
     weight: toWeightInput(item.grams, preferences),
     container: item.container,
-    cost: moneyField.toText(item.cost),
-    value: moneyField.toText(item.value),
+    cost: toMoneyInput(item.cost, preferences),
+    value: toMoneyInput(item.value, preferences),
     purchasedAt: dateField.toText(item.purchasedAt),
     cellaredAt: dateField.toText(item.cellaredAt),
     openedAt: dateField.toText(item.openedAt),
@@ -132,5 +114,5 @@ export function createFinishFormSchema(
     .object({
       finishedAt: createEventDateField(preferences, today).schema.transform((date) => date ?? UNDATED),
     })
-    .superRefine(createDateRefinement(item, today));
+    .superRefine(createDateRefinement(item));
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { unwrapParseResult } from '../forms/schema-transforms';
 import type { Preferences } from '../preferences';
 import { getDecimalSeparator } from '../quantities/format-number';
 import { GRAMS_PER_UNIT, parseWeight } from '../quantities/weight';
@@ -46,9 +47,7 @@ export function createWeightSchema({ locale }: Preferences): z.ZodType<number | 
     .object({ amount: z.string(), unit: z.enum(INPUT_UNITS) })
     .transform(({ amount, unit }, context) => {
       if (amount.trim() === '') return null;
-      const grams = parseWeight(amount, { defaultUnit: unit, decimalSeparator: getDecimalSeparator(locale) });
-      if (grams.isValid) return grams.value;
-      context.addIssue(grams.message);
-      return z.NEVER;
+      const options = { defaultUnit: unit, decimalSeparator: getDecimalSeparator(locale) };
+      return unwrapParseResult(parseWeight(amount, options), context);
     });
 }

@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { MAX_NAME_LENGTH } from '../catalog/blend-facts';
-import type { CalendarDate, PartialDate } from '../dates/calendar-date';
+import { isCertainlyBefore, type CalendarDate, type PartialDate } from '../dates/calendar-date';
 import { formatDate } from '../dates/format-date';
 import { getDateOrder, parseDate } from '../dates/parse-date';
 import type { Preferences } from '../preferences';
-import { getDecimalSeparator } from '../quantities/format-number';
-import { formatMoneyInput, parseMoney } from '../quantities/money';
-import type { ParseResult } from '../quantities/parse-result';
-import type { Money } from '../records/schemas';
+import { rejectInput, type ParseResult } from '../quantities/parse-result';
+import { foldText } from '../text/fold-text';
+import { unwrapParseResult } from './schema-transforms';
+
+export const TODAY_TEXT = 'Today';
 
 /** Converts between the text of an optional form field and its value. Blank text is null: unknown, not zero. */
 export interface TypedField<T> {
@@ -20,32 +21,19 @@ export const typedNameSchema = z
   .trim()
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 
-function createTypedField<T>(
-  parse: (text: string) => ParseResult<T>,
-  format: (value: T) => string,
-): TypedField<T> {
-  const schema = z.string().transform((text, context) => {
-    if (text.trim() === '') return null;
-    const result = parse(text);
-    if (result.isValid) return result.value;
-    context.addIssue(result.message);
-    return z.NEVER;
-  });
-  return { schema, toText: (value) => (value === null ? '' : format(value)) };
+function parsePastDate(text: string, locale: string, today: CalendarDate): ParseResult<PartialDate> {
+  const dateText = foldText(text) === foldText(TODAY_TEXT) ? today : text;
+  const result = parseDate(dateText, { dateOrder: getDateOrder(locale), today, locale });
+  const isInFuture = result.isValid && isCertainlyBefore(today, result.value);
+  return isInFuture ? rejectInput('That date is in the future') : result;
 }
 
-export function createMoneyField({ currency, locale }: Preferences): TypedField<Money> {
-  const options = { defaultCurrency: currency, decimalSeparator: getDecimalSeparator(locale) };
-  return createTypedField(
-    (text) => parseMoney(text, options),
-    (money) => formatMoneyInput(money, options),
-  );
-}
-
+/** Accepts TODAY_TEXT, or a day, month or year that is not certainly after `today`. */
 export function createDateField({ locale }: Preferences, today: CalendarDate): TypedField<PartialDate> {
-  const options = { dateOrder: getDateOrder(locale), today, locale };
-  return createTypedField(
-    (text) => parseDate(text, options),
-    (date) => formatDate(date, locale),
-  );
+  const schema = z
+    .string()
+    .transform((text, context) =>
+      text.trim() === '' ? null : unwrapParseResult(parsePastDate(text, locale, today), context),
+    );
+  return { schema, toText: (date) => (date === null ? '' : formatDate(date, locale)) };
 }

@@ -61,12 +61,9 @@ export function formatCompactMoney(money: Money, locale: string): string {
     : formatMoney(money, locale);
 }
 
-/** Text that `parseMoney` reads back exactly under the same options: "12.50", or "12.50 EUR". */
-export function formatMoneyInput(money: Money, { defaultCurrency, decimalSeparator }: MoneyOptions): string {
-  const amount = toMajorUnits(money)
-    .toFixed(getMinorUnitDigits(money.currency))
-    .replace('.', decimalSeparator);
-  return money.currency === defaultCurrency ? amount : `${amount} ${money.currency}`;
+/** The amount without its currency, as text that `parseMoney` reads back exactly: "12.50". */
+export function formatMoneyInput(money: Money, decimalSeparator: DecimalSeparator): string {
+  return toMajorUnits(money).toFixed(getMinorUnitDigits(money.currency)).replace('.', decimalSeparator);
 }
 
 /** One total per currency, the largest first. Unknown amounts are left out. */

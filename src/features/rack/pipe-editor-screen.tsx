@@ -7,9 +7,11 @@ import { useRecord } from '../../data/hooks/use-records';
 import { useToday } from '../../data/hooks/use-today';
 import { savePipe } from '../../data/save-pipe';
 import { MAX_NAME_LENGTH } from '../../domain/catalog/blend-facts';
-import { createPipeFormSchema, EMPTY_PIPE_FORM, toPipeForm } from '../../domain/rack/pipe-form';
+import { TODAY_TEXT } from '../../domain/forms/typed-fields';
+import { createEmptyPipeForm, createPipeFormSchema, toPipeForm } from '../../domain/rack/pipe-form';
 import { MATERIALS, MAX_STORY_LENGTH, PROVENANCES, type Pipe } from '../../domain/records/schemas';
 import { FormChipField } from '../../ui/fields/form-chip-field';
+import { FormMoneyField } from '../../ui/fields/form-money-field';
 import { FormTextField } from '../../ui/fields/form-text-field';
 import { createOptions } from '../../ui/fields/option';
 import { FieldPair } from '../../ui/fields/field-pair';
@@ -27,8 +29,8 @@ function PipeForm({ base }: { base: Pipe | undefined }): ReactElement {
   const [preferences] = useState(usePreferences());
   const today = useToday();
   const form = useForm({
-    resolver: zodResolver(createPipeFormSchema(preferences, today)),
-    defaultValues: base ? toPipeForm(base, preferences, today) : EMPTY_PIPE_FORM,
+    resolver: zodResolver(createPipeFormSchema(preferences, today, base)),
+    defaultValues: base ? toPipeForm(base, preferences, today) : createEmptyPipeForm(preferences),
   });
   const { control } = form;
   return (
@@ -57,14 +59,15 @@ function PipeForm({ base }: { base: Pipe | undefined }): ReactElement {
         options={createOptions(PROVENANCES)}
       />
       <FieldPair>
-        <FormTextField control={control} name="acquiredAt" label="Acquired" hint="A day, month or year" />
         <FormTextField
           control={control}
-          name="price"
-          label="Price"
-          inputMode="decimal"
-          hint={`In ${preferences.currency}`}
+          name="acquiredAt"
+          label="Acquired"
+          placeholder="Date or year"
+          autoCorrect={false}
+          suggestions={[TODAY_TEXT]}
         />
+        <FormMoneyField control={control} name="price" label="Price" preferences={preferences} />
       </FieldPair>
       <FormTextField
         multiline

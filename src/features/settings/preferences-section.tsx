@@ -1,4 +1,3 @@
-import currencyByCountry from 'country-to-currency';
 import type { ReactElement } from 'react';
 import { APPEARANCE } from '../../data/appearance';
 import { useDatabase, useDeviceStore, useServices } from '../../data/hooks/app-context';
@@ -7,6 +6,7 @@ import { useDeviceValue } from '../../data/hooks/use-device-value';
 import { usePreferences } from '../../data/hooks/use-preferences';
 import { useProfile } from '../../data/hooks/use-profile';
 import type { Profile, WeightSystem } from '../../domain/records/schemas';
+import { CURRENCY_OPTIONS } from '../../ui/fields/currency-options';
 import { MenuRow } from '../../ui/fields/menu-row';
 import type { Option } from '../../ui/fields/option';
 import { ListRow } from '../../ui/primitives/list-row';
@@ -25,10 +25,6 @@ const WEIGHT_OPTIONS: Option<WeightSystem>[] = [
   { value: 'metric', label: 'Grams and kilograms' },
   { value: 'imperial', label: 'Ounces and pounds' },
 ];
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'DKK', 'JPY'];
-const CURRENCY_OPTIONS = [...new Set([...COMMON_CURRENCIES, ...Object.values(currencyByCountry).sort()])].map(
-  (currency) => ({ value: currency, label: currency }),
-);
 
 export function PreferencesSection(): ReactElement {
   const navigation = useAppNavigation();

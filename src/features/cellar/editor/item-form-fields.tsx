@@ -1,21 +1,23 @@
 import { useMemo, type ReactElement } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useRecords } from '../../../data/hooks/use-records';
 import { MAX_NAME_LENGTH } from '../../../domain/catalog/blend-facts';
-import { TODAY_TEXT, UNDATED_TEXT } from '../../../domain/cellar/item-fields';
+import { UNDATED_TEXT } from '../../../domain/cellar/item-fields';
 import { listLocations } from '../../../domain/cellar/item-filter';
 import type { ItemFormValues, ValidItemForm } from '../../../domain/cellar/item-form';
 import { listUsualSizes } from '../../../domain/cellar/weight-input';
+import { TODAY_TEXT } from '../../../domain/forms/typed-fields';
 import type { Preferences } from '../../../domain/preferences';
 import { CONTAINERS, MAX_NOTES_LENGTH } from '../../../domain/records/schemas';
 import { FieldPair } from '../../../ui/fields/field-pair';
 import { FormChipField } from '../../../ui/fields/form-chip-field';
+import { FormMoneyField } from '../../../ui/fields/form-money-field';
 import { FormTextField } from '../../../ui/fields/form-text-field';
 import { createOptions } from '../../../ui/fields/option';
 import { Stack } from '../../../ui/layout/stack';
 import { Rule } from '../../../ui/primitives/rule';
 import { Text } from '../../../ui/primitives/text';
-import { WeightField } from '../weight-field';
+import { FormWeightField } from '../form-weight-field';
 
 const CONTAINER_OPTIONS = createOptions(CONTAINERS);
 
@@ -52,23 +54,10 @@ function DateFields({ control }: Pick<ItemFormFieldsProps, 'control'>): ReactEle
 export function ItemFormFields({ control, preferences, isNew }: ItemFormFieldsProps): ReactElement {
   const { active } = useRecords('cellarItems');
   const locations = useMemo(() => listLocations(active), [active]);
-  const moneyProps = { control, inputMode: 'decimal', hint: `Each, in ${preferences.currency}` } as const;
+  const moneyProps = { control, preferences, suffix: 'each' };
   return (
     <>
-      <Controller
-        control={control}
-        name="weight"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <WeightField
-            ref={ref}
-            label="Weight"
-            sizes={listUsualSizes(preferences)}
-            value={value}
-            error={fieldState.error?.message}
-            onChange={onChange}
-          />
-        )}
-      />
+      <FormWeightField control={control} name="weight" label="Weight" sizes={listUsualSizes(preferences)} />
       <FormChipField control={control} name="container" label="Container" options={CONTAINER_OPTIONS} />
       {isNew && (
         <FormTextField
@@ -80,8 +69,8 @@ export function ItemFormFields({ control, preferences, isNew }: ItemFormFieldsPr
         />
       )}
       <FieldPair>
-        <FormTextField {...moneyProps} name="cost" label="Cost" />
-        <FormTextField {...moneyProps} name="value" label="Current value" placeholder="Same as cost" />
+        <FormMoneyField {...moneyProps} name="cost" label="Cost" />
+        <FormMoneyField {...moneyProps} name="value" label="Current value" placeholder="Same as cost" />
       </FieldPair>
       <Rule />
       <DateFields control={control} />

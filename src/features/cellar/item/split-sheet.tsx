@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useDatabase } from '../../../data/hooks/app-context';
 import { useAction } from '../../../data/hooks/use-action';
 import { usePreferences } from '../../../data/hooks/use-preferences';
@@ -20,7 +20,7 @@ import { Sheet } from '../../../ui/overlays/sheet';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
 import { Text } from '../../../ui/primitives/text';
-import { WeightField } from '../weight-field';
+import { FormWeightField } from '../form-weight-field';
 
 /** "4 jars of 100 g, with 100 g left over". */
 function describeSplit(
@@ -64,20 +64,7 @@ export function SplitSheet({ item, onClose }: { item: CellarItem; onClose: () =>
         inputMode="numeric"
       />
       {item.grams !== null && (
-        <Controller
-          control={control}
-          name="jarWeight"
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <WeightField
-              ref={ref}
-              label="In each jar"
-              placeholder="Equal shares"
-              value={value}
-              error={fieldState.error?.message}
-              onChange={onChange}
-            />
-          )}
-        />
+        <FormWeightField control={control} name="jarWeight" label="In each jar" placeholder="Equal shares" />
       )}
       <Notice message={preview && describeSplit(item, preview, preferences)} />
       <Notice isError message={split.error} />

@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, type FieldValues, type UseFormHandleSubmit } from 'react-hook-form';
 import * as z from 'zod';
 import { useDatabase } from '../../../data/hooks/app-context';
 import { useAction } from '../../../data/hooks/use-action';
 import { usePreferences } from '../../../data/hooks/use-preferences';
 import { useRecords } from '../../../data/hooks/use-records';
 import { listLocations } from '../../../domain/cellar/item-filter';
-import { createMoneyField, typedNameSchema } from '../../../domain/forms/typed-fields';
-import type { Money } from '../../../domain/records/schemas';
+import { createMoneySchema, toMoneyInput } from '../../../domain/forms/money-input';
+import { typedNameSchema } from '../../../domain/forms/typed-fields';
+import type { Fields } from '../../../domain/records/edit';
 import { formatCount } from '../../../domain/text/format-text';
+import { FormMoneyField } from '../../../ui/fields/form-money-field';
 import { FormTextField } from '../../../ui/fields/form-text-field';
-import type { TextFieldProps } from '../../../ui/fields/text-field';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
@@ -24,36 +25,30 @@ interface SelectionSheetProps {
 
 interface BulkEditSheetProps extends SelectionSheetProps {
   verb: string;
-  field: 'location' | 'value';
-  schema: z.ZodType<string | Money | null, string>;
-  inputProps: Pick<TextFieldProps, 'label' | 'hint' | 'inputMode' | 'suggestions'>;
+  handleSubmit: UseFormHandleSubmit<FieldValues, Fields>;
+  renderField: (submitForm: () => void) => ReactNode;
 }
 
-/** Sets `field` to one value on all of `itemIds`. */
+/** Writes the output of a form to all of `itemIds`. */
 function BulkEditSheet({
   itemIds,
   verb,
-  field,
-  schema,
-  inputProps,
+  handleSubmit,
+  renderField,
   onSaved,
   onCancel,
 }: BulkEditSheetProps): ReactElement {
   const { cellarItems } = useDatabase();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ input: schema })),
-    defaultValues: { input: '' },
-  });
   const save = useAction(
     `${verb} cellar items`,
-    handleSubmit(async ({ input }) => {
-      await cellarItems.setFields(itemIds, { [field]: input });
+    handleSubmit(async (changes) => {
+      await cellarItems.setFields(itemIds, changes);
       onSaved();
     }),
   );
   return (
     <Sheet title={`${verb} ${formatCount(itemIds.length, 'item')}`} closeLabel="Cancel" onClose={onCancel}>
-      <FormTextField control={control} name="input" {...inputProps} onSubmitEditing={() => save.run()} />
+      {renderField(() => save.run())}
       <Notice isError message={save.error} />
       <Button label={verb} onPress={save.run} />
     </Sheet>
@@ -62,26 +57,50 @@ function BulkEditSheet({
 
 export function MoveSheet(props: SelectionSheetProps): ReactElement {
   const locations = listLocations(useRecords('cellarItems').active);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ location: typedNameSchema.min(1, 'Enter a location') })),
+    defaultValues: { location: '' },
+  });
   return (
     <BulkEditSheet
       {...props}
       verb="Move"
-      field="location"
-      schema={typedNameSchema.min(1, 'Enter a location')}
-      inputProps={{ label: 'New location', suggestions: locations }}
+      handleSubmit={handleSubmit}
+      renderField={(submitForm) => (
+        <FormTextField
+          control={control}
+          name="location"
+          label="New location"
+          suggestions={locations}
+          onSubmitEditing={submitForm}
+        />
+      )}
     />
   );
 }
 
 export function RevalueSheet(props: SelectionSheetProps): ReactElement {
   const preferences = usePreferences();
+  const valueSchema = createMoneySchema(preferences).refine((value) => value !== null, 'Enter a value');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ value: valueSchema })),
+    defaultValues: { value: toMoneyInput(null, preferences) },
+  });
   return (
     <BulkEditSheet
       {...props}
       verb="Revalue"
-      field="value"
-      schema={createMoneyField(preferences).schema.refine((value) => value !== null, 'Enter a value')}
-      inputProps={{ label: 'Current value', hint: `Each, in ${preferences.currency}`, inputMode: 'decimal' }}
+      handleSubmit={handleSubmit}
+      renderField={(submitForm) => (
+        <FormMoneyField
+          control={control}
+          name="value"
+          label="Current value"
+          preferences={preferences}
+          suffix="each"
+          onSubmitEditing={submitForm}
+        />
+      )}
     />
   );
 }

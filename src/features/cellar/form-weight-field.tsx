@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, type TextInput } from 'react-native';
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
 import { INPUT_UNITS, type WeightInput } from '../../domain/cellar/weight-input';
-import { Field, type FieldProps } from '../../ui/fields/field';
+import { Field } from '../../ui/fields/field';
 import { FieldPair } from '../../ui/fields/field-pair';
 import { SegmentedControl } from '../../ui/fields/segmented-control';
 import { TextField } from '../../ui/fields/text-field';
@@ -11,31 +12,44 @@ import { SPACING } from '../../ui/theme/tokens';
 
 const UNIT_OPTIONS = INPUT_UNITS.map((unit) => ({ value: unit, label: unit }));
 
-interface WeightFieldProps extends FieldProps {
-  value: WeightInput;
-  onChange: (weight: WeightInput) => void;
+interface FormWeightFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, WeightInput>;
+  label: string;
   /** Weights that one tap fills in. */
   sizes?: WeightInput[];
   placeholder?: string;
-  ref?: Ref<TextInput>;
 }
 
-export function WeightField({ value, onChange, sizes, ...textFieldProps }: WeightFieldProps): ReactElement {
+/** An amount and its unit, bound to react-hook-form. */
+export function FormWeightField<Values extends FieldValues, Output>({
+  control,
+  name,
+  sizes,
+  ...textFieldProps
+}: FormWeightFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const input: WeightInput = value;
   return (
     <Stack gap="xs">
       <FieldPair>
         <TextField
           {...textFieldProps}
+          ref={ref}
           inputMode="decimal"
-          value={value.amount}
-          onChange={(amount) => onChange({ ...value, amount })}
+          value={input.amount}
+          error={fieldState.error?.message}
+          onChange={(amount) => onChange({ ...input, amount })}
         />
         <Field label="Unit">
           <SegmentedControl
             label="Unit"
             options={UNIT_OPTIONS}
-            value={value.unit}
-            onChange={(unit) => onChange({ ...value, unit })}
+            value={input.unit}
+            onChange={(unit) => onChange({ ...input, unit })}
           />
         </Field>
       </FieldPair>
@@ -50,7 +64,7 @@ export function WeightField({ value, onChange, sizes, ...textFieldProps }: Weigh
             <Chip
               key={size.amount + size.unit}
               label={`${size.amount} ${size.unit}`}
-              isSelected={size.amount === value.amount && size.unit === value.unit}
+              isSelected={size.amount === input.amount && size.unit === input.unit}
               onPress={() => onChange(size)}
             />
           ))}
