@@ -1,6 +1,6 @@
 import { appendFileSync, cpSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Worker } from '@playwright/test';
 import { createSampleJournal } from '../../dev/demo/sample-journal';
 import { startProductionBackend } from '../support/server/production-backend';
 import { test } from './support/fixtures';
@@ -11,6 +11,10 @@ test.use({ serviceWorkers: 'allow' });
 
 function waitUntilCached(page: Page) {
   return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
+function waitForState(worker: Worker, state: ServiceWorkerState) {
+  return expect.poll(() => worker.evaluate('serviceWorker.state')).toBe(state);
 }
 
 test('after one visit, the app starts offline on a tab, a nested URL and the URL of a record', async ({
@@ -63,8 +67,6 @@ test('an update neither interrupts a draft nor loses it', async ({ browser }, te
   const backend = await startProductionBackend({ WEB_DIRECTORY: webDirectory });
   const page = await browser.newPage({ baseURL: backend.url });
   const notes = page.getByRole('textbox', { name: 'Notes' });
-  const hasWaitingUpdate = () =>
-    page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
   try {
     await completeOnboarding(page);
     await waitUntilCached(page);
@@ -72,13 +74,17 @@ test('an update neither interrupts a draft nor loses it', async ({ browser }, te
     await enterText(page, 'Notes', 'Half a thou');
 
     appendFileSync(join(webDirectory, 'service-worker.js'), '// A new release.');
-    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
-    await expect.poll(hasWaitingUpdate).toBe(true);
+    const [newWorker] = await Promise.all([
+      page.context().waitForEvent('serviceworker'),
+      page.evaluate(async () => void (await navigator.serviceWorker.ready).update()),
+    ]);
+    await waitForState(newWorker, 'installed');
     await expect(notes).toBeFocused();
+    // The new worker activates only while no document of the app is open.
     await page.goto('about:blank');
+    await waitForState(newWorker, 'activated');
     await page.goto('/editor');
 
-    await expect.poll(hasWaitingUpdate).toBe(false);
     await expect(notes).toHaveValue('Half a thou');
   } finally {
     await page.close();
