@@ -169,6 +169,19 @@ describe('the page editor', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
   });
 
+  test('asks before discarding a half-typed custom blend', async () => {
+    await launchApp();
+    await pressControl('New Page');
+    await enterText('Search for a blend', 'Jar Ends');
+    await pressControl('Add as a custom blend');
+    await enterText('House', 'Home mix');
+
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('House')).toHaveDisplayValue('Home mix');
+  });
+
   test("finds a custom Mélange d’Été by melange d'ete", async () => {
     await launchApp();
     await pressControl('New Page');

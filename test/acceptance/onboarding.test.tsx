@@ -128,3 +128,31 @@ describe('Signature', () => {
     expect(await app.getDatabase().profile.readAll()).toMatchObject([{ signature: { name: 'A Collector' } }]);
   });
 });
+
+describe('re-drawing the signature', () => {
+  async function redrawSignature() {
+    const app = await launchApp();
+    await pressControl('Passport', 'tab');
+    await pressControl('Settings');
+    await pressControl('Re-draw signature');
+    await drawStroke([20, 30], [120, 90]);
+    return app;
+  }
+
+  test('Back asks before discarding the drawing', async () => {
+    await redrawSignature();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('Save stores the drawing and returns to Settings', async () => {
+    const app = await redrawSignature();
+
+    await pressControl('Save');
+
+    await screen.findByRole('heading', { name: 'Settings' });
+    expect(await app.getDatabase().profile.readAll()).toMatchObject([{ signature: { path: 'M0 0L100 60' } }]);
+  });
+});

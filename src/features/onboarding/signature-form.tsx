@@ -17,7 +17,14 @@ function createTypedSignature(text: string): Signature | null {
   return name !== '' && name.length <= MAX_TYPED_SIGNATURE_LENGTH ? { kind: 'typed', name } : null;
 }
 
-export function SignatureForm({ onSaved }: { onSaved?: () => void }): ReactElement {
+interface SignatureFormProps {
+  description: string;
+  onSaved?: () => void;
+  /** Renders the guard against leaving. At first launch there is no navigator, and so no guard. */
+  renderGuard?: (hasChanges: boolean) => ReactElement;
+}
+
+export function SignatureForm({ description, onSaved, renderGuard }: SignatureFormProps): ReactElement {
   const database = useDatabase();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [typedName, setTypedName] = useState('');
@@ -44,9 +51,7 @@ export function SignatureForm({ onSaved }: { onSaved?: () => void }): ReactEleme
 
   return (
     <ScrollColumn scrollEnabled={!isDrawing} alwaysBounceVertical={false}>
-      <Text color="ink2">
-        Every page you write carries it, beside the stamp. You can re-draw it in Settings.
-      </Text>
+      <Text color="ink2">{description}</Text>
       {isTyping ? (
         <TextField
           autoFocus
@@ -76,6 +81,7 @@ export function SignatureForm({ onSaved }: { onSaved?: () => void }): ReactEleme
         label={isTyping ? 'Draw instead' : 'Type a name instead'}
         onPress={() => setIsTyping(!isTyping)}
       />
+      {renderGuard?.(strokes.length > 0 || typedName !== '')}
     </ScrollColumn>
   );
 }

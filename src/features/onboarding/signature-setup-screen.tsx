@@ -15,7 +15,7 @@ export function SignatureSetupScreen(): ReactElement {
         <Column>
           <TabHeader title="Your signature" />
         </Column>
-        <SignatureForm />
+        <SignatureForm description="Every page you write carries it, beside the stamp. You can re-draw it in Settings." />
       </Fill>
     </Screen>
   );

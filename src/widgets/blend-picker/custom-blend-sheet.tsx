@@ -5,10 +5,10 @@ import { useDatabase } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
 import { customBlendFormSchema, EMPTY_CUSTOM_BLEND } from '../../domain/blends/custom-blend-form';
 import type { Blend } from '../../domain/catalog/blend-facts';
-import { Sheet } from '../../ui/overlays/sheet';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { BlendNameFields } from '../blend-name-fields';
+import { FormSheet } from '../form-sheet';
 
 interface CustomBlendSheetProps {
   initialName: string;
@@ -18,7 +18,7 @@ interface CustomBlendSheetProps {
 
 export function CustomBlendSheet({ initialName, onCreated, onClose }: CustomBlendSheetProps): ReactElement {
   const database = useDatabase();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(customBlendFormSchema),
     defaultValues: { ...EMPTY_CUSTOM_BLEND, name: initialName },
   });
@@ -27,10 +27,10 @@ export function CustomBlendSheet({ initialName, onCreated, onClose }: CustomBlen
     handleSubmit(async (input) => onCreated(await database.customBlends.create(input))),
   );
   return (
-    <Sheet title="Custom blend" closeLabel="Cancel" onClose={onClose}>
+    <FormSheet title="Custom blend" hasChanges={formState.isDirty} onClose={onClose}>
       <BlendNameFields control={control} />
       <Notice isError message={create.error} />
       <Button label="Add blend" onPress={create.run} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '../../ui/overlays/confirm-sheet';
+import { Sheet } from '../../ui/overlays/sheet';
+import { DISCARD_SHEET_LABELS, DiscardPrompt } from '../discard-prompt';
 import { useAppNavigation } from './use-app-navigation';
 import { useUnloadWarning } from './use-unload-warning';
 
@@ -13,17 +14,13 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(null)}
-    />
+    <Sheet {...DISCARD_SHEET_LABELS} onClose={() => setBlockedAction(null)}>
+      <DiscardPrompt
+        onDiscard={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+      />
+    </Sheet>
   );
 }

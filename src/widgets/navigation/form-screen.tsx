@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction } from '../../data/hooks/use-action';
 import { HeaderBar } from '../../ui/layout/header-bar';
@@ -7,6 +7,7 @@ import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { DiscardGuard } from './discard-guard';
 import { useAppNavigation } from './use-app-navigation';
+import { useCloseAfterSave } from './use-close-after-save';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
@@ -25,19 +26,14 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useAppNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, markSaved } = useCloseAfterSave();
   const save = useAction(
     title,
     form.handleSubmit(async (output) => {
       await onSave(output);
-      setIsSaved(true);
+      markSaved();
     }),
   );
-
-  // An effect, so that the guard is off before the screen closes.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <Screen>
