@@ -4,6 +4,8 @@ import { createFakeDevice } from '../support/stand-ins/fake-device';
 import { launchApp, setClock } from './support/test-app';
 import { enterText, pressControl } from './support/user-actions';
 
+const PAD_ORIGIN = { x: 20, y: 150 };
+
 async function enterBirthDate(year, month, day) {
   await enterText('Year', year);
   await enterText('Month', month);
@@ -11,13 +13,14 @@ async function enterBirthDate(year, month, day) {
   await pressControl('Continue');
 }
 
-async function drawStroke(...points) {
-  const pad = screen.getByLabelText('Signature pad');
-  for (const [index, [locationX, locationY]] of points.entries()) {
-    await fireEventAsync(pad, index === 0 ? 'responderGrant' : 'responderMove', {
-      nativeEvent: { locationX, locationY },
-    });
-  }
+/** Only the first event locates the touch in the pad, as on Android once a finger has left it. */
+async function drawStroke([locationX, locationY], ...points) {
+  const pad = await screen.findByLabelText('Signature pad');
+  const toPagePoint = (x, y) => ({ pageX: PAD_ORIGIN.x + x, pageY: PAD_ORIGIN.y + y });
+  await fireEventAsync(pad, 'responderGrant', {
+    nativeEvent: { locationX, locationY, ...toPagePoint(locationX, locationY) },
+  });
+  for (const [x, y] of points) await fireEventAsync(pad, 'responderMove', { nativeEvent: toPagePoint(x, y) });
   await fireEventAsync(pad, 'responderRelease');
 }
 

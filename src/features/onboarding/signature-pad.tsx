@@ -5,10 +5,10 @@ import {
   buildStrokesPath,
   extendStroke,
   startStroke,
-  type Point,
   type Stroke,
 } from '../../domain/onboarding/signature-strokes';
 import { LINE_PROPS } from '../../ui/drawings/geometry';
+import { useTouchLocator } from '../../ui/drawings/use-touch-locator';
 import { Text } from '../../ui/primitives/text';
 import { createStylesHook, useTheme } from '../../ui/theme/theme-context';
 import { RADII, SPACING } from '../../ui/theme/tokens';
@@ -20,16 +20,13 @@ interface SignaturePadProps {
   onDrawingChange: (isDrawing: boolean) => void;
 }
 
-function getTouchPoint({ nativeEvent }: GestureResponderEvent): Point {
-  return { x: nativeEvent.locationX, y: nativeEvent.locationY };
-}
-
 export function SignaturePad({ strokes, setStrokes, onDrawingChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
   const { stampInks } = useTheme();
+  const { locateStart, locateTouch } = useTouchLocator();
 
   function handleGrant(event: GestureResponderEvent): boolean {
-    const point = getTouchPoint(event);
+    const point = locateStart(event);
     setStrokes((current) => startStroke(current, point));
     onDrawingChange(true);
     // True blocks Android's native scrolling.
@@ -37,7 +34,7 @@ export function SignaturePad({ strokes, setStrokes, onDrawingChange }: Signature
   }
 
   function handleMove(event: GestureResponderEvent): void {
-    const point = getTouchPoint(event);
+    const point = locateTouch(event);
     setStrokes((current) => extendStroke(current, point));
   }
 

@@ -8,7 +8,8 @@ import { RADII } from '../theme/tokens';
 import { CrossFade } from './cross-fade';
 import { Drawing } from './drawing';
 import { getIntensityLevel } from './flavor-wheel';
-import { buildPlacementTransform, getCenteredPlacement } from './geometry';
+import { buildPlacementTransform, getCenteredPlacement, type Point } from './geometry';
+import { useTouchLocator } from './use-touch-locator';
 import { findFamilyAtPoint, getWedges, PICKER_BOX_SIZE, type Wedge } from './wheel-geometry';
 import { getLabelLayout, WheelPickerFace, type WheelPickerFaceProps } from './wheel-picker-face';
 
@@ -53,16 +54,17 @@ function PressHighlight({ wedge, size }: { wedge: Wedge; size: number }): ReactE
 export function WheelPicker({ onSelectFamily, ...faceProps }: WheelPickerProps): ReactElement {
   const { wheel, intensities, selectedFamilyId, size } = faceProps;
   const [pressedFamilyId, setPressedFamilyId] = useState<FamilyId>();
+  const { locateStart, locateTouch } = useTouchLocator();
   const wedges = getWedges(wheel);
   const pressedWedge = wedges.find(({ family }) => family.id === pressedFamilyId);
 
-  function getTouchedFamilyId({ nativeEvent }: GestureResponderEvent): FamilyId | undefined {
-    return findFamilyAtPoint(wheel, { x: nativeEvent.locationX, y: nativeEvent.locationY }, size)?.id;
+  function findFamilyId(point: Point): FamilyId | undefined {
+    return findFamilyAtPoint(wheel, point, size)?.id;
   }
 
   function handleRelease(event: GestureResponderEvent): void {
     setPressedFamilyId(undefined);
-    const familyId = getTouchedFamilyId(event);
+    const familyId = findFamilyId(locateTouch(event));
     if (familyId) onSelectFamily(familyId);
   }
 
@@ -76,8 +78,8 @@ export function WheelPicker({ onSelectFamily, ...faceProps }: WheelPickerProps):
         collapsable={false}
         style={[StyleSheet.absoluteFill, styles.touchSurface]}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={(event) => setPressedFamilyId(getTouchedFamilyId(event))}
-        onResponderMove={(event) => setPressedFamilyId(getTouchedFamilyId(event))}
+        onResponderGrant={(event) => setPressedFamilyId(findFamilyId(locateStart(event)))}
+        onResponderMove={(event) => setPressedFamilyId(findFamilyId(locateTouch(event)))}
         onResponderRelease={handleRelease}
         onResponderTerminate={() => setPressedFamilyId(undefined)}
       />
