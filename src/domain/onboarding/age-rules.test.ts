@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isOfLegalAge } from './age-rules';
+import { describeAgeRule, getAgeRule, isOfLegalAge } from './age-rules';
 
 test.each([
   ['on the 21st birthday in the US', '2004-06-01', 'US', '2025-06-01', true],
@@ -19,4 +19,8 @@ test.each([
   ['on 1 March with a leap-day birthday', '2004-02-29', 'US', '2025-03-01', true],
 ])('legal age %s', (_description, birthDate, region, today, expected) => {
   expect(isOfLegalAge(birthDate, region, today)).toBe(expected);
+});
+
+test('the description of a rule includes its birth-year limit', () => {
+  expect(describeAgeRule(getAgeRule('GB', '2027-06-01'))).toBe('aged 18 or older and born before 2009');
 });

@@ -29,6 +29,11 @@ export function getAgeRule(region: string | null, today: CalendarDate): AgeRule 
   return entry?.[1] ?? DEFAULT_RULE;
 }
 
+/** "aged 21 or older", or "aged 18 or older and born before 2009". */
+export function describeAgeRule({ minAge, bornBefore }: AgeRule): string {
+  return `aged ${minAge} or older` + (bornBefore ? ` and born before ${getYear(bornBefore)}` : '');
+}
+
 /** Whole years. Comparing `MM-DD` as text puts a 29 February birthday on 1 March in other years. */
 function getAge(birthDate: CalendarDate, today: CalendarDate): number {
   const hasHadBirthday = today.slice(5) >= birthDate.slice(5);

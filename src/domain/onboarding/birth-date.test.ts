@@ -9,6 +9,10 @@ test('reads parts with spaces, leading zeros and full-width digits', () => {
   });
 });
 
+test('reads the digits of an Arabic keypad', () => {
+  expect(parseBirthDate({ year: '١٩٧٨', month: '٤', day: '٢٣' }, TODAY)).toEqual({ birthDate: '1978-04-23' });
+});
+
 test.each([
   [['1978', '', '3'], /as numbers/],
   [['78', '4', '3'], /four digits/],

@@ -1,4 +1,5 @@
 import { buildPartialDate, isPartialDate, type CalendarDate } from '../dates/calendar-date';
+import { normalizeInput } from '../quantities/normalize-input';
 
 const EARLIEST_BIRTH_YEAR = 1900;
 
@@ -8,9 +9,7 @@ export function parseBirthDate(
   parts: BirthDateParts,
   today: CalendarDate,
 ): { birthDate: CalendarDate } | { error: string } {
-  const [year = '', month = '', day = ''] = [parts.year, parts.month, parts.day].map((part) =>
-    part.normalize('NFKC').trim(),
-  );
+  const [year = '', month = '', day = ''] = [parts.year, parts.month, parts.day].map(normalizeInput);
   if (![year, month, day].every((part) => /^\d+$/.test(part))) {
     return { error: 'Enter the day, month and year as numbers.' };
   }

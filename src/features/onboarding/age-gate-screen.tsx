@@ -5,7 +5,7 @@ import { usePreferences } from '../../data/hooks/use-preferences';
 import { useToday } from '../../data/hooks/use-today';
 import type { CalendarDate } from '../../domain/dates/calendar-date';
 import { formatDate } from '../../domain/dates/format-date';
-import { getAgeRule, isOfLegalAge } from '../../domain/onboarding/age-rules';
+import { describeAgeRule, getAgeRule, isOfLegalAge } from '../../domain/onboarding/age-rules';
 import { parseBirthDate, type BirthDateParts } from '../../domain/onboarding/birth-date';
 import { Stack } from '../../ui/layout/stack';
 import { ConfirmSheet } from '../../ui/overlays/confirm-sheet';
@@ -47,8 +47,8 @@ export function AgeGateScreen(): ReactElement {
           For adults only
         </Text>
         <Text color="ink2">
-          A private record for pipe collectors aged {getAgeRule(region, today).minAge} or older. It does not
-          sell or promote tobacco.
+          A private record for pipe collectors {describeAgeRule(getAgeRule(region, today))}. It does not sell
+          or promote tobacco.
         </Text>
       </Stack>
       <HealthWarning />
