@@ -16,9 +16,10 @@ export function formatQuantity(group: ItemGroup, { weightSystem, locale }: Prefe
   return `${group.length} × ${size}`;
 }
 
-/** "$20 and €15". */
+/** "$20 and €15", or "$20, €15 and £9". */
 export function formatAmounts(amounts: Money[], locale: string): string {
-  return amounts.map((amount) => formatCompactMoney(amount, locale)).join(' and ');
+  const texts = amounts.map((amount) => formatCompactMoney(amount, locale));
+  return [texts.slice(0, -1).join(', '), ...texts.slice(-1)].filter(Boolean).join(' and ');
 }
 
 /** "Sealed", "Open", "Finished Nov 2019" or "Sold". */

@@ -85,6 +85,11 @@ describe('sumByCurrency', () => {
     expect(totals).toEqual([buildMoney(2500), buildMoney(1500, 'EUR')]);
   });
 
+  it('lists the most used currency first, whatever the size of its unit', () => {
+    const totals = sumByCurrency([buildMoney(3000, 'JPY'), buildMoney(2000), buildMoney(500)]);
+    expect(totals).toEqual([buildMoney(2500), buildMoney(3000, 'JPY')]);
+  });
+
   it('gives no total for unknown amounts', () => {
     expect(sumByCurrency([null])).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import type { Money } from '../records/schemas';
 import { findCurrency, getMinorUnitDigits } from './currencies';
 import { formatNumber } from './format-number';
@@ -66,13 +67,16 @@ export function formatMoneyInput(money: Money, decimalSeparator: DecimalSeparato
   return toMajorUnits(money).toFixed(getMinorUnitDigits(money.currency)).replace('.', decimalSeparator);
 }
 
-/** One total per currency, the largest first. Unknown amounts are left out. */
+/** One total per currency, the most used first and then the largest. Unknown amounts are left out. */
 export function sumByCurrency(amounts: readonly (Money | null)[]): Money[] {
-  const totals = new Map<string, number>();
-  for (const amount of amounts) {
-    if (amount) totals.set(amount.currency, (totals.get(amount.currency) ?? 0) + amount.minorUnits);
-  }
-  return [...totals]
-    .map(([currency, minorUnits]) => ({ minorUnits, currency }))
-    .sort((left, right) => toMajorUnits(right) - toMajorUnits(left));
+  const amountsByCurrency = groupBy(
+    amounts.filter((amount) => amount !== null),
+    ({ currency }) => currency,
+  );
+  return Array.from(amountsByCurrency, ([currency, group]) => ({
+    total: { minorUnits: group.reduce((sum, { minorUnits }) => sum + minorUnits, 0), currency },
+    count: group.length,
+  }))
+    .sort((left, right) => right.count - left.count || toMajorUnits(right.total) - toMajorUnits(left.total))
+    .map(({ total }) => total);
 }
