@@ -9,8 +9,10 @@ export type UnstampedPage = Omit<RecordInput<Page>, 'stampCode'>;
 
 /** Every code issued so far, those of deleted pages included. */
 async function listStampCodes(database: Database): Promise<string[]> {
-  const { byId } = await database.pages.load();
-  return [...byId.values()].map((page) => (isTombstone(page) ? page.label : page.stampCode));
+  await database.pages.load();
+  return Array.from(database.pages.recordsById.values(), (page) =>
+    isTombstone(page) ? page.label : page.stampCode,
+  );
 }
 
 /** Saves a new page with the next stamp number of its year. */

@@ -11,12 +11,14 @@ export interface RecordSnapshot<T extends BaseRecord> {
   isLoaded: boolean;
   /** The records that are not deleted, newest first. */
   active: readonly T[];
-  /** Every record, deleted ones and tombstones included. */
-  byId: ReadonlyMap<string, Stored<T>>;
+  /** Every record, deleted ones and tombstones included. Copied at its first use, so that a save need not copy it. */
+  readonly byId: ReadonlyMap<string, Stored<T>>;
 }
 
 /** A collection held in memory as plain objects and patched from its change events. */
 export interface RecordCache<T extends BaseRecord> {
+  /** As a snapshot's `byId`, but changed in place. */
+  recordsById: ReadonlyMap<string, Stored<T>>;
   getSnapshot(this: void): RecordSnapshot<T>;
   subscribe(this: void, listener: () => void): () => void;
   loadNewest(limit: number): Promise<void>;
@@ -24,21 +26,18 @@ export interface RecordCache<T extends BaseRecord> {
   load(): Promise<RecordSnapshot<T>>;
 }
 
-function patchSnapshot<T extends BaseRecord>(
-  snapshot: RecordSnapshot<T>,
-  records: Stored<T>[],
-  compare: Comparator<T>,
+function createSnapshot<T extends BaseRecord>(
+  isLoaded: boolean,
+  active: readonly T[],
+  recordsById: ReadonlyMap<string, Stored<T>>,
 ): RecordSnapshot<T> {
-  const byId = new Map(snapshot.byId);
-  const replaced = new Set(records.flatMap((record) => byId.get(record.id) ?? []));
-  for (const record of records) byId.set(record.id, record);
-  const unchanged =
-    replaced.size === 0 ? snapshot.active : snapshot.active.filter((record) => !replaced.has(record));
-  const added = records.filter(isActive);
+  let copy: ReadonlyMap<string, Stored<T>> | undefined;
   return {
-    isLoaded: snapshot.isLoaded,
-    byId,
-    active: mergeSortedLists(unchanged, added.sort(compare), compare),
+    isLoaded,
+    active,
+    get byId() {
+      return (copy ??= new Map(recordsById));
+    },
   };
 }
 
@@ -50,8 +49,23 @@ export function createRecordCache<T extends BaseRecord>(
   const changes = new Subject<void>();
   // Another tab's event can arrive after a later write of this tab.
   const revisionHeights = new Map<string, number>();
-  let snapshot: RecordSnapshot<T> = { isLoaded: false, active: [], byId: new Map() };
+  const recordsById = new Map<string, Stored<T>>();
+  let snapshot = createSnapshot<T>(false, [], recordsById);
   let pendingLoad: Promise<void> | null = null;
+
+  function putRecords(records: Stored<T>[], isLoaded: boolean): void {
+    const replaced = new Set<Stored<T>>();
+    for (const record of records) {
+      const previous = recordsById.get(record.id);
+      if (previous) replaced.add(previous);
+      recordsById.set(record.id, record);
+    }
+    const unchanged =
+      replaced.size === 0 ? snapshot.active : snapshot.active.filter((record) => !replaced.has(record));
+    const added = records.filter(isActive).sort(compare);
+    snapshot = createSnapshot(isLoaded, mergeSortedLists(unchanged, added, compare), recordsById);
+    changes.next();
+  }
 
   // The subscription ends when the database closes.
   collection.eventBulks$.subscribe(({ events }) => {
@@ -63,18 +77,17 @@ export function createRecordCache<T extends BaseRecord>(
       revisionHeights.set(documentId, revisionHeight);
       records.push(record);
     }
-    snapshot = patchSnapshot(snapshot, records, compare);
-    changes.next();
+    putRecords(records, snapshot.isLoaded);
   });
 
   /** A record that is already cached is kept current by events, and may be newer than the one just read. */
   function addReadRecords(records: Stored<T>[], isComplete: boolean): void {
-    const uncached = records.filter((record) => !snapshot.byId.has(record.id));
-    snapshot = { ...patchSnapshot(snapshot, uncached, compare), isLoaded: snapshot.isLoaded || isComplete };
-    changes.next();
+    const uncached = records.filter((record) => !recordsById.has(record.id));
+    putRecords(uncached, snapshot.isLoaded || isComplete);
   }
 
   return {
+    recordsById,
     getSnapshot: () => snapshot,
     subscribe(listener) {
       const subscription = changes.subscribe(listener);

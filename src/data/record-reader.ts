@@ -1,6 +1,7 @@
-import { getChangedDocumentsSince, prepareQuery } from 'rxdb/plugins/core';
+import { prepareQuery } from 'rxdb/plugins/core';
 import type { BaseRecord, Stored } from '../domain/records/record';
 import type { RecordCollection, RecordDocument } from './record-document';
+import type { RowStorageInstance } from './storage/row-storage-instance';
 
 /** Small enough that parsing one batch does not hold up a frame for long. */
 const READ_BATCH_SIZE = 1000;
@@ -24,12 +25,9 @@ export function createRecordReader<T extends BaseRecord>(collection: RecordColle
   const getRecords = (documents: RecordDocument[]): Stored<T>[] =>
     documents.map(({ record }) => record as Stored<T>);
 
-  async function readInBatches(batchSize: number, onBatch: BatchListener<T>): Promise<void> {
-    let batch: { documents: RecordDocument[]; checkpoint: unknown } | undefined;
-    do {
-      batch = await getChangedDocumentsSince(storageInstance, batchSize, batch?.checkpoint);
-      await onBatch(getRecords(batch.documents));
-    } while (batch.documents.length === batchSize);
+  function readInBatches(batchSize: number, onBatch: BatchListener<T>): Promise<void> {
+    const rowStorage = storageInstance.originalStorageInstance as RowStorageInstance<RecordDocument>;
+    return rowStorage.readInBatches(batchSize, async (documents) => onBatch(getRecords(documents)));
   }
 
   return {

@@ -33,7 +33,8 @@ export function useStoredRecord<C extends CachedCollectionName>(
   collection: C,
   id: string | null | undefined,
 ): Stored<RecordOf<C>> | undefined {
-  return useSelection(collection, ({ byId }) => (id ? byId.get(id) : undefined));
+  const tables: CachedTables = useDatabase();
+  return useSelection(collection, () => (id ? tables[collection].recordsById.get(id) : undefined));
 }
 
 /** The record with `id`, unless it is deleted. */

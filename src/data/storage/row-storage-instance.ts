@@ -127,6 +127,21 @@ export class RowStorageInstance<T> implements RxStorageInstance<T, unknown, unkn
     return { documents: documents.concat(remainder.documents), checkpoint: remainder.checkpoint };
   }
 
+  /** Passes every document to `onBatch` in write order. Each batch is parsed while the next one is read. */
+  async readInBatches(
+    batchSize: number,
+    onBatch: (documents: RxDocumentData<T>[]) => Promise<void>,
+  ): Promise<void> {
+    let rows = await this.getOpenStore().readChangedSince(this.table, 0, batchSize);
+    while (rows.length > 0) {
+      const lastRow = rows[batchSize - 1];
+      [rows] = await Promise.all([
+        lastRow ? this.getOpenStore().readChangedSince(this.table, lastRow.sequence, batchSize) : [],
+        onBatch(this.parseRows(rows.map((row) => row.json))),
+      ]);
+    }
+  }
+
   changeStream(): Observable<ChangeEvents<T>> {
     return this.changes.asObservable();
   }
