@@ -5,6 +5,7 @@ import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../domain/
 import type { BaseRecord } from '../domain/records/record';
 import { DEFAULT_PROFILE, type Page } from '../domain/records/schemas';
 import type { Persistence } from '../ports/persistence';
+import type { RowStore } from '../ports/row-store';
 import { createRecordCache, type RecordCache } from './record-cache';
 import { createDocumentSchema, isValidDocument, type RecordCollection } from './record-document';
 import { createRecordReader, type RecordReader } from './record-reader';
@@ -27,6 +28,7 @@ export interface Database extends CachedTables {
   damagedRecordCount: BehaviorSubject<number>;
   countDamagedRecords(collection: CollectionName): number;
   syncState: SyncStateStore;
+  readLastSequence: RowStore['readLastSequence'];
   close(): Promise<void>;
 }
 
@@ -85,6 +87,7 @@ export async function openDatabase(
     damagedRecordCount: damagedRows.count,
     countDamagedRecords: (collection) => damagedRows.countInCollection(collection),
     syncState: createSyncStateStore(rowStore, persistence.createId),
+    readLastSequence: rowStore.readLastSequence,
     async close() {
       await rxDatabase.close();
       await rowStore.close();

@@ -60,11 +60,13 @@ export function createRecordWriter<T extends BaseRecord>(
   }
 
   const writer: RecordWriter<T> = {
-    modify: (ids, transform) =>
-      writeDocuments(collection, ids, (stored, id) => {
+    async modify(ids, transform) {
+      const storedDocuments = await collection.storageInstance.findDocumentsById(ids, true);
+      await writeDocuments(collection, ids, storedDocuments, (stored, id) => {
         const record = transform(stored, id);
         return record && toValidDocument(collection.name, record);
-      }),
+      });
+    },
     async create(input) {
       const record = createRecord(createId(), input, Date.now());
       await writer.merge([record]);

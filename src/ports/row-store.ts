@@ -32,6 +32,8 @@ export interface RowStore {
   readHighestSorted(table: string, limit: number): Promise<string[]>;
   /** The first `limit` rows written after `sequence`, in write order. */
   readChangedSince(table: string, sequence: number, limit: number): Promise<SequencedRow[]>;
+  /** The sequence of the latest write to any table, or 0. Each written row raises it by one. */
+  readLastSequence(this: void): Promise<number>;
   deleteRows(table: string, shouldDelete: (json: string) => boolean): Promise<void>;
   close(): Promise<void>;
 }

@@ -115,14 +115,44 @@ describe('edits', () => {
     await tablet.editPage(page.id, { rating: 5 });
     await tablet.runSync();
     const { storageInstance } = phone.database.pages.collection;
+    // A pull reads the stored record from the conflict that its first write returns.
     vi.spyOn(storageInstance, 'bulkWrite').mockImplementationOnce(async (writes, context) => {
+      const conflictResponse = await storageInstance.bulkWrite(writes, context);
       await phone.editPage(page.id, { strength: 1 });
-      return storageInstance.bulkWrite(writes, context);
+      return conflictResponse;
     });
     await syncDevices(phone, tablet);
     for (const device of [phone, tablet]) {
       expect(await device.readRecord('pages', page.id)).toMatchObject({ rating: 5, strength: 1 });
     }
+  });
+
+  it('saved just after a pull stored the page are pushed', async () => {
+    const { phone, tablet } = await launchSyncedDevices(backend);
+    const page = await tablet.createPage();
+    await tablet.runSync();
+    const { storageInstance } = phone.database.pages.collection;
+    vi.spyOn(storageInstance, 'bulkWrite').mockImplementationOnce(async (writes, context) => {
+      const response = await storageInstance.bulkWrite(writes, context);
+      await phone.editPage(page.id, { strength: 1 });
+      return response;
+    });
+    await syncDevices(phone, tablet);
+    expect(await tablet.readRecord('pages', page.id)).toMatchObject({ strength: 1 });
+  });
+
+  it('saved while another page downloads are pushed', async () => {
+    const { phone, tablet, page } = await launchSyncedDevices(backend);
+    await tablet.createPage();
+    await tablet.runSync();
+    const { pull } = phone.server.syncClient;
+    vi.spyOn(phone.server.syncClient, 'pull').mockImplementation(async (request) => {
+      if (request.collection === 'pages') await phone.editPage(page.id, { strength: 1 });
+      return pull(request);
+    });
+    await phone.runSync();
+    await tablet.runSync();
+    expect(await tablet.readRecord('pages', page.id)).toMatchObject({ strength: 1 });
   });
 });
 

@@ -114,6 +114,7 @@ export async function openIndexedDbRowStore(name: string, onForcedClose: () => v
     },
     readChangedSince: (table, sequence, limit) =>
       database.getAll('documents', getTableRange(table, sequence), limit),
+    readLastSequence: async () => (await database.get('counters', 'sequence')) ?? 0,
     deleteRows: (table, shouldDelete) =>
       runTransaction(async (transaction) => {
         const documents = transaction.objectStore('documents');

@@ -103,6 +103,12 @@ function createRowStore(connection: SqliteConnection): RowStore {
         selectJson(table, 'AND sort_key IS NOT NULL ORDER BY sort_key DESC, id DESC LIMIT ?', limit),
       ),
     readChangedSince: (table, sequence, limit) => enqueue(() => selectSince(table, sequence, limit)),
+    readLastSequence: () =>
+      enqueue(async () => {
+        const sql = `SELECT seq FROM sqlite_sequence WHERE name = 'documents'`;
+        const [counter] = await connection.getAllAsync<{ seq: number }>(sql, []);
+        return counter?.seq ?? 0;
+      }),
     deleteRows: (table, shouldDelete) =>
       runTransaction(async () => {
         const rows = await selectSince(table, 0, -1);

@@ -14,7 +14,7 @@ interface ChangeRange {
   limit: number;
 }
 
-interface ChangeBatch {
+export interface ChangeBatch {
   records: Stored<RecordOf<CollectionName>>[];
   checkpoint: number;
   hasMore: boolean;

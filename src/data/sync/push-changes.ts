@@ -2,9 +2,10 @@ import { splitIntoChunks } from '../../domain/lists';
 import type { CollectionName, RecordOf } from '../../domain/records/collections';
 import { isTombstone, type Stored } from '../../domain/records/record';
 import type { Refusal } from '../../domain/sync/protocol';
-import { readLocalChanges } from './local-changes';
+import { readLocalChanges, type ChangeBatch } from './local-changes';
 import { pullChanges } from './pull-changes';
 import type { SyncRun } from './sync-run';
+import { waitForBoth } from './wait-for-both';
 
 /** Pushes `records`, then pulls unless the reply shows that there is nothing to pull. Resolves to the refusals. */
 async function pushRecords(
@@ -27,20 +28,22 @@ async function pushRecords(
 /** Resolves to whether anything was pushed, in which case the collection has also been pulled. */
 export async function pushChanges(run: SyncRun, collection: CollectionName): Promise<boolean> {
   let hasPushed = false;
-  while (true) {
-    const { records, checkpoint, hasMore } = await readLocalChanges(run.database, collection, {
-      epoch: run.state.epoch,
-      since: run.getProgress(collection).pushCheckpoint,
-      limit: run.getBatchSize(collection),
-    });
-    if (records.length > 0) {
-      await pushRecords(run, collection, records, checkpoint);
-      hasPushed = true;
-    } else {
-      await run.saveProgress(collection, { pushCheckpoint: checkpoint });
-    }
-    if (!hasMore) return hasPushed;
+
+  function readBatch(since: number): Promise<ChangeBatch> {
+    const limit = run.getBatchSize(collection);
+    return readLocalChanges(run.database, collection, { epoch: run.state.epoch, since, limit });
   }
+
+  function sendBatch({ records, checkpoint }: ChangeBatch): Promise<unknown> {
+    if (records.length === 0) return run.saveProgress(collection, { pushCheckpoint: checkpoint });
+    hasPushed = true;
+    return pushRecords(run, collection, records, checkpoint);
+  }
+
+  let batch = await readBatch(run.getProgress(collection).pushCheckpoint);
+  while (batch.hasMore) batch = await waitForBoth(sendBatch(batch), readBatch(batch.checkpoint));
+  await sendBatch(batch);
+  return hasPushed;
 }
 
 /** Sends refused records again. One that is too large is left until an edit queues it. */

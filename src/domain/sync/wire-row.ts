@@ -39,7 +39,11 @@ function toFlavorList(flavors: unknown): unknown {
 
 function fromFlavorList(flavors: unknown): unknown {
   if (!Array.isArray(flavors) || !flavors.every(isFlavorEntry)) return flavors;
-  return Object.fromEntries(flavors.map(({ noteId, intensity }) => [noteId, intensity]));
+  const intensityByNoteId: Fields = {};
+  for (const { noteId, intensity } of flavors) {
+    if (noteId !== '__proto__') intensityByNoteId[noteId] = intensity;
+  }
+  return intensityByNoteId;
 }
 
 export function toWireRow(collection: CollectionName, record: Stored): WireRow {

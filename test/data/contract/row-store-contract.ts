@@ -87,6 +87,15 @@ export function describeRowStoreContract(createPersistence: () => Persistence) {
       expect(rows.map(({ json }) => json)).toEqual(['b', 'a', 'c2']);
     });
 
+    it('raises the last sequence by one for each row written to any table', async () => {
+      const store = await openStore();
+      expect(await store.readLastSequence()).toBe(0);
+      await putRows(store, [buildRow('a'), buildRow('b')]);
+      await putRows(store, [buildRow('a')]);
+      await putRows(store, [buildRow('a')], 'pipes');
+      expect(await store.readLastSequence()).toBe(4);
+    });
+
     it('deletes only the matching rows', async () => {
       const store = await openStore();
       await putRows(store, [buildRow('a'), buildRow('b')]);
