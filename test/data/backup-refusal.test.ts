@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { gzipSync, strToU8, zipSync } from 'fflate';
+import { gzipSync, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { validateBackup } from '../../src/data/backup/validate-backup';
 import {
@@ -31,6 +31,17 @@ async function readOutcome(bytes: Uint8Array) {
     throw error;
   }
 }
+
+describe('a backup that was unpacked and zipped again', () => {
+  it.each(['', 'My backup/'])('reads the same from the directory "%s"', async (directory) => {
+    const entries = Object.entries(unzipSync(FILE)).map(([name, entry]) => [directory + name, entry]);
+    const bytes = zipSync({
+      [`__MACOSX/._${HEADER_ENTRY_NAME}`]: new Uint8Array(4),
+      ...Object.fromEntries(entries.reverse()),
+    });
+    expect(await readOutcome(bytes)).toEqual(await readOutcome(FILE));
+  });
+});
 
 describe('a foreign file', () => {
   it.each([

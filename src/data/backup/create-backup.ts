@@ -3,7 +3,7 @@ import { toPortableProfile } from '../../domain/backup/backup-profile';
 import { CONTENT_COLLECTIONS } from '../../domain/backup/restore-record';
 import { COLLECTION_NAMES } from '../../domain/records/collections';
 import { getUntypedTable, type Database } from '../database';
-import { type BackupContext, type ProgressListener } from './backup-context';
+import type { BackupContext, ProgressListener } from './backup-context';
 
 const RECORD_BATCH_SIZE = 250;
 const PHOTO_BATCH_SIZE = 5;

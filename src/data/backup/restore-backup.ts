@@ -14,7 +14,7 @@ import { isActive, isTombstone, type Stored } from '../../domain/records/record'
 import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '../../domain/records/schemas';
 import { getUntypedTable, type Database } from '../database';
 import { purgeUnusedPhotos } from '../purge-records';
-import { type BackupContext, type ProgressListener } from './backup-context';
+import type { BackupContext, ProgressListener } from './backup-context';
 import { UNFINISHED_RESTORE_TIME } from './backup-status';
 import { planRestore } from './plan-restore';
 import type { ValidBackup } from './validate-backup';

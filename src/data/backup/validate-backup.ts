@@ -23,7 +23,7 @@ export async function validateBackup(
   const photoIdByPipeId = new Map<string, string | null>();
 
   for (const [index, part] of archive.parts.entries()) {
-    const records = await archive.readPart(part);
+    const records = await archive.validatePart(part);
     onProgress?.((index + 1) / archive.parts.length);
     // Hashing in a browser does not yield to the event loop, so the screen would freeze until the last part.
     await new Promise((resolve) => setTimeout(resolve, 0));

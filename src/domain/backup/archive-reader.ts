@@ -24,10 +24,15 @@ const FIRST_NAME_OFFSET = 30;
 /** Deflate expands data at most 1,032 times, so one slice yields about 8 MB at worst. */
 const GUNZIP_SLICE_BYTES = 8192;
 
+/** Both methods reject with `BackupRefusedError`. */
 export interface BackupArchive extends Manifest {
-  /** Unpacks and validates one part, so that no more than one is in memory. Rejects with `BackupRefusedError`. */
+  /** Unpacks one part, so that no more than one is in memory, and validates its records. */
+  validatePart(part: BackupPart): Promise<Stored[]>;
+  /** Unpacks a part that has passed `validatePart`. Its digest proves that the records are the same. */
   readPart(part: BackupPart): Promise<Stored[]>;
 }
+
+type EntryReader = (entryName: string) => Uint8Array;
 
 /** Runs a ZIP, UTF-8, JSON or schema parser, any error of which means that the file is damaged. */
 function parseOrRefuse<T>(parse: () => T): T {
@@ -38,26 +43,44 @@ function parseOrRefuse<T>(parse: () => T): T {
   }
 }
 
-function hasHeaderEntry(bytes: Uint8Array): boolean {
+function startsWithHeaderEntry(bytes: Uint8Array): boolean {
   const nameBytes = bytes.subarray(FIRST_NAME_OFFSET, FIRST_NAME_OFFSET + HEADER_ENTRY_NAME.length);
   return strFromU8(nameBytes, true) === HEADER_ENTRY_NAME;
 }
 
-/** Accepts uncompressed entries alone, because `unzipSync` goes on inflating past the size that an entry declares. */
-function readEntry(bytes: Uint8Array, entryName: string): Uint8Array {
-  let entryCount = 0;
-  let matchCount = 0;
-  const { [entryName]: entry } = unzipSync(bytes, {
-    filter({ name, size, compression }) {
-      entryCount += 1;
-      if (entryCount > MAX_ENTRY_COUNT) throw new Error(`The archive has over ${MAX_ENTRY_COUNT} entries`);
-      if (name !== entryName) return false;
-      matchCount += 1;
-      return matchCount === 1 && compression === 0 && size <= MAX_ENTRY_BYTES;
-    },
-  });
-  if (!entry) throw new Error(`Entry ${entryName} is missing, compressed or over ${MAX_ENTRY_BYTES} bytes`);
-  return entry;
+function listEntryNames(bytes: Uint8Array): string[] {
+  const names = new Set<string>();
+  try {
+    unzipSync(bytes, {
+      filter({ name }) {
+        if (names.has(name)) throw new Error(`Entry ${name} is repeated`);
+        if (names.size === MAX_ENTRY_COUNT)
+          throw new Error(`The archive has over ${MAX_ENTRY_COUNT} entries`);
+        names.add(name);
+        return false;
+      },
+    });
+  } catch {
+    throw new BackupRefusedError(startsWithHeaderEntry(bytes) ? 'damaged' : 'foreign');
+  }
+  return [...names];
+}
+
+/** A backup that was unpacked and zipped again may have its entries compressed, and inside a directory. */
+function createEntryReader(bytes: Uint8Array): EntryReader {
+  const headerPath = listEntryNames(bytes).find((name) => name.split('/').at(-1) === HEADER_ENTRY_NAME);
+  if (!headerPath) throw new BackupRefusedError('foreign');
+  const directory = headerPath.slice(0, -HEADER_ENTRY_NAME.length);
+  return (entryName) => {
+    const path = directory + entryName;
+    // `unzipSync` allocates no more than the `originalSize` that an entry declares.
+    const { [path]: entry } = unzipSync(bytes, {
+      filter: ({ name, size, originalSize }) =>
+        name === path && Math.max(size, originalSize) <= MAX_ENTRY_BYTES,
+    });
+    if (!entry) throw new Error(`Entry ${path} is missing or over ${MAX_ENTRY_BYTES} bytes`);
+    return entry;
+  };
 }
 
 /** Throws a `RangeError` as soon as the output exceeds `byteCount`. */
@@ -75,17 +98,9 @@ function gunzipEntry(entry: Uint8Array, byteCount: number): Uint8Array {
   return output;
 }
 
-function readEntryText(bytes: Uint8Array, entryName: string): string {
-  return parseOrRefuse(() => strFromU8(readEntry(bytes, entryName)));
-}
-
-function readPartText(bytes: Uint8Array, { name, byteCount }: BackupPart): string {
-  return parseOrRefuse(() => {
-    const entry = readEntry(bytes, name);
-    return strFromU8(
-      name.endsWith(GZIP_SUFFIX) ? gunzipEntry(entry, byteCount) : entry.subarray(0, byteCount),
-    );
-  });
+function readPartText(readEntry: EntryReader, { name, byteCount }: BackupPart): string {
+  const entry = readEntry(name);
+  return strFromU8(name.endsWith(GZIP_SUFFIX) ? gunzipEntry(entry, byteCount) : entry.subarray(0, byteCount));
 }
 
 function parseJson<T>(text: string, schema: z.ZodType<T>): T {
@@ -103,22 +118,30 @@ export async function openArchive(bytes: Uint8Array, hasher: TextHasher): Promis
     if ((await hasher.hashText(text)) !== expectedDigest) throw new BackupRefusedError('damaged');
   }
 
-  if (!hasHeaderEntry(bytes)) throw new BackupRefusedError('foreign');
-  const { formatVersion } = parseJson(readEntryText(bytes, HEADER_ENTRY_NAME), headerSchema);
+  const readEntry = createEntryReader(bytes);
+  const readEntryText = (entryName: string): string => parseOrRefuse(() => strFromU8(readEntry(entryName)));
+
+  async function readRecords(part: BackupPart, recordSchema: z.ZodType<Stored>): Promise<Stored[]> {
+    const text = parseOrRefuse(() => readPartText(readEntry, part));
+    await verifyDigest(text, part.sha256);
+    return parseJson(text, z.array(recordSchema));
+  }
+
+  const { formatVersion } = parseJson(readEntryText(HEADER_ENTRY_NAME), headerSchema);
   if (formatVersion > BACKUP_FORMAT_VERSION) throw new BackupRefusedError('newer-version');
 
-  const manifestText = readEntryText(bytes, MANIFEST_ENTRY_NAME);
-  await verifyDigest(manifestText, readEntryText(bytes, MANIFEST_DIGEST_ENTRY_NAME));
+  const manifestText = readEntryText(MANIFEST_ENTRY_NAME);
+  await verifyDigest(manifestText, readEntryText(MANIFEST_DIGEST_ENTRY_NAME));
   const manifest = parseJson(manifestText, manifestSchema);
   if (isOversized(manifest)) throw new BackupRefusedError('too-large');
 
   return {
     ...manifest,
-    async readPart(part) {
-      const text = readPartText(bytes, part);
-      await verifyDigest(text, part.sha256);
-      const recordSchema = z.custom<Stored>((candidate) => !findRecordError(part.collection, candidate));
-      return parseJson(text, z.array(recordSchema));
-    },
+    validatePart: (part) =>
+      readRecords(
+        part,
+        z.custom<Stored>((record) => !findRecordError(part.collection, record)),
+      ),
+    readPart: (part) => readRecords(part, z.custom<Stored>()),
   };
 }

@@ -12,7 +12,7 @@ const NOUNS = { pages: 'page', cellarItems: 'cellar item', pipes: 'pipe', custom
 export const JOURNAL_TOO_LARGE_MESSAGE = `Your journal is over the ${SIZE_LIMIT} that a backup can hold, so none was made. Remove some photos or empty Recently deleted, then try again.`;
 
 export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
-  foreign: `That file is not a backup from this app, so nothing was changed. A backup’s name ends in .${BACKUP_FILE_EXTENSION}. For a spreadsheet, use Import.`,
+  foreign: `That file is not a backup from this app, so nothing was changed. A backup’s name ends in .${BACKUP_FILE_EXTENSION}; if yours is inside a ZIP file, unzip it first. For a spreadsheet, use Import.`,
   damaged: 'That backup is damaged or incomplete, so nothing was changed. Try another copy of it.',
   'newer-version':
     'That backup was made by a newer version of this app, so nothing was changed. Update the app, then try again.',
