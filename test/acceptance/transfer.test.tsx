@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { UNFINISHED_IMPORT_ID } from '../../src/data/sync-hold';
 import { readImportFixture } from '../support/import-previews';
-import { buildCellarItemInput, buildPipeInput } from '../support/record-builders';
+import { buildCellarItemInput, buildCustomBlend, buildPipeInput } from '../support/record-builders';
 import { createTestApp, launchApp } from './support/test-app';
 import { enterText, pressControl } from './support/user-actions';
 
@@ -12,6 +12,16 @@ async function chooseFile(name: string, bytes: Uint8Array = readImportFixture(na
   await pressControl('Import a spreadsheet');
   await pressControl('Choose a file');
   return app;
+}
+
+async function exportList(app, listName: string) {
+  await app.launch();
+  await pressControl('Passport', 'tab');
+  await pressControl('Settings');
+  await pressControl('Export');
+  await pressControl(`Export ${listName}`);
+  await waitFor(() => expect(app.files.sharedFiles).toHaveLength(1));
+  return Buffer.from(app.files.sharedFiles[0].bytes).toString();
 }
 
 test('a tasting log is imported once its required question is answered', async () => {
@@ -69,10 +79,13 @@ test('an interrupted import is undone at the next launch', async () => {
 test('the rack is shared as a CSV file', async () => {
   const app = await createTestApp();
   await app.getDatabase().pipes.create(buildPipeInput());
-  await app.launch();
-  await pressControl('Passport', 'tab');
-  await pressControl('Settings');
-  await pressControl('Export');
-  await pressControl('Export Rack');
-  expect(Buffer.from(app.files.sharedFiles[0].bytes).toString()).toContain('Stanwell,,Billiard,briar,estate');
+  expect(await exportList(app, 'Rack')).toContain('Stanwell,,Billiard,briar,estate');
+});
+
+test('a tin restored from an undone import is exported with the name of its blend', async () => {
+  const app = await createTestApp();
+  const blend = { ...buildCustomBlend({ name: 'Jar Ends' }), isDeleted: true, isImportUndone: true };
+  await app.getDatabase().customBlends.merge([blend]);
+  await app.getDatabase().cellarItems.create(buildCellarItemInput({ blendId: blend.id }));
+  expect(await exportList(app, 'Cellar')).toContain('Jar Ends');
 });

@@ -2,15 +2,23 @@ import type { ImportedRecord, JournalRecords } from '../../domain/import/import-
 import { isTombstone, type Stored } from '../../domain/records/record';
 import type { CachedTable, Database } from '../database';
 
-/** Leaves out the records of an undone import, so that its file can be imported afresh. */
-async function loadRecords<T extends ImportedRecord>(table: CachedTable<T>): Promise<Stored<T>[]> {
-  const { byId } = await table.load();
-  return [...byId.values()].filter(
-    (record) => isTombstone(record) || !(record.isDeleted && record.isImportUndone),
-  );
+function isUndone(record: Stored<ImportedRecord>): boolean {
+  return !isTombstone(record) && record.isDeleted && record.isImportUndone === true;
 }
 
-export async function loadJournal(database: Database): Promise<JournalRecords> {
+/**
+ * Leaves out the records of an undone import, so that its file can be imported afresh. An export sets
+ * `shouldIncludeUndone`, because a tin or page that was restored since may still name one.
+ */
+export async function loadJournal(
+  database: Database,
+  { shouldIncludeUndone = false } = {},
+): Promise<JournalRecords> {
+  async function loadRecords<T extends ImportedRecord>(table: CachedTable<T>): Promise<Stored<T>[]> {
+    const { byId } = await table.load();
+    return [...byId.values()].filter((record) => shouldIncludeUndone || !isUndone(record));
+  }
+
   return {
     customBlends: await loadRecords(database.customBlends),
     pipes: await loadRecords(database.pipes),

@@ -15,6 +15,8 @@ import { getText } from '../records/versioned-text';
 /** Cells by field, in column order. */
 export type ExportRow = Partial<Record<Field, string | number | null>>;
 
+const NOTES = [...NOTES_BY_ID.values()];
+
 function getBlendCells(reference: BlendReference, blends: BlendLookup): ExportRow {
   const { house, name } = blends.getBlendName(reference);
   return { house, blend: name };
@@ -30,8 +32,8 @@ function formatBoolean(value: boolean | null): string | null {
 }
 
 function formatFlavors(flavors: Flavors): string {
-  return [...NOTES_BY_ID.values()]
-    .flatMap(({ id, label }) => (flavors[id] ? `${label} ${flavors[id]}` : []))
+  return NOTES.filter(({ id }) => flavors[id])
+    .map(({ id, label }) => `${label} ${flavors[id]}`)
     .join(', ');
 }
 

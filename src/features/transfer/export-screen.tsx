@@ -50,7 +50,7 @@ export function ExportScreen(): ReactElement {
 
   const exportKind = useAction('Export', async (kind: ImportKind) => {
     setDownloadedName(null);
-    const parts = exportCsv(kind, await loadJournal(database), locale);
+    const parts = exportCsv(kind, await loadJournal(database, { shouldIncludeUndone: true }), locale);
     for (const [index, bytes] of parts.entries()) {
       const partSuffix = parts.length > 1 ? `-part-${index + 1}` : '';
       const name = `${KIND_DETAILS[kind].tab.toLowerCase()}-${today}${partSuffix}.csv`;
