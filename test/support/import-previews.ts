@@ -13,10 +13,14 @@ const SETTINGS = {
   preferredKind: 'cellarItems',
 } as const;
 
-function previewTables(tables, { journal = EMPTY_JOURNAL, settings = {}, ...answers } = {}) {
+function previewTables(
+  tables,
+  { journal = EMPTY_JOURNAL, settings = {}, sheetName = null, ...answers } = {},
+) {
   if (!tables.isValid) throw new Error(tables.message);
   const context = createImportContext({ ...SETTINGS, ...settings }, journal);
-  return previewImport(chooseTable(tables.value, context.preferredKind), context, {
+  const table = chooseTable(tables.value, context.preferredKind);
+  return previewImport({ ...table, name: sheetName ?? table.name }, context, {
     ...NO_ANSWERS,
     ...answers,
   });
@@ -26,7 +30,7 @@ export function readImportFixture(name: string) {
   return readFileSync(`test/fixtures/import/${name}`);
 }
 
-/** `options` holds a `journal`, `settings` and any fields of ImportAnswers. */
+/** `options` holds a `journal`, `settings`, a `sheetName` and any fields of ImportAnswers. */
 export async function previewBytes(bytes: Uint8Array, options?) {
   return previewTables(await readFileTables(bytes), options);
 }
@@ -46,6 +50,10 @@ export function buildJournal(preview) {
 
 export function listRowInputs(preview, rowNumber = 2) {
   return preview.rows.find((row) => row.rowNumber === rowNumber).drafts.map(({ input }) => input);
+}
+
+export function listValues(preview, field: string) {
+  return preview.rows.flatMap(({ drafts }) => drafts.map(({ input }) => input[field]));
 }
 
 export function listQuestionIds(preview) {

@@ -1,10 +1,10 @@
-import { type BlendMatchResult, type BlendSearch, createBlendSearch } from '../catalog/search/blend-search';
 import type { CalendarDate } from '../dates/calendar-date';
 import { groupBy } from '../lists';
 import type { RecordOf } from '../records/collections';
 import { isTombstone, type Stored } from '../records/record';
 import type { Pipe } from '../records/schemas';
 import { foldText } from '../text/fold-text';
+import { type BlendMatcher, createBlendMatcher } from './blend-matcher';
 import type { ImportKind } from './layout/fields';
 
 /** In the order of writing: a record comes after the records that it names. */
@@ -27,9 +27,8 @@ interface ImportSettings {
 }
 
 /** The settings, and the journal indexed for a preview's lookups. */
-export interface ImportContext extends ImportSettings {
+export interface ImportContext extends ImportSettings, BlendMatcher {
   journal: JournalRecords;
-  matchBlend: BlendSearch['matchBlend'];
   /** Finds the record, deleted or not, that was imported under `rowKey` or that `toIdKey` gives that key. */
   findRecord: (rowKey: string) => ImportedRecord | undefined;
   findPipesByName: (name: string) => Pipe[];
@@ -68,19 +67,12 @@ function listPipeNames(pipe: Pipe): { name: string; pipe: Pipe }[] {
 
 /** Keep one context for all previews of a file: it caches blend matches, which are the slowest step. */
 export function createImportContext(settings: ImportSettings, journal: JournalRecords): ImportContext {
-  const search = createBlendSearch(omitDeleted(journal.customBlends));
-  const matchesByName = new Map<string, BlendMatchResult>();
   const recordsByRowKey = indexByRowKey(journal);
   const pipesByName = groupBy(omitDeleted(journal.pipes).flatMap(listPipeNames), ({ name }) => name);
   return {
     ...settings,
     journal,
-    matchBlend: (blendName) => {
-      const key = `${blendName.house}\n${blendName.name}`;
-      const result = matchesByName.get(key) ?? search.matchBlend(blendName);
-      matchesByName.set(key, result);
-      return result;
-    },
+    ...createBlendMatcher(omitDeleted(journal.customBlends)),
     findRecord: (rowKey) => recordsByRowKey.get(rowKey),
     findPipesByName: (name) => pipesByName.get(foldText(name))?.map(({ pipe }) => pipe) ?? [],
   };

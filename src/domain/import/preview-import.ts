@@ -6,7 +6,7 @@ import { assignStamps } from './assign-stamps';
 import { type Draft, listInputs } from './drafts';
 import type { Table } from './files/table';
 import type { ImportContext } from './import-context';
-import { askAboutCountColumn } from './layout/count-column';
+import { askAboutColumns } from './layout/column-questions';
 import { detectLayout, findNameColumn, type Layout } from './layout/detect-layout';
 import { type DataRow, selectRows, type SkippedRow } from './layout/select-rows';
 import { MAX_IMPORT_RECORD_COUNT, TOO_MANY_RECORDS_MESSAGE } from './limits';
@@ -91,7 +91,7 @@ function listSkippedRows(rows: ReadRow[]): SkippedRow[] {
 
 /** What importing `table` would write, given the collector's `answers` so far. Pure, so it is run again after each. */
 export function previewImport(table: Table, context: ImportContext, answers: ImportAnswers): ImportPreview {
-  const { layout, questions: layoutQuestions } = askAboutCountColumn(
+  const { layout, questions: layoutQuestions } = askAboutColumns(
     detectLayout(table, context, answers),
     answers,
   );
@@ -102,12 +102,13 @@ export function previewImport(table: Table, context: ImportContext, answers: Imp
   const allRows = readRowsWithinLimit(sheet, selection.dataRows);
   if (!allRows) return refuseImport(layout, TOO_MANY_RECORDS_MESSAGE);
 
-  const keyedRows = assignRowKeys(allRows, context);
+  const keyedRows = assignRowKeys(allRows, table.name, context);
   const rows = omitImportedDrafts(keyedRows, layout.kind, context);
   const newRows = rows.filter(({ drafts }) => drafts.length > 0);
   const drafts = collectDrafts(newRows);
   assignStamps(listInputs(drafts, 'pages'), context.journal.pages);
 
+  // A row that is already in the journal asks nothing, but a skipped one may depend on a reply.
   const askingRows = keyedRows.filter(
     (row) => row.skipReason !== null || row.drafts.some(({ rowKey }) => !context.findRecord(rowKey)),
   );

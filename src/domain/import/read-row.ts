@@ -7,7 +7,7 @@ import type { Draft, RowReading } from './drafts';
 import type { ImportKind } from './layout/fields';
 import { isCatalogHouse } from './layout/guess-from-cells';
 import { findHeading, findHeadingStatus } from './layout/sections';
-import type { DataRow } from './layout/select-rows';
+import { type DataRow, NO_BLEND_REASON } from './layout/select-rows';
 import { readCellarRow } from './readers/read-cellar-row';
 import { readPageRow } from './readers/read-page-row';
 import { readPipeRow } from './readers/read-pipe-row';
@@ -59,12 +59,31 @@ function isSectionHeading(row: RowReader): boolean {
   return reply === 'skip';
 }
 
+function isInheritedNameConfirmed(row: RowReader): boolean {
+  const reply = row.askQuestion({
+    id: 'blankBlend',
+    prompt: 'Some rows name no blend. What are they?',
+    mode: 'required',
+    choices: [
+      { value: 'above', label: 'More of the blend above' },
+      { value: 'skip', label: 'Skip these rows' },
+    ],
+    fallback: 'skip',
+  });
+  return reply === 'above';
+}
+
+function readRecords(row: RowReader): RowReading {
+  if (isSectionHeading(row)) return { skipReason: 'A section heading' };
+  if (row.isNameInherited && !isInheritedNameConfirmed(row)) return { skipReason: NO_BLEND_REASON };
+  return READERS[row.layout.kind](row);
+}
+
 export function readRow(sheet: Sheet, row: DataRow): ReadRow {
   const reader = createRowReader(sheet, row);
-  const reading = isSectionHeading(reader)
-    ? { skipReason: 'A section heading' }
-    : READERS[sheet.layout.kind](reader);
+  const reading = readRecords(reader);
   if ('skipReason' in reading) return { reader, title: '', drafts: [], ...reading };
+  // The drafts of one row share their text.
   const skipReason = findLengthError([...reader.relatedDrafts, ...reading.drafts.slice(0, 1)]);
   return { reader, title: reading.title, drafts: skipReason ? [] : reading.drafts, skipReason };
 }

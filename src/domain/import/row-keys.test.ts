@@ -43,6 +43,18 @@ describe('importing again', () => {
     expect(previewLines([HEADERS, 'Escudo,3,50g,Attic'], options).totals.containerCount).toBe(expected);
   });
 
+  it('adds nothing unasked when the first import had a column corrected', () => {
+    const lines = ['Blend,Size,Fabricant', 'Jar Ends,50g,Corner Shop'];
+    const journal = buildJournal(previewLines(lines, { fields: { 2: 'house' } }));
+    expect(previewLines(lines, { journal }).drafts).toEqual([]);
+  });
+
+  it('asks about an identical row on another sheet of the workbook', () => {
+    const journal = buildJournal(previewLines([HEADERS, ROW], { sheetName: '2022' }));
+    const preview = previewLines([HEADERS, ROW], { journal, sheetName: '2023' });
+    expect(listQuestionIds(preview)).toEqual(['changedRows']);
+  });
+
   it('knows a page whatever was answered about its date', () => {
     const lines = ['Date,Blend', '03/04/2021,Escudo'];
     const journal = buildJournal(previewLines(lines, { replies: { dateOrder: 'dmy' } }));

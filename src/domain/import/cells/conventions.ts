@@ -70,7 +70,8 @@ function detectBasis(
   decimalSeparator: DecimalSeparator,
 ): Basis | null {
   const header = foldHeader(findColumn(layout, field)?.header ?? '');
-  const isStatedPerContainer = header.search(PER_CONTAINER_PATTERN) >= 0 || /\b(size|tin)\b/.test(header);
+  const isStatedPerContainer =
+    header.search(PER_CONTAINER_PATTERN) >= 0 || /\b(size|tin|inhalt|grosse)\b/.test(header);
   if (layout.format.id !== 'sheet' || isStatedPerContainer || findColumn(layout, TOTAL_FIELDS[field]))
     return 'each';
 

@@ -22,6 +22,8 @@ const BASIS_WORD_PATTERN = /(each|ea\.?|(?:\/|per )tin|total)$/i;
 const NO_COST_PATTERN = /^(a )?(gift|gifted|free|present|geschenk|gratis)$/i;
 /** Bare weights on either side are asked about separately, as one sheet may mix 2 (ounces) and 50 (grams). */
 const MIN_LIKELY_GRAMS = 20;
+const USUAL_GRAMS_PATTERN = /^(25|40|50|100|125|200|250|500|1000)$/;
+const OUNCES_OF_50_GRAMS_PATTERN = /^1[.,]76$/;
 const UNIT_CHOICES = [
   { value: 'g', label: 'Grams' },
   { value: 'oz', label: 'Ounces' },
@@ -84,15 +86,23 @@ export function findStatedUnit(row: RowReader, field: Field): WeightUnit | null 
   return unit ?? (field === 'count' ? askCountUnit(row) : null);
 }
 
+/** The unit of bare weights that are all usual metric sizes, or of which one is 50 g written in ounces. */
+function inferUnit(samples: string[], isSmall: boolean): WeightUnit | null {
+  if (isSmall) return samples.some((cell) => OUNCES_OF_50_GRAMS_PATTERN.test(cell)) ? 'oz' : null;
+  return samples.length > 0 && samples.every((cell) => USUAL_GRAMS_PATTERN.test(cell)) ? 'g' : null;
+}
+
 function askUnit(row: RowReader, field: Field, text: string): WeightUnit | null {
   const amount = parseNumber(text, row.conventions.decimalSeparator ?? '.');
   if (!amount.isValid) return null;
+  const isSmall = amount.value < MIN_LIKELY_GRAMS;
+  const unit = field === 'weight' ? inferUnit(findColumn(row.layout, field)?.samples ?? [], isSmall) : null;
   const reply = row.askQuestion({
-    id: `unit:${field}:${amount.value < MIN_LIKELY_GRAMS ? 'small' : 'large'}`,
+    id: `unit:${field}:${isSmall ? 'small' : 'large'}`,
     prompt: `What unit is ${quoteCell(text)} under ${row.getHeader(field)} in?`,
-    mode: 'optional',
+    mode: unit ? 'settled' : 'optional',
     choices: [...UNIT_CHOICES, { value: '', label: 'Not sure' }],
-    fallback: '',
+    fallback: unit ?? '',
   });
   return findWeightUnit(reply);
 }

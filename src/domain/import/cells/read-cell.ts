@@ -1,7 +1,7 @@
 import type { ParseResult } from '../../quantities/parse-result';
 import type { Field } from '../layout/fields';
 import type { RowReader } from './row-reader';
-import { isUnknown, type WordFinder } from './vocabulary';
+import { findInWords, isUnknown, type WordFinder } from './vocabulary';
 
 /** `isTyped` is true for a reply, which follows the collector's locale and not the file's conventions. */
 type CellParser<T> = (text: string, isTyped: boolean) => ParseResult<T>;
@@ -26,9 +26,10 @@ export function readCell<T>(
   if (result.isValid) return result.value;
 
   row.keepInNotes(field);
+  const header = row.getHeader(field);
   const reply = row.askQuestion({
     id: `cell:${field}:${text}`,
-    prompt: `What should ${quoteCell(text)} under ${row.getHeader(field)} be? ${result.message}.`,
+    prompt: `What should ${quoteCell(text)}${header && ` under ${header}`} be? ${result.message}.`,
     // Any other field can stay empty, but a row without a count is one container.
     mode: field === 'count' ? 'required' : 'optional',
     choices: [{ value: '', label: field === 'count' ? 'Count it as one' : 'Keep it in the notes' }],
@@ -48,13 +49,21 @@ export function readWord<T>(row: RowReader, field: Field, find: WordFinder<T>): 
   return value;
 }
 
+/** Like `readWord`, but also finds the word among others, as in "large jar". Such a cell is kept in the notes. */
+export function readPhrase<T>(row: RowReader, field: Field, find: WordFinder<T>): T | null {
+  return readWord(row, field, find) ?? findInWords(row.getText(field), find);
+}
+
+export function splitList(text: string): string[] {
+  return text
+    .split(/[,;/&\n]| and /)
+    .map((entry) => entry.trim())
+    .filter((entry) => !isUnknown(entry));
+}
+
 /** Reads a list of known words. A list with any other word is also kept in the notes. */
 export function readWordList<T>(row: RowReader, field: Field, find: WordFinder<T>): T[] {
-  const words = row
-    .getText(field)
-    .split(/[,;/&\n]| and /)
-    .map((word) => word.trim());
-  const values = words.filter((word) => !isUnknown(word)).map(find);
+  const values = splitList(row.getText(field)).map(find);
   if (values.includes(null)) row.keepInNotes(field);
   return [...new Set(values.filter((value) => value !== null))];
 }

@@ -3,6 +3,7 @@ import { formatDate } from '../../dates/format-date';
 import { type DateOrder, getDateOrder } from '../../dates/parse-date';
 import { parseDateTime } from '../../dates/parse-time';
 import type { ParseResult } from '../../quantities/parse-result';
+import { findColumn } from '../layout/detect-layout';
 import type { Field } from '../layout/fields';
 import { NUMERIC_DATE_PATTERN } from './conventions';
 import { quoteCell, readCell } from './read-cell';
@@ -13,6 +14,10 @@ const SERIAL_PATTERN = /^([2-5]\d{4})(?:[.,](\d+))?$/;
 const SERIAL_OF_UNIX_EPOCH = 25_569;
 const MINUTES_PER_DAY = 1440;
 const MONTH_AND_SHORT_YEAR_PATTERN = /^(0?[1-9]|1[0-2])[./-](\d\d)$/;
+const SEASON_PATTERN =
+  /^(?:spring|summer|autumn|fall|winter|christmas|xmas|early|mid|late)(?: of |[ ,-]+)(\d{4})$/i;
+/** MMDDYY as stamped on many American tins. A spreadsheet drops its leading zero. */
+const DATE_CODE_PATTERN = /^(\d\d?)(\d\d)(\d\d)$/;
 
 function parseInOrder(
   { context }: RowReader,
@@ -49,8 +54,8 @@ function expandShortYear(row: RowReader, text: string): string {
   return reply === 'yes' ? text.replace(MONTH_AND_SHORT_YEAR_PATTERN, "$1 '$2") : text;
 }
 
-function parseFileDate(row: RowReader, text: string): ParseResult<WallClockTime> {
-  const dayFirst = parseInOrder(row, expandShortYear(row, expandSerial(text)), 'dmy');
+function parseInFileOrder(row: RowReader, text: string): ParseResult<WallClockTime> {
+  const dayFirst = parseInOrder(row, text, 'dmy');
   if (!NUMERIC_DATE_PATTERN.test(text)) return dayFirst;
   const monthFirst = parseInOrder(row, text, 'mdy');
   if (!dayFirst.isValid || !monthFirst.isValid || dayFirst.value === monthFirst.value) return dayFirst;
@@ -70,11 +75,37 @@ function parseFileDate(row: RowReader, text: string): ParseResult<WallClockTime>
   return reply === 'dmy' ? dayFirst : monthFirst;
 }
 
+/** 41216 is both a date code and a serial, so a code is suspected only if its column has one that is no serial. */
+function isDateCode(row: RowReader, field: Field, text: string): boolean {
+  if (!DATE_CODE_PATTERN.test(text)) return false;
+  const cells = [text, ...(findColumn(row.layout, field)?.samples ?? [])];
+  if (!cells.some((cell) => DATE_CODE_PATTERN.test(cell) && !SERIAL_PATTERN.test(cell))) return false;
+  const reply = row.askQuestion({
+    id: `dateCode:${field}`,
+    prompt: `Are numbers like ${quoteCell(text)} under ${row.getHeader(field)} a month, a day and a year?`,
+    mode: 'required',
+    choices: [
+      { value: 'yes', label: 'Yes, in that order' },
+      { value: 'no', label: 'No' },
+    ],
+    fallback: 'yes',
+  });
+  return reply === 'yes';
+}
+
+function parseFileDate(row: RowReader, field: Field, text: string): ParseResult<WallClockTime> {
+  if (isDateCode(row, field, text))
+    return parseInOrder(row, text.replace(DATE_CODE_PATTERN, '$1/$2/$3'), 'mdy');
+  const [, seasonYear] = SEASON_PATTERN.exec(text) ?? [];
+  if (seasonYear) row.keepInNotes(field);
+  return parseInFileOrder(row, seasonYear ?? expandShortYear(row, expandSerial(text)));
+}
+
 export function readDateTime(row: RowReader, field: Field, text?: string): WallClockTime | null {
   return readCell(
     row,
     field,
-    (cell, isTyped) => (isTyped ? parseTypedDate(row, cell) : parseFileDate(row, cell)),
+    (cell, isTyped) => (isTyped ? parseTypedDate(row, cell) : parseFileDate(row, field, cell)),
     text,
   );
 }

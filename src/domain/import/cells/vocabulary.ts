@@ -20,7 +20,8 @@ function createWordFinder<T extends string>(
   return (text) => valuesByWord.get(foldText(text)) ?? null;
 }
 
-const STATUSES = ['sealed', 'open', 'finished', ...DISPOSAL_KINDS] as const;
+/** A row whose status is `skip` was never part of the collection. */
+const STATUSES = ['sealed', 'open', 'finished', ...DISPOSAL_KINDS, 'skip'] as const;
 export type Status = (typeof STATUSES)[number];
 
 export const findStatus = createWordFinder(STATUSES, {
@@ -31,19 +32,20 @@ export const findStatus = createWordFinder(STATUSES, {
   sold: 'verkauft',
   traded: 'swapped, getauscht',
   given: 'given away, gave away, verschenkt',
+  skip: 'wishlist, wish list, want, wants, wanted, want list, to buy, to try, want to try, shopping list, wunschliste',
 });
 
 export const findContainer = createWordFinder(CONTAINERS, {
-  tin: 'tins, can, cans, dose, dosen',
-  jar: 'jars, mason, glas, gläser, bügelglas',
+  tin: 'tins, original tin, can, cans, dose, dosen',
+  jar: 'jars, mason, mason jar, glas, gläser, bügelglas',
   pouch: 'pouches',
-  bag: 'bags, mylar, beutel',
+  bag: 'bags, mylar, mylar bag, beutel',
 });
 
 export const findMaterial = createWordFinder(MATERIALS, {
   briar: 'bruyère, briarwood',
   meerschaum: 'meer',
-  cob: 'corncob, maiskolben',
+  cob: 'corncob, corn cob, maiskolben',
   clay: 'ton',
 });
 
@@ -100,7 +102,7 @@ export function findBoolean(text: string): boolean | null {
   return /^(no|n|false|0|not yet|nein|falsch|faux|falso|onwaar|falskt?|☐)$/i.test(text) ? false : null;
 }
 
-/** Finds the first word of `text` that `find` knows: "mason jar", "Corn Cob". */
+/** Finds the first word of `text` that `find` knows: "large jar", "Block meerschaum". */
 export function findInWords<T>(text: string, find: WordFinder<T>): T | null {
   return (
     foldText(text)

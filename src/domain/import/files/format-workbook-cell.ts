@@ -19,15 +19,23 @@ function getIsoFormat(format: string): string {
   return codes.includes('m') ? 'yyyy-mm' : 'yyyy';
 }
 
+/** A year typed into a date column is stored as a day of 1905. */
+function isYearCell({ v: value }: CellObject): boolean {
+  return /^(19|20)\d\d$/.test(String(value));
+}
+
+export function isDateCell(cell: CellObject): boolean {
+  return numberFormats.is_date(String(cell.z ?? '')) || (isYearCell(cell) && cell.w === String(cell.v));
+}
+
 /** The cell's exact value as text that reads the same in every locale. */
 export function formatWorkbookCell(cell: CellObject | undefined, date1904: boolean): string {
   if (cell?.t !== 'n' || typeof cell.v !== 'number')
     return (cell?.w ?? String(cell?.v ?? '')).replace(/\r\n?/g, '\n');
-  const format = String(cell.z ?? '');
-  // A year typed into a date column is stored as a day of 1905.
-  const isTypedYear = /^(19|20)\d\d$/.test(String(cell.v));
-  if (numberFormats.is_date(format)) {
-    return isTypedYear ? String(cell.v) : numberFormats.format(getIsoFormat(format), cell.v, { date1904 });
+  if (isDateCell(cell)) {
+    return isYearCell(cell)
+      ? String(cell.v)
+      : numberFormats.format(getIsoFormat(String(cell.z)), cell.v, { date1904 });
   }
   const [, prefix = '', suffix = ''] = DISPLAYED_NUMBER_PATTERN.exec(cell.w ?? '') ?? [];
   const value = Number(cell.v.toPrecision(SIGNIFICANT_DIGIT_COUNT));

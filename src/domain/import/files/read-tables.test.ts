@@ -1,3 +1,4 @@
+import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
@@ -86,6 +87,16 @@ describe('reading a workbook', () => {
 
   it('repeats a house that is merged down several rows', async () => {
     expect(listCells(await readFixture(), 1)[3][0]).toBe('W.Ø. Larsen');
+  });
+
+  it('repeats a merged date, but not a merged amount', async () => {
+    const sheet = utils.aoa_to_sheet([
+      [{ t: 'n', v: 44256, z: 'd-mmm' }, 25, 'Escudo'],
+      [null, null, 'Nightcap'],
+    ]);
+    sheet['!merges'] = ['A1:A2', 'B1:B2'].map(utils.decode_range);
+    const tables = await readFileTables(write(utils.book_new(sheet), { type: 'buffer' }));
+    expect(listCells(tables)[1]).toEqual(['2021-03-01', '', 'Nightcap']);
   });
 
   it('reads a time cell', async () => {

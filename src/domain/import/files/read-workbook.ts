@@ -9,7 +9,7 @@ import {
   TOO_MANY_CELLS_MESSAGE,
   TOO_MANY_RECORDS_MESSAGE,
 } from '../limits';
-import { formatWorkbookCell } from './format-workbook-cell';
+import { formatWorkbookCell, isDateCell } from './format-workbook-cell';
 import { listFilledCells, type Table } from './table';
 
 const UNREADABLE_MESSAGE =
@@ -32,11 +32,11 @@ function inflateWithinLimit(bytes: Uint8Array): Uint8Array | null {
   return zipSync(unzipSync(bytes, { filter: ({ name }) => isXmlPart(name) }), { level: 0 });
 }
 
-/** Text merged down several rows, such as a house, applies to each. A merged number is counted once. */
-function fillMergedText(grid: CellObject[][], merges: Range[]): void {
+/** A house or date merged down several rows applies to each. A merged amount is counted once. */
+function fillMergedCells(grid: CellObject[][], merges: Range[]): void {
   for (const { s: start, e: end } of merges) {
     const cell = grid[start.r]?.[start.c];
-    if (cell?.t !== 's') continue;
+    if (!cell || (cell.t !== 's' && !isDateCell(cell))) continue;
     grid.slice(start.r + 1, end.r + 1).forEach((cells) => (cells[start.c] = cell));
   }
 }
@@ -48,7 +48,7 @@ function getGrid(workbook: WorkBook, name: string): CellObject[][] {
 function readSheet(workbook: WorkBook, name: string): Table {
   const grid = getGrid(workbook, name);
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
-  fillMergedText(grid, workbook.Sheets[name]?.['!merges'] ?? []);
+  fillMergedCells(grid, workbook.Sheets[name]?.['!merges'] ?? []);
   const rows = grid.flatMap((gridRow, index) => {
     const cells = Array.from(gridRow, (cell) => formatWorkbookCell(cell, date1904));
     return listFilledCells(cells).length > 0 ? { rowNumber: index + 1, cells } : [];

@@ -2,15 +2,15 @@ import type { BlendSearch } from '../../catalog/search/blend-search';
 import { listCatalogBlends } from '../../catalog/catalog';
 import { listHouseNameTerms } from '../../catalog/search/house-names';
 import { foldText } from '../../text/fold-text';
+import { splitBlendCell } from '../cells/split-blend-cell';
 import { findContainer, findStatus } from '../cells/vocabulary';
 import type { Field, ImportKind } from './fields';
 import { findHeaderUnit, foldHeader } from './match-header';
 
-const WEIGHT_PATTERN = /^[\d\s.,/x×½¼¾]+(g|gr|grams?|kg|oz|ounces?|lbs?)\b/i;
+export const WEIGHT_PATTERN = /^[\d\s.,/x×½¼¾]+(g|gr|grams?|kg|oz|ounces?|lbs?)\b/i;
 const MONEY_PATTERN = /^[$€£] ?\d|\d ?[$€£]$/;
 const CURRENCY_HEADER_PATTERN = /^(total )?[$€£]( each)?$/i;
 const DATE_PATTERN = /^\d{1,4}[./-]\d{1,2}[./-]\d{2,4}\b/;
-export const SMALL_INTEGER_PATTERN = /^\d{1,3}$/;
 
 let houseTerms: Set<string> | undefined;
 
@@ -26,9 +26,17 @@ function isMostly(cells: string[], test: RegExp | ((cell: string) => unknown)): 
   return matches.length > cells.length / 2;
 }
 
-/** Corrects a cellar header that has several meanings: a Quantity of "50 g", a Type of "tin", an Open of "2". */
-export function refineCellarField(field: Field, cells: string[]): Field {
-  const hasCounts = cells.length > 0 && cells.every((cell) => SMALL_INTEGER_PATTERN.test(cell));
+export function hasOnlyCounts(cells: string[]): boolean {
+  return cells.length > 0 && cells.every((cell) => /^\d{1,3}$/.test(cell));
+}
+
+/**
+ * Corrects a cellar header that has several meanings: a Quantity of "50 g", a Type of "tin", an Open of "2".
+ * Returns null when `cells` rule out `field` and point to no other.
+ */
+export function refineCellarField(field: Field, cells: string[]): Field | null {
+  const hasCounts = hasOnlyCounts(cells);
+  if (field === 'purchasedAt' && hasCounts) return null;
   if (field === 'count' && cells.length > 0 && cells.every((cell) => WEIGHT_PATTERN.test(cell)))
     return 'weight';
   if (field === 'count' && isMostly(cells, MONEY_PATTERN)) return 'cost';
@@ -62,7 +70,7 @@ export function guessField(kind: ImportKind, header: string, cells: string[]): F
 /** Guesses whether a column names houses or blends, by looking its cells up in the catalog. */
 export function guessNameField(cells: string[], matchBlend: BlendSearch['matchBlend']): Field | null {
   if (isMostly(cells, isCatalogHouse)) return 'house';
-  const isBlendName = (name: string): boolean =>
-    /\p{L}{3}/u.test(name) && matchBlend({ house: '', name }).kind !== 'unknown';
+  const isBlendName = (cell: string): boolean =>
+    /\p{L}{3}/u.test(cell) && matchBlend({ house: '', name: splitBlendCell(cell).name }).kind !== 'unknown';
   return isMostly(cells, isBlendName) ? 'blend' : null;
 }

@@ -1,6 +1,9 @@
 import type { Field, ImportKind } from './fields';
 
-/** Comma-separated headers by field, after its label unless they list it. Of two columns the earlier word wins. */
+/**
+ * The comma-separated headers of each field. Of two columns that claim a field, the one listed earlier wins. The
+ * field's own label is also a header, and comes first unless the list places it.
+ */
 export type HeaderWords = Partial<Record<Field, string>>;
 
 const MAKER_WORDS =
@@ -46,8 +49,8 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     openCount: 'tins open, open tins, qty open, tins opened',
     sealedCount: 'tins sealed, sealed tins, qty sealed, unopened, tins cellared',
     weight:
-      'size, tin size, tin weight, package size, container size, pack size, weight, net weight, wt, gewicht, inhalt, größe',
-    totalWeight: 'weight total, total wt, gesamtgewicht',
+      'size, tin size, tin weight, package size, pack size, net weight, container size, weight, gewicht, inhalt, größe',
+    totalWeight: 'weight total, gesamtgewicht',
     headedCount: 'jars, pouches, bags',
     totalBulkWeight: 'bulk, bulk weight',
     weightUnit: 'uom, einheit',
@@ -61,7 +64,7 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     finishedAt: 'finished, finish date, emptied, empty, aufgeraucht',
     ...OWNERSHIP_WORDS,
     totalCost:
-      'total price, total paid, total spent, cost total, price total, line total, subtotal, gesamtpreis',
+      'total price, total paid, total spent, cost total, price total, line total, subtotal, extended price, ext price, ext, gesamtpreis',
     value: 'worth, current value, market value, estimated value, est value, value now, current price, wert',
     valueCurrency: '',
     totalValue: 'total worth, value total, gesamtwert',

@@ -26,6 +26,12 @@ describe('guessing columns', () => {
     ['$', '11.5', 'cost'],
     ['Tin #', '17', 'extra'],
     ['Open by', '2025', 'extra'],
+    ['Price/100g', '24', 'extra'],
+    ['Tin Wt', '2', 'weight'],
+    ['Bulk Wt (oz)', '8', 'totalBulkWeight'],
+    ['Tins bought', '10', 'extra'],
+    ['Preis/Stück', '12', 'cost'],
+    ['Gekauft am', '03.04.2021', 'purchasedAt'],
   ])('maps "%s" holding "%s" to %s', (header, cell, expected) => {
     expect(listFields(previewLines([`Blend,Notes,${header}`, `Nightcap,,${cell}`]))[2]).toBe(expected);
   });
@@ -77,6 +83,17 @@ describe('guessing columns', () => {
     expect(previewLines(lines, { replies: { countColumn: '2' } }).totals.containerCount).toBe(2);
   });
 
+  it('lets a remaining weight replace a purchased one', () => {
+    const lines = ['Blend,Original weight (g),Current weight (g)', 'Escudo,500,120', 'Nightcap,250,0'];
+    expect(listQuestionIds(previewLines(lines))).toEqual(['weightColumn']);
+    expect(previewLines(lines, { replies: { weightColumn: '2' } }).totals.grams).toBe(120);
+  });
+
+  it("takes an invoice's blends from Description, not Item #", () => {
+    const preview = previewLines(['Item #,Description,Qty', '003-016,Peterson Nightcap,2']);
+    expect(listFields(preview)).toEqual(['extra', 'blend', 'count']);
+  });
+
   it('prefers Tin size to Weight', () => {
     expect(previewLines(['Blend,Qty,Weight,Tin size', 'Escudo,4,200g,50g']).totals.grams).toBe(200);
   });
@@ -109,6 +126,7 @@ describe('rows that are not records', () => {
     [',2,', 'Totals'],
     ['Total in lbs,,0.22', 'Totals'],
     ['Average,2,', 'Totals'],
+    ['Sales Tax,1,', 'Shipping, tax or a discount'],
     ['VIRGINIAS,,', 'A section heading'],
     ['Blend,Qty,Size', 'Repeats the headings'],
     ['Example Blend,1,50g', 'An example from the template'],
@@ -140,6 +158,28 @@ describe('sections', () => {
       'Escudo,2,50g',
     ]);
     expect(preview.totals).toMatchObject({ openCount: 1, sealedCount: 2 });
+  });
+
+  it('skips the rows of a wish list', () => {
+    const preview = previewLines(['Blend,Qty,Status', 'Escudo,1,open', 'WISH LIST,,', 'Penzance,2,']);
+    expect(preview.totals.containerCount).toBe(1);
+  });
+
+  it('can give a row without a blend the blend above', () => {
+    const lines = [
+      'Brand,Blend,Qty,Size',
+      'Peterson,Nightcap,2,50g',
+      ',,3,100g',
+      'Orlik,Golden Sliced,1,50g',
+    ];
+    expect(listQuestionIds(previewLines(lines))).toEqual(['blankBlend']);
+    expect(previewLines(lines, { replies: { blankBlend: 'above' } }).rows[1].title).toBe('Peterson Nightcap');
+  });
+
+  it('can give a custom blend without a house the house above', () => {
+    const lines = ['Brand,Blend,Size', 'Corner Shop,Jar Ends,50g', ',Zebra Crossing,50g'];
+    const preview = previewLines(lines, { replies: { missingHouse: 'above' } });
+    expect(preview.rows[1].title).toBe('Corner Shop Zebra Crossing');
   });
 
   it('skips a second table that has other columns', () => {

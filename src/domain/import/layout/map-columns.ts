@@ -52,6 +52,10 @@ function collectSamples(headers: string[], rows: TableRow[]): string[][] {
   return samples;
 }
 
+function toMatch(field: Field | null, rank: number): HeaderMatch | null {
+  return field && { field, rank };
+}
+
 /** Gives each column a field. Where several columns claim one field, all but the closest go to the notes. */
 export function mapColumns(headers: string[], rows: TableRow[], options: MappingOptions): Column[] {
   const { kind, format, chosenFields, matchBlend } = options;
@@ -60,31 +64,29 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
   const hasNameHeader = kind === 'pipes' || headers.some((header) => matchHeader(header)?.field === 'blend');
   const samplesByIndex = collectSamples(headers, rows);
 
-  const matches = samplesByIndex.map((samples, index): HeaderMatch | null => {
+  function matchColumn(samples: string[], index: number): HeaderMatch | null {
     const header = headers[index] ?? '';
     if (chosenFields[index]) return { field: chosenFields[index], rank: CHOSEN_RANK };
     const match = matchHeader(header) ?? findKeywordMatch(header, headerWords);
-    if (match)
-      return {
-        ...match,
-        field: kind === 'cellarItems' ? refineCellarField(match.field, samples) : match.field,
-      };
-    const field =
-      guessField(kind, header, samples) ?? (hasNameHeader ? null : guessNameField(samples, matchBlend));
-    return field && { field, rank: GUESSED_RANK };
-  });
-
-  const closestMatches = new Map<Field, HeaderMatch>();
-  for (const match of matches) {
-    if (match && match.rank < (closestMatches.get(match.field)?.rank ?? Infinity))
-      closestMatches.set(match.field, match);
+    const guessName = (): Field | null => (hasNameHeader ? null : guessNameField(samples, matchBlend));
+    if (!match) return toMatch(guessField(kind, header, samples) ?? guessName(), GUESSED_RANK);
+    // A shop's invoice names its products under Description.
+    if (match.field === 'notes') return toMatch(guessName(), GUESSED_RANK) ?? match;
+    return kind === 'cellarItems' ? toMatch(refineCellarField(match.field, samples), match.rank) : match;
   }
+
+  const matches = samplesByIndex.map(matchColumn);
+  const closestColumns = new Map<Field, { index: number; rank: number }>();
+  matches.forEach((match, index) => {
+    if (match && match.rank < (closestColumns.get(match.field)?.rank ?? Infinity))
+      closestColumns.set(match.field, { index, rank: match.rank });
+  });
 
   return samplesByIndex.flatMap((samples, index) => {
     const match = matches[index];
     if (!headers[index] && samples.length === 0) return [];
     const isUsed =
-      match && (REPEATABLE_FIELDS.includes(match.field) || closestMatches.get(match.field) === match);
+      match && (REPEATABLE_FIELDS.includes(match.field) || closestColumns.get(match.field)?.index === index);
     const header = headers[index] || `Column ${getColumnLetters(index)}`;
     return {
       index,

@@ -11,14 +11,18 @@ export interface HeaderMatch {
 
 const KEYWORD_RANK = 50;
 export const PER_CONTAINER_PATTERN =
-  /\b(each|ea|je|unit(?= )|per (tin|jar|container|item|unit|pack)|pro (dose|stuck))\b/g;
-const CONNECTIVE_PATTERN = /\b(out of|of|the|my|in|on|or|and|\d+)\b/g;
+  /\b(each|ea|je|unit(?= )|(per|pro) (tin|jar|container|item|unit|pack|dose|stuck))\b/g;
+const CONNECTIVE_PATTERN = /\b(out of|of|the|my|in|on|am|or|and|\d+)\b/g;
 const MEASURE_PATTERN = /\b(g|gr|grams?|kg|oz|ounces?|lbs?|pounds|usd|eur|gbp|cad|aud|chf)\b/g;
 const QUALIFIER_PATTERN = /\b(date|year|month|name)\b/g;
+const PER_SLASH_PATTERN = /\/ ?(?=(tin|jar|unit|dose|stück|\d* ?(oz|lb|k?g))\b)/i;
+const IDENTIFIER_PATTERN =
+  /^(item|blend|tobacco|product|pipe|jar|order|lot|batch) ?(#|n[or]\.?|number|id|code)$/i;
 
-/** Folds `header`, reading "Price/tin" as "price per tin". */
+/** Folds `header`, reading "Price/tin" as "price per tin" and "Item #" as "id". */
 export function foldHeader(header: string): string {
-  return foldText(header.replace(/\/ ?(?=(tin|jar|unit|oz|lb|g|kg)\b)/i, ' per '));
+  const text = header.replace(IDENTIFIER_PATTERN, 'id').replace(PER_SLASH_PATTERN, ' per ');
+  return foldText(text).replace(/\bwt\b/, 'weight');
 }
 
 export function findHeaderUnit(header: string): WeightUnit | null {

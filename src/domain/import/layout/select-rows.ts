@@ -17,6 +17,8 @@ export interface DataRow extends TableRow {
   section: Section;
   /** Whether another row has the same house and blend. */
   isNameRepeated: boolean;
+  /** Whether the house and blend were blank, and have been copied from the row above. */
+  isNameInherited: boolean;
 }
 
 export interface RowSelection {
@@ -26,9 +28,11 @@ export interface RowSelection {
 }
 
 const SUMMED_FIELDS: Field[] = ['count', 'totalWeight', 'cost', 'totalCost'];
+const LOT_FIELDS: Field[] = ['weight', 'container', 'tinDate', 'purchasedAt', 'cellaredAt'];
 const SHIFTED_REASON = 'More cells than headings; put quotation marks around any cell that has a comma';
 const OTHER_TABLE_REASON = 'Under other headings; paste these rows with their headings as a second import';
 const TOTALS_REASON = 'Totals';
+export const NO_BLEND_REASON = 'No blend named';
 const MAX_LISTED_EMPTY_ROW_COUNT = 1000;
 const TOTAL_WORDS = '(grand |sub ?)?totals?|sum|average|avg|(gesamt|zwischen)?summe|(ins)?gesamt';
 /** What may follow one of TOTAL_WORDS, so that the blend Total Eclipse is not a totals row. */
@@ -36,6 +40,8 @@ const MEASURE_WORDS =
   'of|in|per|all|number|tins?|blends|pipes|cellar|collection|cost|price|value|spent|rating|weight|g|grams|kg|oz|ounces|lbs?|pounds';
 const TOTALS_PATTERN = new RegExp(`^(${TOTAL_WORDS})( (${MEASURE_WORDS}))*( \\d.*)?$| (sub)?total$`);
 const SUBTOTAL_PATTERN = /\b((sub)?totals?|(zwischen)?summe)\b/;
+const CHARGE_PATTERN =
+  /^(shipping( (and )?handling)?|postage|delivery|(sales )?tax|vat|duty|discount|coupon|versand(kosten)?|porto)$/;
 const TEMPLATE_NAME_PATTERN = /^Example (Blend|Pipe)$/;
 
 function findSkipReason(row: DataRow, layout: Layout, isLastRow: boolean): string | null {
@@ -46,13 +52,14 @@ function findSkipReason(row: DataRow, layout: Layout, isLastRow: boolean): strin
   const names = listFilledCells(NAME_FIELDS[layout.kind].map((field) => getCell(layout, row, field)));
   const labels = [listFilledCells(row.cells)[0] ?? '', ...names].map(foldText);
   if (labels.some((label) => TOTALS_PATTERN.test(label))) return TOTALS_REASON;
+  if (labels.some((label) => CHARGE_PATTERN.test(label))) return 'Shipping, tax or a discount';
   if (foldText(names.join('')) === '') {
     const isUnlabelledTotal =
       isLastRow &&
       SUMMED_FIELDS.some((field) => /[1-9]/.test(getCell(layout, row, field))) &&
       !/\p{L}{4}/u.test(row.cells.join());
     if (isUnlabelledTotal || SUBTOTAL_PATTERN.test(foldText(row.cells.join(' ')))) return TOTALS_REASON;
-    return layout.kind === 'pipes' ? 'No pipe named' : 'No blend named';
+    return layout.kind === 'pipes' ? 'No pipe named' : NO_BLEND_REASON;
   }
   return names.some((name) => TEMPLATE_NAME_PATTERN.test(name)) ? 'An example from the template' : null;
 }
@@ -62,6 +69,18 @@ function fillDittoMarks(row: TableRow, previousRow: TableRow | undefined): Table
     isDittoMark(cell) ? (previousRow?.cells[index] ?? cell) : cell,
   );
   return { ...row, cells };
+}
+
+/** Some sheets name a blend once, and list its further sizes or years in the rows below. */
+function inheritName(row: DataRow, previousRow: DataRow | undefined, layout: Layout): DataRow | null {
+  const hasLotDetails = LOT_FIELDS.some((field) => getCell(layout, row, field) !== '');
+  if (!hasLotDetails || previousRow?.rowNumber !== row.rowNumber - 1 || getCell(layout, row, 'house') !== '')
+    return null;
+  const cells = [...row.cells];
+  for (const { field, index } of layout.columns) {
+    if (field === 'house' || field === 'blend') cells[index] = previousRow.cells[index] ?? '';
+  }
+  return { ...row, cells, isNameInherited: true };
 }
 
 function listEmptyRows(previousRowNumber: number, rowNumber: number): SkippedRow[] {
@@ -97,12 +116,16 @@ export function selectRows(table: Table, layout: Layout, { matchBlend }: ImportC
     if (tableRow.rowNumber === layout.headerRowNumber) return;
     const filledRow = layout.format.id === 'sheet' ? fillDittoMarks(tableRow, dataRows.at(-1)) : tableRow;
     if (layout.format.id === 'sheet') section = updateSection(section, filledRow, layout, matchBlend);
-    const row = { ...filledRow, section, isNameRepeated: rowsByName.get(getName(tableRow))?.length !== 1 };
+    const isNameRepeated = rowsByName.get(getName(tableRow))?.length !== 1;
+    const row = { ...filledRow, section, isNameRepeated, isNameInherited: false };
     const isShifted = table.isDelimited && listFilledCells(row.cells.slice(headerWidth)).length > 0;
     const reason =
       findSkipReason(row, layout, index === table.rows.length - 1) ?? (isShifted ? SHIFTED_REASON : null);
+    const inheritingRow =
+      reason === NO_BLEND_REASON && !isShifted && inheritName(row, dataRows.at(-1), layout);
     if (reason === TOTALS_REASON) totalsRows.push(row);
-    if (reason) skippedRows.push({ rowNumber: row.rowNumber, reason });
+    if (inheritingRow) dataRows.push(inheritingRow);
+    else if (reason) skippedRows.push({ rowNumber: row.rowNumber, reason });
     else dataRows.push(row);
   });
   return { dataRows, totalsRow: chooseTotalsRow(totalsRows, dataRows), skippedRows };

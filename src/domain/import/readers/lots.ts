@@ -8,6 +8,8 @@ import type { RowReader } from '../cells/row-reader';
 export interface Lot extends Pick<CellarItem, 'grams' | 'container' | 'cellaredAt'> {
   count: number;
   isOpen: boolean;
+  /** True for stock from a bulk column, which is given by weight alone. */
+  isBulk?: boolean;
 }
 
 interface Counts {

@@ -1,16 +1,18 @@
 import type { Blend, BlendName } from '../../catalog/blend-facts';
 import { formatBlendName } from '../../catalog/blend-name';
 import type { BlendMatch } from '../../catalog/search/blend-search';
-import { foldText } from '../../text/fold-text';
+import { hashText } from '../../text/hash-text';
+import { getBlendKey, getMatchName } from '../blend-matcher';
 import { quoteCell, readWord, readWordList } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 import { findCountry, findCut, findFlavoring, findLeaf, findStrength, findStyle } from '../cells/vocabulary';
-import { hashText } from '../../text/hash-text';
-import { splitBlendCell } from './split-quantity';
+import { readBlendCell } from './split-quantity';
 
 type BlendFacts = Omit<Blend, 'id' | keyof BlendName>;
 
 const OWN_BLEND_REPLY = 'own';
+/** A year or parenthesis in a name, which the catalog's name for the blend would lose. */
+const REMARK_PATTERN = /\d{4}|\(/;
 
 export function readBlendFacts(row: RowReader): BlendFacts {
   const style = readWord(row, 'style', findStyle);
@@ -24,10 +26,6 @@ export function readBlendFacts(row: RowReader): BlendFacts {
   };
 }
 
-export function getMatchName({ blend, formerName }: BlendMatch): BlendName {
-  return formerName ?? blend;
-}
-
 function chooseCandidate(
   row: RowReader,
   blendName: BlendName,
@@ -35,7 +33,7 @@ function chooseCandidate(
 ): BlendMatch | undefined {
   const labels = candidates.map((candidate) => formatBlendName(getMatchName(candidate)));
   const reply = row.askQuestion({
-    id: `blend:${foldText(formatBlendName(blendName))}`,
+    id: `blend:${getBlendKey(blendName)}`,
     prompt: `Which blend is ${quoteCell(formatBlendName(blendName))}?`,
     mode: 'optional',
     choices: [
@@ -44,35 +42,52 @@ function chooseCandidate(
     ],
     fallback: OWN_BLEND_REPLY,
   });
-  return candidates[labels.indexOf(reply)];
+  const candidate = candidates[labels.indexOf(reply)];
+  if (candidate && REMARK_PATTERN.test(blendName.name)) row.keepInNotes('blend');
+  return candidate;
+}
+
+/** Some sheets name a house once for all of its blends. */
+function askMissingHouse(row: RowReader): string {
+  const reply = row.askQuestion({
+    id: 'missingHouse',
+    prompt: `Some blends have no house, like ${quoteCell(row.getText('blend'))}. Is it the last one named above them?`,
+    mode: 'optional',
+    choices: [
+      { value: 'above', label: 'Yes, the house above' },
+      { value: '', label: 'No, leave it blank' },
+    ],
+    fallback: '',
+  });
+  return reply === 'above' ? row.section.house : '';
+}
+
+function readBlendName(row: RowReader): BlendName {
+  const { name, year } = readBlendCell(row);
+  if (year && row.layout.kind === 'pages') row.keepInNotes('blend');
+  const statedHouse = row.getText('house');
+  if (statedHouse !== '' || row.section.house === '') return { house: statedHouse, name };
+  const provenHouse = [row.section.house, ''].find(
+    (house) => row.context.matchBlend({ house, name }).kind === 'certain',
+  );
+  return { house: provenHouse ?? askMissingHouse(row), name };
 }
 
 function findMatch(row: RowReader, blendName: BlendName): BlendMatch | undefined {
-  const { matchBlend } = row.context;
-  const result = matchBlend(blendName);
-  if (row.isExported) {
-    // An exported name is exact, so one that is only similar is a custom blend.
-    const isExact = (match: BlendMatch): boolean =>
-      foldText(formatBlendName(getMatchName(match))) === foldText(formatBlendName(blendName));
-    return result.kind === 'certain' && isExact(result.match) ? result.match : undefined;
-  }
-  if (blendName.house === '' && row.section.house !== '') {
-    const resultWithHouse = matchBlend({ ...blendName, house: row.section.house });
-    if (resultWithHouse.kind === 'certain') return resultWithHouse.match;
-  }
+  // An exported name is exact, so one that is only similar is a custom blend.
+  if (row.isExported) return row.context.findExactBlend(blendName);
+  const result = row.context.matchBlend(blendName);
   if (result.kind === 'doubtful') return chooseCandidate(row, blendName, result.candidates);
   return result.kind === 'certain' ? result.match : undefined;
 }
 
-/** The catalog or custom blend that the row names, or else a new custom blend. */
-export function readBlend(row: RowReader): BlendMatch {
-  const blendName = { house: row.getText('house'), name: splitBlendCell(row).name };
-  // Read for catalog blends too, so that unknown words reach the notes.
-  const facts = readBlendFacts(row);
+/** The catalog or custom blend that the row names, or else a new custom blend with the row's `facts`. */
+export function readBlend(row: RowReader, facts: BlendFacts): BlendMatch {
+  const blendName = readBlendName(row);
   const match = findMatch(row, blendName);
   if (match) return match;
   const input = { ...blendName, ...facts };
-  const rowKey = `blend.${hashText(foldText(formatBlendName(blendName)) || blendName.name)}`;
+  const rowKey = `blend.${hashText(getBlendKey(blendName))}`;
   const id = row.addRelatedDraft({ collection: 'customBlends', rowKey, input });
   return { blend: { id, ...input }, formerName: null };
 }

@@ -56,8 +56,8 @@ function readBulkLots(row: RowReader): Lot[] {
   if (open + sealed === 0) return [];
   const cellaredAt = readDate(row, row.getHeader('bulkCellaredAt') ? 'bulkCellaredAt' : 'cellaredAt');
   return [
-    { container: null, grams: sealed, count: 1, isOpen: false, cellaredAt },
-    { container: null, grams: open, count: 1, isOpen: true, cellaredAt: null },
+    { container: null, grams: sealed, count: 1, isBulk: true, isOpen: false, cellaredAt },
+    { container: null, grams: open, count: 1, isBulk: true, isOpen: true, cellaredAt: null },
   ].filter(({ grams }) => grams > 0);
 }
 

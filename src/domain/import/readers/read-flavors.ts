@@ -1,5 +1,6 @@
 import { FAMILIES, type Flavors, NOTES_BY_ID } from '../../flavors/flavor-wheels';
 import { foldText } from '../../text/fold-text';
+import { splitList } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 
 /** A flavor named without an intensity is only known to be present. */
@@ -13,11 +14,7 @@ const NOTE_IDS_BY_FAMILY = new Map(FAMILIES.aroma.map(({ label, notes }) => [fol
 /** Reads "tar, leather" or "Tar 2; Fig 3". A cell with any word that is not a note is also kept in the notes. */
 export function readFlavors(row: RowReader): Flavors {
   const flavors: Flavors = {};
-  for (const entry of row
-    .getText('flavors')
-    .split(/[,;/&\n]| and /)
-    .map(foldText)
-    .filter(Boolean)) {
+  for (const entry of splitList(row.getText('flavors')).map(foldText)) {
     const [, word = '', intensity = LOWEST_INTENSITY] = FLAVOR_PATTERN.exec(entry) ?? [];
     const exactNoteId = NOTE_IDS_BY_LABEL.get(word) ?? NOTE_IDS_BY_LABEL.get(word.replace(/s$/, ''));
     if (!exactNoteId) row.keepInNotes('flavors');

@@ -1,11 +1,12 @@
 import { askBasis, readCount, readWeight, ZERO_WEIGHT_PATTERN } from '../cells/read-amount';
-import { quoteCell, readWord } from '../cells/read-cell';
+import { quoteCell, readPhrase } from '../cells/read-cell';
 import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
-import { findBoolean, findContainer, findInWords, isUnknown } from '../cells/vocabulary';
+import { findBoolean, findContainer, isUnknown } from '../cells/vocabulary';
 import type { Field } from '../layout/fields';
 import { askMissingWeight, countSealed, type Lot } from './lots';
 import { readColumnLots, readPipeKeeperLots } from './read-column-lots';
+import { findStatusCounts } from './read-status';
 import { type Quantity, splitQuantity } from './split-quantity';
 
 const MAIN_COUNT_FIELDS: Field[] = ['count', 'openCount', 'sealedCount'];
@@ -61,16 +62,16 @@ function readGramsEach(
 function readMainLots(row: RowReader, isGone: boolean): Lot[] {
   const quantity = splitQuantity(row);
   const total = readTotalCount(row, quantity);
-  const open = readCount(row, 'openCount') ?? 0;
+  const statusCounts = findStatusCounts(row);
+  const open = readCount(row, 'openCount') ?? statusCounts?.open ?? 0;
   const sealed = countSealed(row, {
     total: isGone && total === 0 ? 1 : total,
     open,
-    sealed: readCount(row, 'sealedCount'),
+    sealed: readCount(row, 'sealedCount') ?? statusCounts?.sealed ?? null,
   });
   if (open + sealed === 0) return [];
 
-  const container =
-    readWord(row, 'container', (text) => findInWords(text, findContainer)) ?? quantity.container;
+  const container = readPhrase(row, 'container', findContainer) ?? quantity.container;
   const details = {
     grams: readGramsEach(row, open + sealed, quantity),
     container,

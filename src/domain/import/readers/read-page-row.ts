@@ -5,15 +5,16 @@ import { createStampCode } from '../../journal/stamp';
 import type { RecordInput } from '../../records/edit';
 import { pageSchema, type Pipe } from '../../records/schemas';
 import { foldText } from '../../text/fold-text';
+import { hashText } from '../../text/hash-text';
 import { UNASSIGNED_SEQUENCE } from '../assign-stamps';
+import { getMatchName } from '../blend-matcher';
 import { quoteCell, readCell } from '../cells/read-cell';
 import { parseTypedDate, readDateTime } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
 import { isUnknown } from '../cells/vocabulary';
 import type { RowReading } from '../drafts';
-import { hashText } from '../../text/hash-text';
 import { toIdKey } from '../import-context';
-import { getMatchName, readBlend, readBlendFacts } from './read-blend';
+import { readBlend, readBlendFacts } from './read-blend';
 import { readFlavors } from './read-flavors';
 import { readRating } from './read-rating';
 
@@ -96,8 +97,8 @@ function readPipeId(row: RowReader): string | null {
 export function readPageRow(row: RowReader): RowReading {
   const tastedAt = readTastedAt(row);
   if (!tastedAt) return { skipReason: 'No usable date' };
-  const match = readBlend(row);
   const facts = readBlendFacts(row);
+  const match = readBlend(row, facts);
   const defaults = row.isExported ? facts : match.blend;
   const input = {
     blendId: match.blend.id,

@@ -1,10 +1,10 @@
 import { acceptValue } from '../../quantities/parse-result';
 import type { Pipe } from '../../records/schemas';
 import { readMoney } from '../cells/read-amount';
-import { readWord } from '../cells/read-cell';
+import { readPhrase, readWord } from '../cells/read-cell';
 import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
-import { findInWords, findMaterial, findProvenance, isUnknown } from '../cells/vocabulary';
+import { findMaterial, findProvenance, isUnknown } from '../cells/vocabulary';
 import type { RowReading } from '../drafts';
 import { readDisposal, readStatus, SKIPPED_STATUS_REASON } from './read-status';
 
@@ -26,7 +26,7 @@ function readMaker(row: RowReader): string {
 
 function readMaterial(row: RowReader): Pipe['material'] {
   if (isUnknown(row.getText('material'))) return null;
-  return readWord(row, 'material', (text) => findInWords(text, findMaterial)) ?? 'other';
+  return readPhrase(row, 'material', findMaterial) ?? 'other';
 }
 
 function readProvenance(row: RowReader): Pipe['provenance'] {

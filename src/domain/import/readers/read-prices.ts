@@ -1,9 +1,14 @@
+import { sumByCurrency } from '../../quantities/money';
 import type { Money } from '../../records/schemas';
 import { TOTAL_FIELDS } from '../cells/conventions';
 import { askBasis, readMoney } from '../cells/read-amount';
 import { quoteCell } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 import type { Lot } from './lots';
+
+type PriceField = 'cost' | 'value';
+/** One for each container of a row. */
+type Prices = (Money | null)[];
 
 /** A heavier holding was probably bought in several packs. */
 const MAX_PACK_GRAMS = 1000;
@@ -33,16 +38,49 @@ function isPackPrice(row: RowReader, [container, ...others]: Lot[]): boolean {
   return reply === 'pack';
 }
 
+/** The price of one tin says nothing of the bulk in the same row. */
+function repeatPrice(price: Money, containers: Lot[]): Prices {
+  const hasTins = containers.some(({ isBulk }) => !isBulk);
+  return containers.map(({ isBulk }) => (isBulk && hasTins ? null : price));
+}
+
+/** Allows for each price having been rounded by one minor unit. */
+function isSumOf(total: Money, prices: Prices): boolean {
+  const [sum] = sumByCurrency(prices);
+  return sum?.currency === total.currency && Math.abs(sum.minorUnits - total.minorUnits) <= prices.length;
+}
+
+function isTotalPreferred(row: RowReader, field: PriceField): boolean {
+  const totalField = TOTAL_FIELDS[field];
+  const reply = row.askQuestion({
+    id: `totalConflict:${field}`,
+    prompt: `${quoteCell(row.getText(field))} for each container does not add up to ${quoteCell(row.getText(totalField))}. Which column is right in such rows?`,
+    mode: 'required',
+    choices: [
+      { value: 'each', label: quoteCell(row.getHeader(field)) },
+      { value: 'total', label: quoteCell(row.getHeader(totalField)) },
+    ],
+    fallback: 'each',
+  });
+  row.keepInNotes(reply === 'total' ? field : totalField);
+  return reply === 'total';
+}
+
 /** The cost or value of each of the row's `containers`; empty when it is unknown. */
-export function readPrices(row: RowReader, field: 'cost' | 'value', containers: Lot[]): Money[] {
+export function readPrices(row: RowReader, field: PriceField, containers: Lot[]): Prices {
   const amount = readMoney(row, field);
-  if (amount && field === 'cost' && isPackPrice(row, containers)) {
+  const total = readMoney(row, TOTAL_FIELDS[field]);
+  if (!amount) {
+    // A total that multiplies an empty price shows 0, which is not a price.
+    const isEmptyProduct = row.getHeader(field) !== '' && total?.minorUnits === 0;
+    return total && !isEmptyProduct ? divideMoney(total, containers.length) : [];
+  }
+  if (field === 'cost' && isPackPrice(row, containers)) {
     row.keepInNotes(field);
     return [];
   }
-  if (amount && askBasis(row, field, containers.length) === 'each') return containers.map(() => amount);
-  const total = amount ?? readMoney(row, TOTAL_FIELDS[field]);
-  // A total that multiplies an empty price shows 0, which is not a price.
-  const isEmptyProduct = !amount && row.getHeader(field) !== '' && total?.minorUnits === 0;
-  return total && !isEmptyProduct ? divideMoney(total, containers.length) : [];
+  if (askBasis(row, field, containers.length) === 'row') return divideMoney(amount, containers.length);
+  const prices = repeatPrice(amount, containers);
+  const hasConflict = total && total.minorUnits > 0 && !isSumOf(total, prices);
+  return hasConflict && isTotalPreferred(row, field) ? divideMoney(total, containers.length) : prices;
 }

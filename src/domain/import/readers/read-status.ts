@@ -21,6 +21,8 @@ const TIN_CHOICES: Choice[] = [
 ];
 const PIPE_CHOICES: Choice[] = [{ value: 'sealed', label: 'In my rack' }, ...DISPOSAL_CHOICES];
 
+const STATUS_COUNTS_PATTERN = /^(?:(\d+) sealed\W+)?(\d+) open(?:ed)?(?:\W+(\d+) sealed)?$/i;
+
 type EventField = 'openedAt' | 'finishedAt' | 'disposedAt';
 /** The status words that, in place of an event's date, say that it happened. */
 const STATUSES_BY_EVENT: Record<EventField, readonly Status[]> = {
@@ -29,7 +31,7 @@ const STATUSES_BY_EVENT: Record<EventField, readonly Status[]> = {
   disposedAt: DISPOSAL_KINDS,
 };
 
-export const SKIPPED_STATUS_REASON = 'You chose to skip this status';
+export const SKIPPED_STATUS_REASON = 'Not in your collection, going by its status';
 
 function guessStatus(row: RowReader, word: string): Status | null {
   const isSealed = findStatus(row.getHeader('status')) === 'sealed' ? findBoolean(word) : null;
@@ -37,12 +39,12 @@ function guessStatus(row: RowReader, word: string): Status | null {
   return findStatus(word);
 }
 
-function askStatus(row: RowReader, word: string, guess: Status | null): Status | 'skip' {
-  const header = row.getHeader('status');
+function askStatus(row: RowReader, word: string, guess: Status | null): Status {
+  const source = word === row.getText('status') ? `under ${row.getHeader('status')}` : 'as a heading';
   const choices = row.layout.kind === 'pipes' ? PIPE_CHOICES : TIN_CHOICES;
   const reply = row.askQuestion({
     id: `status:${foldText(word) || word}`,
-    prompt: `What does ${quoteCell(word)} ${header ? `under ${header}` : 'as a heading'} mean?`,
+    prompt: `What does ${quoteCell(word)} ${source} mean?`,
     mode: guess ? 'settled' : 'required',
     choices,
     fallback: choices.find(({ value }) => value === guess)?.value ?? 'sealed',
@@ -50,23 +52,34 @@ function askStatus(row: RowReader, word: string, guess: Status | null): Status |
   return findStatus(reply) ?? 'skip';
 }
 
-/** Reads the status column or, without one, the section's heading. */
-export function readStatus(row: RowReader): Status | 'skip' {
+/** The counts in a status such as "1 open" or "3 sealed, 1 open". */
+export function findStatusCounts(row: RowReader): { open: number; sealed: number | null } | null {
+  const [, sealedBefore, open, sealed = sealedBefore] =
+    STATUS_COUNTS_PATTERN.exec(row.getText('status')) ?? [];
+  return open ? { open: Number(open), sealed: sealed ? Number(sealed) : null } : null;
+}
+
+/** Reads the status cell or, without one, the section's heading. */
+export function readStatus(row: RowReader): Status {
   const { statusHeading } = row.section;
-  if (statusHeading !== '' && row.getHeader('status') === '')
-    return askStatus(row, statusHeading, findHeadingStatus(statusHeading));
   const word = row.getText('status');
-  if (isUnknown(word)) return 'sealed';
+  if (word === '' && statusHeading !== '')
+    return askStatus(row, statusHeading, findHeadingStatus(statusHeading));
+  if (isUnknown(word) || findStatusCounts(row)) return 'sealed';
   const guess = guessStatus(row, word);
   if (!guess) row.keepInNotes('status');
   return askStatus(row, word, guess);
+}
+
+function toDisposalKind(status: string | null): Disposal['kind'] | undefined {
+  return DISPOSAL_KINDS.find((kind) => kind === status);
 }
 
 /** The kind is the row's `status`, or else the header of a filled cell such as Date sold. */
 export function readDisposal(row: RowReader, status: Status): Disposal | null {
   const date = readEventDate(row, 'disposedAt');
   const headerStatus = date && findInWords(row.getHeader('disposedAt'), findStatus);
-  const [kind] = [status, headerStatus].flatMap((word) => DISPOSAL_KINDS.filter((other) => other === word));
+  const kind = toDisposalKind(status) ?? toDisposalKind(headerStatus);
   return kind ? { kind, date: date === UNDATED ? null : date } : null;
 }
 

@@ -4,20 +4,15 @@ import {
   buildJournal,
   listQuestionIds,
   listRowInputs,
+  listValues,
   previewLines,
 } from '../../../../test/support/import-previews';
-import { buildPage, buildPipe } from '../../../../test/support/record-builders';
 import { findRecordError } from '../../records/collections';
-import { createTombstone } from '../../records/record';
-import { EMPTY_JOURNAL } from '../import-context';
 
 /** Previews 50 g tins of one blend, with further `headers` and one line of `cells` for each row. */
 function previewTins(headers, cells, options?) {
   return previewLines([`Blend;Size;${headers}`, ...cells.map((line) => `Escudo;50g;${line}`)], options);
 }
-
-const listValues = (preview, field) =>
-  preview.rows.flatMap(({ drafts }) => drafts.map(({ input }) => input[field]));
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -30,6 +25,7 @@ describe('dates', () => {
 
   it.each([
     ['2017.0', '2017'],
+    ['Summer 2018', '2018'],
     ['6 сент. 2021 г.', '2021-09-06'],
     ['2021年9月6日', '2021-09-06'],
   ])('reads %s as %s', (cell, expected) => {
@@ -57,6 +53,12 @@ describe('dates', () => {
     ]);
   });
 
+  it('does not take a date code for a serial', () => {
+    const preview = previewTins('Tin date', ['101519', '41216']);
+    expect(listValues(preview, 'tinDate')).toEqual(['2019-10-15', '2016-04-12']);
+    expect(listQuestionIds(preview)).toEqual(['dateCode:tinDate']);
+  });
+
   it('asks whether 03/21 is a month and a year', () => {
     expect(listQuestionIds(previewTins('Tin date', ['03/21']))).toEqual(['monthAndYear']);
   });
@@ -71,6 +73,10 @@ describe('quantities', () => {
     ['Qty;Total weight', '2;200g', [100, 100]],
     ['Weight;Unit', '1;kg', [1000]],
     ['Size', '~50 g', [50]],
+    ['Size', '500g box', [500]],
+    ['Size', '100', [100]],
+    ['Size', '1.76', [expect.closeTo(49.9)]],
+    ['Qty;Pack', '2;100g tin', [100, 100]],
     ['Size', '1.000 grams', [1000]],
     ['Ounces', '0', []],
     ['Size (g);Size (kg)', ';1', [1000]],
@@ -84,6 +90,23 @@ describe('quantities', () => {
   it('takes the size from the end of a product name', () => {
     const preview = previewLines(['Item,Qty', 'Peterson Nightcap 50g,1']);
     expect(preview.rows).toMatchObject([{ title: 'Peterson Nightcap', drafts: [{ input: { grams: 50 } }] }]);
+  });
+
+  it.each(['2 x Escudo 50g (2019)', 'Escudo 50g x 2', '2 tins of Escudo 50g'])(
+    'reads the plain line %s',
+    (line) => {
+      expect(previewLines([line]).totals).toMatchObject({
+        containerCount: 2,
+        grams: 100,
+        customBlendCount: 0,
+      });
+    },
+  );
+
+  it('keeps a container cell with further words in the notes', () => {
+    expect(listRowInputs(previewTins('Container', ['Jar 14']))).toMatchObject([
+      { container: 'jar', notes: 'Container: Jar 14' },
+    ]);
   });
 
   it('takes the size in a product name to be per container', () => {
@@ -134,6 +157,17 @@ describe('prices', () => {
     expect(costs.map(({ minorUnits }) => minorUnits)).toEqual([334, 333, 333]);
   });
 
+  it('asks when a price and its total disagree', () => {
+    const previewRow = (replies) => previewTins('Qty;Price;Total paid', ['10;14;112'], { replies });
+    expect(listQuestionIds(previewRow({}))).toEqual(['totalConflict:cost']);
+    expect(previewRow({ 'totalConflict:cost': 'total' }).totals.cost[0].minorUnits).toBe(11200);
+  });
+
+  it('does not give bulk the price of a tin', () => {
+    const costs = listValues(previewTins('Tins;Bulk (g);Price per tin', ['1;500;11']), 'cost');
+    expect(costs).toEqual([{ minorUnits: 1100, currency: 'USD' }, null]);
+  });
+
   it('asks about a separator that no cell settles', () => {
     expect(listQuestionIds(previewTins('Price', ['1,250']))).toEqual(['decimalSeparator']);
   });
@@ -164,6 +198,21 @@ describe('status words', () => {
     expect(listQuestionIds(previewTins('Status', ['Current']))).toEqual(['status:current']);
   });
 
+  it.each([
+    ['one', 1],
+    ['all', 5],
+  ])('opens %s of a row that is marked as opened, as answered', (reply, openCount) => {
+    const preview = previewTins('Qty;Opened', ['5;yes'], { replies: { openCount: reply } });
+    expect(preview).toMatchObject({ totals: { openCount }, questions: [{ mode: 'required' }] });
+  });
+
+  it('reads the counts in a status', () => {
+    expect(previewTins('Status', ['3 sealed, 1 open']).totals).toMatchObject({
+      sealedCount: 3,
+      openCount: 1,
+    });
+  });
+
   it("reads French Excel's true and false", () => {
     expect(listValues(previewTins('Finished', ['VRAI', 'FAUX']), 'finishedAt')).toEqual(['undated', null]);
   });
@@ -184,40 +233,6 @@ describe('status words', () => {
     expect(listRowInputs(preview)).toMatchObject([
       { finishedAt: null, disposal: { kind: 'sold', date: null } },
     ]);
-  });
-});
-
-describe('tasting logs', () => {
-  it('numbers stamps by date, after the pages that exist or were deleted', () => {
-    const pages = [buildPage({ stampCode: 'PET-2024-003' }), createTombstone('deleted', 'PET-2024-007')];
-    const preview = previewLines(['Date,Blend', '2024-05-01,Escudo', '2024-01-01,Escudo'], {
-      journal: { ...EMPTY_JOURNAL, pages },
-    });
-    expect(listValues(preview, 'stampCode')).toEqual(['ESC-2024-009', 'ESC-2024-008']);
-  });
-
-  it('links a pipe that is already in the rack', () => {
-    const pipe = buildPipe({ maker: 'Peterson', name: 'Aran 999' });
-    const preview = previewLines(['Date,Blend,Pipe', '2024-05-01,Escudo,aran 999'], {
-      journal: { ...EMPTY_JOURNAL, pipes: [pipe] },
-    });
-    expect(listValues(preview, 'pipeId')).toEqual([pipe.id]);
-  });
-
-  it('halves a column of ratings out of ten', () => {
-    const preview = previewLines(['Date,Blend,Score', '2024-05-01,Escudo,4', '2024-05-02,Escudo,10']);
-    expect(listValues(preview, 'rating')).toEqual([2, 5]);
-  });
-
-  it('can give a row without a date the day of the row above', () => {
-    const lines = ['Date,Blend,Score', '2024-05-01 08:15,Escudo,4', ',Escudo,3'];
-    const preview = previewLines(lines, { replies: { missingDate: 'above' } });
-    expect(listValues(preview, 'tastedAt')).toEqual(['2024-05-01T08:15', '2024-05-01']);
-  });
-
-  it('invents no date for a row without one', () => {
-    const preview = previewLines(['Date,Blend,Score', ',Escudo,4']);
-    expect(preview).toMatchObject({ drafts: [], questions: [{ id: 'missingDate' }] });
   });
 });
 

@@ -1,6 +1,7 @@
 import type { CellarItem } from '../../records/schemas';
 import { findStatedUnit } from '../cells/read-amount';
 import type { RowReader } from '../cells/row-reader';
+import { type BlendCell, splitBlendCell } from '../cells/split-blend-cell';
 import { findContainer, findInWords } from '../cells/vocabulary';
 import { cleanCell } from '../files/table';
 import { findHeaderUnit } from '../layout/match-header';
@@ -15,10 +16,11 @@ export interface Quantity {
   container: CellarItem['container'];
 }
 
-const CONTAINER_WORD_PATTERN = /[()]|\b(tins?|cans?|jars?|pouch(es)?|bags?|bulk|each|ea|pcs?)\b/gi;
+const CONTAINER_WORD_PATTERN =
+  /[()]|\b(tins?|cans?|jars?|pouch(es)?|bags?|tubs?|box(es)?|pack(et)?s?|mason|mylar|bulk|loose|each|ea|pcs?|dosen?|beutel|glas)\b/gi;
 const COUNT_FIRST_PATTERN = /^(\d+) *(?:[x×@*]|of) *(\S.*)$/i;
 const COUNT_LAST_PATTERN = /^(\d.*[a-z]) *[x×*] *(\d+)$/i;
-const TRAILING_SIZE_PATTERN = /(?:,| -)? \(?(\d[\d.,]{0,5} ?(?:g|oz|lb)(?: [a-z]{3,5})?)\)?$/i;
+const TIMES_SIGN_PATTERN = /^[x×] ?(?=\d)|(?<=\d) ?[x×]$/i;
 const POSITIVE_NUMBER_PATTERN = /^[0.,]*[1-9][\d.,]*$/;
 const POUNDS_AND_OUNCES_PATTERN = /^\d+ lb (\d|1[0-5])([.,]\d+)? oz$/;
 const UNIT_PATTERN = /[\d½¼¾] ?(g|gr|grams?|kg|oz|ounces?|lbs?|pounds?)\b/i;
@@ -27,11 +29,13 @@ export function omitContainerWords(text: string): string {
   return text.replace(CONTAINER_WORD_PATTERN, '').trim();
 }
 
-/** Separates a shop's product name, such as "Nightcap 50g tin", into the blend and its size. */
-export function splitBlendCell(row: RowReader): { name: string; size: string } {
-  const text = row.getText('blend');
-  const match = row.layout.format.id === 'sheet' ? TRAILING_SIZE_PATTERN.exec(text) : null;
-  return { name: text.slice(0, match?.index), size: match?.[1] ?? '' };
+/** Only in a home-made sheet may the blend's cell hold more than its name. */
+export function readBlendCell(row: RowReader): BlendCell {
+  const cell = row.getText('blend');
+  if (row.layout.format.id !== 'sheet') return { name: cell, count: '', size: '', year: '' };
+  return splitBlendCell(cell, {
+    mayHoldCount: row.layout.kind === 'cellarItems' && row.getHeader('count') === '',
+  });
 }
 
 /** A sheet with a weight column per unit fills either one, or both as whole pounds and further ounces. */
@@ -48,33 +52,41 @@ function joinWeightCells(row: RowReader): string {
 }
 
 function splitProduct(text: string): { countText: string; weightText: string } | null {
-  const [, leadingCount, trailingWeight] = COUNT_FIRST_PATTERN.exec(text) ?? [];
-  const [, weightText = trailingWeight, countText = leadingCount] = COUNT_LAST_PATTERN.exec(text) ?? [];
+  const [, leadingWeight, trailingCount] = COUNT_LAST_PATTERN.exec(text) ?? [];
+  if (leadingWeight && trailingCount) return { countText: trailingCount, weightText: leadingWeight };
+  const [, countText, weightText] = COUNT_FIRST_PATTERN.exec(text) ?? [];
   return countText && weightText ? { countText, weightText } : null;
+}
+
+/** A container cell such as "50g tin", unless the row has a total weight, which says how full the containers are. */
+function findContainerSize(row: RowReader): string {
+  const text = row.getText('container');
+  return UNIT_PATTERN.test(text) && row.getText('totalWeight') === '' ? text : '';
 }
 
 /** Sorts out count and weight cells that hold more than their own part: "3 tins", "8 oz jar", "2 x 50g". */
 export function splitQuantity(row: RowReader): Quantity {
+  const blendCell = readBlendCell(row);
   const statedWeight = joinWeightCells(row);
-  const cells = [row.getText('count'), statedWeight || splitBlendCell(row).size];
+  const cells = [row.getText('count') || blendCell.count, statedWeight || blendCell.size];
   const countHeader = row.getHeader('container') ? '' : row.getHeader('count');
   const container = findInWords([...cells, countHeader].join(' '), findContainer);
   const [countCell = '', weightCell = ''] = cells.map(omitContainerWords);
 
-  const hasUnit =
+  const hasCountUnit =
     UNIT_PATTERN.test(countCell) || (!row.getHeader('weight') && findStatedUnit(row, 'count') !== null);
-  const weightField = hasUnit && weightCell === '' ? 'count' : 'weight';
-  const weightText = weightField === 'count' ? countCell : weightCell;
-  const countText = weightField === 'count' ? '' : countCell.replace(/^[x×] ?(?=\d)|(?<=\d) ?[x×]$/i, '');
+  const quantity: Quantity =
+    hasCountUnit && weightCell === ''
+      ? { countText: '', weightText: countCell, weightField: 'count', isEach: false, container }
+      : {
+          countText: countCell.replace(TIMES_SIGN_PATTERN, ''),
+          weightText: weightCell || omitContainerWords(findContainerSize(row)),
+          weightField: 'weight',
+          isEach: statedWeight === '',
+          container,
+        };
+  const product = splitProduct(quantity.weightText);
   // A product beside a different count is left whole, and so becomes a question.
-  const product = splitProduct(weightText);
-  if (product && ['', '1', product.countText].includes(countText))
-    return { ...product, weightField, isEach: true, container };
-  return {
-    countText,
-    weightText,
-    weightField,
-    isEach: weightField === 'weight' && statedWeight === '',
-    container,
-  };
+  const isProductUsable = product && ['', '1', product.countText].includes(quantity.countText);
+  return isProductUsable ? { ...quantity, ...product, isEach: true } : quantity;
 }
