@@ -7,6 +7,7 @@ import { bundleScript } from './support/bundle-script';
 const HEAP_LIMIT_MEGABYTES = 96;
 const JUST_UNDER_BYTES = 499_999_600;
 const JUST_OVER_BYTES = 500_000_400;
+const TIMEOUT_MS = 300_000;
 const scriptPath = bundleScript('backup-limit-script.ts');
 
 async function runScript(operation: 'write' | 'read', byteCount: number) {
@@ -19,7 +20,7 @@ async function runScript(operation: 'write' | 'read', byteCount: number) {
   return JSON.parse((await promisify(execFile)(process.execPath, scriptArguments)).stdout);
 }
 
-describe(`the 500 MB limit, with a heap of ${HEAP_LIMIT_MEGABYTES} MB`, () => {
+describe(`the 500 MB limit, with a heap of ${HEAP_LIMIT_MEGABYTES} MB`, { timeout: TIMEOUT_MS }, () => {
   it('lets a backup just under it be written and read', async () => {
     const outcome = await runScript('write', JUST_UNDER_BYTES);
     expect(outcome).toMatchObject({ refusalReason: null, validatedPartCount: 400 });

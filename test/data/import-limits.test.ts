@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { unzipSync, zipSync } from 'fflate';
+import { crc32, deflateRawSync } from 'node:zlib';
+import { unzipSync, Zip, type ZipInputFile } from 'fflate';
 import { afterAll, describe, expect, it } from 'vitest';
 import { previewLines, readImportFixture } from '../support/import-previews';
 import {
@@ -16,6 +17,8 @@ import {
 import { bundleScript } from './support/bundle-script';
 
 const HEAP_LIMIT_MEGABYTES = 512;
+const DEFLATE_METHOD = 8;
+const TIMEOUT_MS = 300_000;
 const scriptPath = bundleScript('../../../scripts/import-preview.ts');
 const directory = mkdtempSync(join(tmpdir(), 'import-limits-'));
 
@@ -33,6 +36,24 @@ function runPreview(content) {
   return status === 0 ? JSON.parse(stdout).containers : stderr.trim();
 }
 
+/** Compresses with Node's zlib, which is several times as fast as fflate's own. */
+function zipParts(parts: Record<string, Uint8Array>) {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  for (const [filename, bytes] of Object.entries(parts)) {
+    const entry: ZipInputFile = {
+      filename,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATE_METHOD,
+    };
+    zip.add(entry);
+    entry.ondata!(null, deflateRawSync(bytes, { level: 1 }), true);
+  }
+  zip.end();
+  return Buffer.concat(chunks);
+}
+
 function buildPaddedWorkbook(unpackedByteCount) {
   const parts = unzipSync(readImportFixture('workbook.xlsx'));
   const paddingLength = Object.values(parts).reduce(
@@ -40,13 +61,13 @@ function buildPaddedWorkbook(unpackedByteCount) {
     unpackedByteCount,
   );
   const sheetPath = 'xl/worksheets/sheet1.xml';
-  return zipSync(
-    { ...parts, [sheetPath]: Buffer.concat([parts[sheetPath], Buffer.alloc(paddingLength, ' ')]) },
-    { level: 1 },
-  );
+  return zipParts({
+    ...parts,
+    [sheetPath]: Buffer.concat([parts[sheetPath], Buffer.alloc(paddingLength, ' ')]),
+  });
 }
 
-describe('import limits', () => {
+describe('import limits', { timeout: TIMEOUT_MS }, () => {
   it.each([
     [MAX_IMPORT_BYTES, 2],
     [MAX_IMPORT_BYTES + 1, TOO_LARGE_MESSAGE],

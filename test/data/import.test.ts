@@ -29,6 +29,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  vi.useRealTimers();
   await storage.database.close();
   storage.persistence.removeFiles();
 });
@@ -172,6 +173,8 @@ describe('undoInterruptedImport', () => {
   });
 
   it('leaves an import that another tab is still writing', async () => {
+    // With the clock stopped, the heartbeat cannot expire on a slow machine.
+    vi.setSystemTime(Date.now());
     let recovery;
     const otherTab = { ...storage, persistence: { isMultiInstance: true } };
     await importLines(TWO_BATCH_CELLAR, { onProgress: () => (recovery ??= undoInterruptedImport(otherTab)) });

@@ -29,10 +29,11 @@ const READERS: Record<ImportKind, (row: RowReader) => RowReading> = {
 const MAX_LENGTH_BY_FIELD: Record<string, number> = { notes: MAX_NOTES_LENGTH, story: MAX_STORY_LENGTH };
 
 /** Text is never cut to fit, so a row with too much is skipped until it is shortened. */
-function findLengthError(drafts: Draft[]): string | null {
-  for (const [field, value] of drafts.flatMap(({ input }) => Object.entries(input))) {
+function findLengthError({ input }: Draft): string | null {
+  for (const [field, value] of Object.entries(input)) {
+    if (typeof value !== 'string') continue;
     const maxLength = MAX_LENGTH_BY_FIELD[field] ?? MAX_NAME_LENGTH;
-    if (typeof value !== 'string' || value.length <= maxLength) continue;
+    if (value.length <= maxLength) continue;
     const subject = field in MAX_LENGTH_BY_FIELD ? 'Notes' : 'A name';
     return `${subject} of over ${maxLength} characters; shorten the text and import again`;
   }
@@ -84,6 +85,7 @@ export function readRow(sheet: Sheet, row: DataRow): ReadRow {
   const reading = readRecords(reader);
   if ('skipReason' in reading) return { reader, title: '', drafts: [], ...reading };
   // The drafts of one row share their text.
-  const skipReason = findLengthError([...reader.relatedDrafts, ...reading.drafts.slice(0, 1)]);
+  const skipReason =
+    [...reader.relatedDrafts, ...reading.drafts.slice(0, 1)].map(findLengthError).find(Boolean) ?? null;
   return { reader, title: reading.title, drafts: skipReason ? [] : reading.drafts, skipReason };
 }

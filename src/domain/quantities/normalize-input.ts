@@ -2,6 +2,8 @@
 const MAX_INPUT_LENGTH = 80;
 /** The Arabic, Persian, Devanagari, Bengali and Myanmar digits, which their locales print by default. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+/** Without spaces. Most cells of a sheet match, and need none of the replacements. */
+const PLAIN_ASCII_PATTERN = /^[!-~]*$/;
 
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -12,6 +14,7 @@ function toAsciiDigit(character: string): string {
 /** Reduces digits, fractions, dashes and spaces to ASCII. Returns '' when `text` exceeds MAX_INPUT_LENGTH. */
 export function normalizeInput(text: string): string {
   if (text.trim().length > MAX_INPUT_LENGTH) return '';
+  if (PLAIN_ASCII_PATTERN.test(text)) return text;
   return text
     .replace(/[¼-¾⅐-⅞]/g, ' $&') // Without the space, NFKC turns 1½ into 11/2.
     .normalize('NFKC')

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { validateBackup } from '../../../src/data/backup/validate-backup';
 import { createArchiveWriter } from '../../../src/domain/backup/archive-writer';
 import { BackupRefusedError } from '../../../src/domain/backup/backup-format';
-import { buildBackupFile, computeDigest, editBackupFile, HASHER } from './backup-helpers';
+import { buildBackupFile, computeDigest, editBackupFile } from './backup-helpers';
 import { COMPLETE_JOURNAL } from './complete-journal';
 
 const PHOTO_COUNT = 400;
@@ -14,6 +14,12 @@ const emptyPhoto = { ...COMPLETE_JOURNAL.photos[0], base64: '' };
 const partBytes = Number(byteCount) / PHOTO_COUNT;
 const photo = { ...emptyPhoto, base64: 'A'.repeat(partBytes - formatPart(emptyPhoto).length) };
 
+// Every part has the same text, so it is hashed once.
+const partDigest = computeDigest(formatPart(photo));
+const HASHER = {
+  hashText: async (text: string) => (text.length === partBytes ? partDigest : computeDigest(text)),
+};
+
 async function writeFile() {
   const writer = createArchiveWriter(HASHER);
   await writer.addRecords('photos', Array(PHOTO_COUNT).fill(photo));
@@ -22,12 +28,12 @@ async function writeFile() {
 
 /** A small file that unpacks to the requested size. */
 async function craftCompressedFile() {
-  const [entry, sha256] = [gzipSync(formatPart(photo)), computeDigest(formatPart(photo))];
+  const entry = gzipSync(formatPart(photo));
   return editBackupFile(await buildBackupFile({}), (entries, { parts }) => {
     for (let index = 0; index < PHOTO_COUNT; index += 1) {
       const name = `photos/${index}.json.gz`;
       entries[name] = entry;
-      parts.push({ name, collection: 'photos', byteCount: partBytes, sha256 });
+      parts.push({ name, collection: 'photos', byteCount: partBytes, sha256: partDigest });
     }
   });
 }

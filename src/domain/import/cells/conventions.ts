@@ -23,7 +23,8 @@ export interface Conventions {
 }
 
 export const NUMERIC_DATE_PATTERN = /^\D{0,11}(\d{1,2}) ?([./ –-]) ?(\d{1,2}) ?[./ –-] ?\d{2,4}\b/;
-export const RATING_SCALES = [5, 10, 100];
+export const MAX_RATING = 5;
+export const RATING_SCALES = [MAX_RATING, 10, 100];
 /** Their cells say nothing of how the file writes decimals and dates. */
 const UNINFORMATIVE_FIELDS: Field[] = [
   'count',
@@ -69,10 +70,16 @@ function detectBasis(
   { dataRows, totalsRow }: RowSelection,
   decimalSeparator: DecimalSeparator,
 ): Basis | null {
-  const header = foldHeader(findColumn(layout, field)?.header ?? '');
+  const column = findColumn(layout, field);
+  const header = foldHeader(column?.header ?? '');
   const isStatedPerContainer =
     header.search(PER_CONTAINER_PATTERN) >= 0 || /\b(size|tin|inhalt|grosse)\b/.test(header);
-  if (layout.format.id !== 'sheet' || isStatedPerContainer || findColumn(layout, TOTAL_FIELDS[field]))
+  if (
+    !column ||
+    layout.format.id !== 'sheet' ||
+    isStatedPerContainer ||
+    findColumn(layout, TOTAL_FIELDS[field])
+  )
     return 'each';
 
   const getNumber = (row: TableRow, numberField: Field): number =>
@@ -89,17 +96,21 @@ function detectBasis(
     const sharedRows = dataRows.filter((row) => getCount(row) > 1);
     if (sharedRows.filter(isTooLightToShare).length >= sharedRows.length / 2) return 'each';
   }
+  if (!totalsRow) return null;
   // A plain sum of the column proves nothing, since people also add up prices that are per tin.
   const sumOfProducts = dataRows.reduce((sum, row) => sum + getNumber(row, field) * getCount(row), 0);
-  return totalsRow && Math.abs(sumOfProducts - getNumber(totalsRow, field)) < 0.005 ? 'each' : null;
+  return Math.abs(sumOfProducts - getNumber(totalsRow, field)) < 0.005 ? 'each' : null;
 }
 
 function detectRatingScale(layout: Layout, rows: TableRow[]): number {
-  const [, statedScale] = /(\d+)\D*$/.exec(findColumn(layout, 'rating')?.header ?? '') ?? [];
+  const column = findColumn(layout, 'rating');
+  if (!column) return MAX_RATING;
+  const [, statedScale] = /(\d+)\D*$/.exec(column.header) ?? [];
   if (Number(statedScale) > 1) return Number(statedScale);
   const ratings = rows.map((row) => parseNumber(getCell(layout, row, 'rating'), '.'));
   return (
-    RATING_SCALES.find((scale) => ratings.every((rating) => !rating.isValid || rating.value <= scale)) ?? 5
+    RATING_SCALES.find((scale) => ratings.every((rating) => !rating.isValid || rating.value <= scale)) ??
+    MAX_RATING
   );
 }
 

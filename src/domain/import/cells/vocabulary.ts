@@ -17,7 +17,7 @@ function createWordFinder<T extends string>(
       [value, ...(synonyms[value]?.split(',') ?? [])].map((word) => [foldText(word), value]),
     ),
   );
-  return (text) => valuesByWord.get(foldText(text)) ?? null;
+  return (text) => (text === '' ? null : (valuesByWord.get(foldText(text)) ?? null));
 }
 
 /** A row whose status is `skip` was never part of the collection. */

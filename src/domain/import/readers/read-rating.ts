@@ -1,10 +1,9 @@
 import { parseNumber } from '../../quantities/parse-number';
 import { acceptValue, type ParseResult, rejectInput } from '../../quantities/parse-result';
-import { RATING_SCALES } from '../cells/conventions';
+import { MAX_RATING, RATING_SCALES } from '../cells/conventions';
 import { quoteCell, readCell } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 
-const MAX_RATING = 5;
 /** "4", "4 stars", "8/10", "4 out of 5". */
 const RATING_PATTERN = /^([\d.,½]+) ?(?:(?:\/|of|out of) ?(\d+))? ?(?:stars?|[★*])?$/i;
 const STARS_PATTERN = /^([★⭐*]+)(½?)☆*$/;
