@@ -3,7 +3,8 @@ import type { BlendName, Style } from '../catalog/blend-facts';
 import { FAMILIES, NOTES_BY_ID } from '../flavors/flavor-wheels';
 import type { Page } from '../records/schemas';
 import { getText } from '../records/versioned-text';
-import { createTextMatcher, toSearchText } from '../text/text-matcher';
+import { foldText } from '../text/fold-text';
+import { toSearchText } from '../text/text-matcher';
 
 export interface PageFilter {
   query: string;
@@ -13,8 +14,18 @@ export interface PageFilter {
 
 export const EMPTY_PAGE_FILTER: PageFilter = { query: '', rating: null, style: null };
 
+/** Latin, Greek and Cyrillic, whose words are separated by spaces. */
+const SPACED_SCRIPT_PATTERN = /^[0-\u052f]/;
+
+interface SearchTexts {
+  blendName: BlendName;
+  nameText: string;
+  /** The flavors and notes, with a space before each word. */
+  proseText: string;
+}
+
 /** A page is immutable, so its text is folded again only when its blend is renamed. */
-const searchTextCache = new WeakMap<Page, { blendName: BlendName; searchText: string }>();
+const searchTextCache = new WeakMap<Page, SearchTexts>();
 
 function listFlavorLabels(page: Page): string[] {
   return Object.entries(page.flavors).flatMap(([noteId, intensity]) => {
@@ -24,17 +35,29 @@ function listFlavorLabels(page: Page): string[] {
   });
 }
 
-function getSearchText(page: Page, blendName: BlendName): string {
+function getSearchTexts(page: Page, blendName: BlendName): SearchTexts {
   const cached = searchTextCache.get(page);
-  if (cached?.blendName === blendName) return cached.searchText;
-  const parts = [blendName.house, blendName.name, ...listFlavorLabels(page), getText(page, 'notes')];
-  const searchText = toSearchText(parts.join(' '));
-  searchTextCache.set(page, { blendName, searchText });
-  return searchText;
+  if (cached?.blendName === blendName) return cached;
+  const searchTexts = {
+    blendName,
+    nameText: toSearchText(`${blendName.house} ${blendName.name}`),
+    proseText: ` ${toSearchText([...listFlavorLabels(page), getText(page, 'notes')].join(' '))}`,
+  };
+  searchTextCache.set(page, searchTexts);
+  return searchTexts;
+}
+
+/** Each word of `query` must occur in the name or begin a word of the prose, so "tar" does not match "custard". */
+function createQueryMatcher(query: string): (searchTexts: SearchTexts) => boolean {
+  const terms = foldText(query)
+    .split(' ')
+    .map((word) => ({ word, wordStart: SPACED_SCRIPT_PATTERN.test(word) ? ` ${word}` : word }));
+  return ({ nameText, proseText }) =>
+    terms.every(({ word, wordStart }) => nameText.includes(word) || proseText.includes(wordStart));
 }
 
 export function cacheSearchTexts(pages: Page[], { getBlendName }: BlendLookup): void {
-  for (const page of pages) getSearchText(page, getBlendName(page));
+  for (const page of pages) getSearchTexts(page, getBlendName(page));
 }
 
 function isFilterEmpty({ query, rating, style }: PageFilter): boolean {
@@ -45,11 +68,11 @@ function isFilterEmpty({ query, rating, style }: PageFilter): boolean {
 export function filterPages(pages: Page[], filter: PageFilter, blends: BlendLookup): Page[] {
   if (isFilterEmpty(filter)) return pages;
   const { query, rating, style } = filter;
-  const { matchesSearchText } = createTextMatcher(query);
+  const matchesQuery = createQueryMatcher(query);
   return pages.filter(
     (page) =>
       (rating === null || page.rating === rating) &&
       (style === null || blends.findBlend(page.blendId)?.style === style) &&
-      (query === '' || matchesSearchText(getSearchText(page, blends.getBlendName(page)))),
+      (query === '' || matchesQuery(getSearchTexts(page, blends.getBlendName(page)))),
   );
 }
