@@ -39,13 +39,13 @@ export function BlendSearchPanel({
         onSubmit={pickFirstResult}
       />
       <View role="list" aria-label="Blends">
-        {choices.map(({ reference, blend, reason }) => (
+        {choices.map(({ reference, blend, reason }, index) => (
           <View key={getReferenceKey(reference)} role="listitem">
             <Touchable
               isNamedByContent
               label={formatBlendName(reference.formerName ?? blend)}
               onPress={() => onPick(reference, blend)}
-              style={styles.choice}
+              style={[styles.choice, index === 0 ? styles.firstChoice : styles.divider]}
             >
               <BlendSummary reference={reference} nameVariant="row" />
               <Text variant="label" color="ink2">
@@ -59,7 +59,7 @@ export function BlendSearchPanel({
         <Text role="status" variant="meta" color="ink2" style={styles.hint}>
           {hasQuery
             ? 'No blend in the catalog matches.'
-            : 'A few letters will do: a name, a house, or initials such as SG FVF.'}
+            : 'Type a name, a house, or initials such as SG FVF.'}
         </Text>
       )}
       {hasQuery && (
@@ -88,9 +88,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
   },
+  firstChoice: { marginTop: SPACING.xs },
+  divider: { borderTopWidth: 1, borderColor: colors.rule },
   hint: { marginTop: SPACING.sm },
   add: { alignSelf: 'flex-start' },
 }));

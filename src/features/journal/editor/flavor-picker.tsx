@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   FAMILIES,
   getWheelIntensities,
+  listScoredFamilies,
   NOTES_BY_ID,
   WHEEL_IDS,
   WHEEL_LABELS,
@@ -33,10 +34,10 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
   const isWide = useIsWide();
   const wheelSize = Math.min(MAX_WHEEL_SIZE, useWindowDimensions().width - 2 * SPACING.lg);
   const [wheel, setWheel] = useState(initialWheel);
-  const [familyIds, setFamilyIds] = useState<Record<WheelId, FamilyId>>({
-    aroma: 'smoky',
-    tasteFeel: 'sweetness',
-  });
+  const [familyIds, setFamilyIds] = useState<Record<WheelId, FamilyId>>(() => ({
+    aroma: listScoredFamilies('aroma', flavors)[0]?.id ?? 'smoky',
+    tasteFeel: listScoredFamilies('tasteFeel', flavors)[0]?.id ?? 'sweetness',
+  }));
   const [flavorsBeforeClear, setFlavorsBeforeClear] = useState<Flavors | null>(null);
   const family = FAMILIES[wheel].find(({ id }) => id === familyIds[wheel]);
 
@@ -61,7 +62,7 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
 
   const clearAction = flavorsBeforeClear
     ? { label: 'Undo', onPress: () => changeFlavors(flavorsBeforeClear) }
-    : { label: 'Clear', onPress: clearWheel };
+    : { label: 'Clear', onPress: clearWheel, isDisabled: listScoredFamilies(wheel, flavors).length === 0 };
   return (
     <Screen>
       <HeaderBar

@@ -7,13 +7,12 @@ import { saveDraft, type PageDraft } from '../../../data/page-drafts';
 import type { WheelId } from '../../../domain/flavors/flavor-wheels';
 import { MAX_NOTES_LENGTH } from '../../../domain/records/schemas';
 import { FormTextField } from '../../../ui/fields/form-text-field';
-import { HeaderBar } from '../../../ui/layout/header-bar';
-import { Screen, ScreenFooter, ScrollColumn } from '../../../ui/layout/screen';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
 import { Rule } from '../../../ui/primitives/rule';
-import { BackButton } from '../../../widgets/navigation/back-button';
+import { DetailScreen } from '../../../widgets/navigation/detail-screen';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
+import { useUnloadWarning } from '../../../widgets/navigation/use-unload-warning';
 import { BlendSection } from './blend-section';
 import { PipeRow } from './pipe-row';
 import { RatingField } from './rating-field';
@@ -38,6 +37,7 @@ export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps):
   const deviceStore = useDeviceStore();
   const form = usePageForm(draft.values);
   const { isDraftSafe, discardDraft } = useDraftStorage(form, draft, restoredId);
+  useUnloadWarning(!isDraftSafe);
   const { control } = form;
   const { errors } = useFormState({ control });
   const save = useSavePage(form, base, discardDraft);
@@ -54,55 +54,54 @@ export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps):
     navigation.navigate('Flavors', base ? { pageId: base.id, wheel } : { wheel });
   }
 
-  return (
-    <Screen>
-      <HeaderBar title={base ? 'Edit page' : 'New page'} left={<BackButton />} />
-      <ScrollColumn>
-        {restoredId !== undefined && <RestoredDraftNotice onDiscard={startOver} />}
-        <BlendSection form={form} />
-        <View>
-          <Rule />
-          <Controller
-            control={control}
-            name="tastedAt"
-            render={({ field }) => <WhenRow tastedAt={field.value} onChange={field.onChange} />}
-          />
-          <Controller
-            control={control}
-            name="pipeId"
-            render={({ field }) => <PipeRow pipeId={field.value} onChange={field.onChange} />}
-          />
-          <TinRow form={form} />
-          <Controller
-            control={control}
-            name="rating"
-            render={({ field }) => (
-              <RatingField rating={field.value} error={errors.rating?.message} onChange={field.onChange} />
-            )}
-          />
-          <Rule />
-          <WheelButtons form={form} onOpen={openFlavors} />
-          <Rule />
-        </View>
-        <FormTextField
-          multiline
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="What did you notice?"
-          lengthLimit={MAX_NOTES_LENGTH}
+  const footer = (
+    <>
+      {!isDraftSafe && (
+        <Notice
+          isError
+          message="This device is out of storage. Keep the app open until this page is saved."
         />
-      </ScrollColumn>
-      <ScreenFooter>
-        {!isDraftSafe && (
-          <Notice
-            isError
-            message="This device is out of storage. Keep the app open until this page is saved."
-          />
-        )}
-        <Notice isError message={save.error ?? formError} />
-        <Button icon={Stamp} label="Save" onPress={save.run} />
-      </ScreenFooter>
-    </Screen>
+      )}
+      <Notice isError message={save.error ?? formError} />
+      <Button icon={Stamp} label="Save" onPress={save.run} />
+    </>
+  );
+  return (
+    <DetailScreen title={base ? 'Edit page' : 'New page'} footer={footer}>
+      {restoredId !== undefined && <RestoredDraftNotice onDiscard={startOver} />}
+      <BlendSection form={form} />
+      <View>
+        <Rule />
+        <Controller
+          control={control}
+          name="tastedAt"
+          render={({ field }) => <WhenRow tastedAt={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="pipeId"
+          render={({ field }) => <PipeRow pipeId={field.value} onChange={field.onChange} />}
+        />
+        <TinRow form={form} />
+        <Controller
+          control={control}
+          name="rating"
+          render={({ field }) => (
+            <RatingField rating={field.value} error={errors.rating?.message} onChange={field.onChange} />
+          )}
+        />
+        <Rule />
+        <WheelButtons form={form} onOpen={openFlavors} />
+        <Rule />
+      </View>
+      <FormTextField
+        multiline
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="What did you notice?"
+        lengthLimit={MAX_NOTES_LENGTH}
+      />
+    </DetailScreen>
   );
 }

@@ -1,11 +1,24 @@
 import { useMemo, type ReactElement } from 'react';
 import { useRecords } from '../../../data/hooks/use-records';
+import { getYear } from '../../../domain/dates/calendar-date';
 import { getPipeName } from '../../../domain/rack/pipe-name';
-import { isActive } from '../../../domain/records/record';
+import { isActive, type Stored } from '../../../domain/records/record';
+import type { Pipe } from '../../../domain/records/schemas';
+import { capitalizeText, joinDetails } from '../../../domain/text/format-text';
 import { compareNames } from '../../../domain/text/compare-names';
 import { PipeIcon } from '../../../ui/drawings/glyphs';
-import { MenuRow } from '../../../ui/fields/menu-row';
+import type { Option } from '../../../ui/fields/option';
+import { OptionSheet } from '../../../ui/overlays/option-sheet';
 import { Text } from '../../../ui/primitives/text';
+import { EditorRow } from './editor-row';
+
+/** The description tells apart two pipes of one maker and shape. */
+function toOption(pipe: Stored<Pipe>): Option<string> {
+  const details = isActive(pipe)
+    ? [pipe.material, pipe.acquiredAt && `since ${getYear(pipe.acquiredAt)}`]
+    : ['deleted'];
+  return { value: pipe.id, label: getPipeName(pipe), description: capitalizeText(joinDetails(details)) };
+}
 
 export function PipeRow({
   pipeId,
@@ -20,19 +33,26 @@ export function PipeRow({
     () =>
       [...byId.values()]
         .filter((pipe) => pipe.id === pipeId || (isActive(pipe) && !pipe.disposal))
-        .map((pipe) => ({ value: pipe.id, label: getPipeName(pipe) }))
+        .map(toOption)
         .sort((left, right) => compareNames(left.label, right.label)),
     [byId, pipeId],
   );
   return (
-    <MenuRow
+    <EditorRow
       icon={PipeIcon}
       label="Pipe"
-      options={[{ value: null, label: 'None' }, ...pipeOptions]}
-      value={pipeId}
-      onChange={onChange}
-    >
-      {pipeOptions.length === 0 && <Text color="ink2">Pipes that you add to the Rack appear here.</Text>}
-    </MenuRow>
+      value={pipeOptions.find(({ value }) => value === pipeId)?.label}
+      renderSheet={(closeSheet) => (
+        <OptionSheet
+          label="Pipe"
+          options={[{ value: null, label: 'None' }, ...pipeOptions]}
+          value={pipeId}
+          onChange={onChange}
+          onClose={closeSheet}
+        >
+          {pipeOptions.length === 0 && <Text color="ink2">Pipes that you add to the Rack appear here.</Text>}
+        </OptionSheet>
+      )}
+    />
   );
 }

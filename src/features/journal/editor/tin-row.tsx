@@ -13,9 +13,10 @@ import { isTombstone, type Stored } from '../../../domain/records/record';
 import type { CellarItem } from '../../../domain/records/schemas';
 import { joinDetails } from '../../../domain/text/format-text';
 import { TinIcon } from '../../../ui/drawings/glyphs';
-import { MenuRow } from '../../../ui/fields/menu-row';
 import type { Option } from '../../../ui/fields/option';
+import { OptionSheet } from '../../../ui/overlays/option-sheet';
 import { Text } from '../../../ui/primitives/text';
+import { EditorRow } from './editor-row';
 import type { PageForm } from './use-page-form';
 
 function getTinLabel(tin: Stored<CellarItem>, preferences: Preferences): string {
@@ -53,18 +54,25 @@ export function TinRow({ form: { control } }: { form: PageForm }): ReactElement 
     options.push({ value: linkedTin.id, label: getTinLabel(linkedTin, preferences) });
   }
   return (
-    <MenuRow
+    <EditorRow
       icon={TinIcon}
       label="Tin"
-      options={[...options, { value: null, label: 'None' }]}
-      value={field.value}
-      onChange={field.onChange}
-    >
-      {options.length === 0 && (
-        <Text color="ink2">
-          {blend ? 'You have none of this blend in the Cellar.' : 'Choose a blend to see its tins.'}
-        </Text>
+      value={linkedTin && getTinLabel(linkedTin, preferences)}
+      renderSheet={(closeSheet) => (
+        <OptionSheet
+          label="Tin"
+          options={[...options, { value: null, label: 'None' }]}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={closeSheet}
+        >
+          {options.length === 0 && (
+            <Text color="ink2">
+              {blend ? 'You have none of this blend in the Cellar.' : 'Choose a blend to see its tins.'}
+            </Text>
+          )}
+        </OptionSheet>
       )}
-    </MenuRow>
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   getWheelIntensities,
   listScoredFamilies,
@@ -16,6 +16,9 @@ import { Text } from '../../../ui/primitives/text';
 import { Touchable } from '../../../ui/primitives/touchable';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { PageForm } from './use-page-form';
+
+/** At the default text size. With less room, the buttons stack. */
+const MIN_BUTTON_WIDTH = 160;
 
 /** "Smoky, woody and 6 more". */
 function summarizeWheel(wheel: WheelId, flavors: Flavors): string {
@@ -33,6 +36,7 @@ export function WheelButtons({
   onOpen: (wheel: WheelId) => void;
 }): ReactElement {
   const flavors = useWatch({ control: form.control, name: 'flavors' });
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.buttons}>
       {WHEEL_IDS.map((wheel) => {
@@ -42,7 +46,7 @@ export function WheelButtons({
             key={wheel}
             label={`${WHEEL_LABELS[wheel]}: ${summary}`}
             onPress={() => onOpen(wheel)}
-            style={styles.button}
+            style={[styles.button, { flexBasis }]}
           >
             <FlavorWheel wheel={wheel} intensities={getWheelIntensities(wheel, flavors)} size={64} />
             <Fill>
@@ -60,5 +64,5 @@ export function WheelButtons({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.lg },
-  button: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  button: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

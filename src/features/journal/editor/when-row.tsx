@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePreferences } from '../../../data/hooks/use-preferences';
 import {
   getDatePart,
@@ -10,7 +10,7 @@ import {
 import { formatDateTime } from '../../../domain/dates/format-date';
 import { DateTimeField } from '../../../ui/fields/date-time-field';
 import { Sheet } from '../../../ui/overlays/sheet';
-import { ListRow } from '../../../ui/primitives/list-row';
+import { EditorRow } from './editor-row';
 
 export function WhenRow({
   tastedAt,
@@ -20,20 +20,16 @@ export function WhenRow({
   onChange: (tastedAt: WallClockTime) => void;
 }): ReactElement {
   const { locale } = usePreferences();
-  const [isOpen, setIsOpen] = useState(false);
   // An imported page may lack its day or time.
   const date = getPrecision(tastedAt) === 'day' ? getDatePart(tastedAt) : null;
   const time = getTimePart(tastedAt);
   return (
-    <>
-      <ListRow
-        icon={Calendar}
-        label="When"
-        value={formatDateTime(tastedAt, locale)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title="When" onClose={() => setIsOpen(false)}>
+    <EditorRow
+      icon={Calendar}
+      label="When"
+      value={formatDateTime(tastedAt, locale)}
+      renderSheet={(closeSheet) => (
+        <Sheet title="When" onClose={closeSheet}>
           <DateTimeField
             label="Date"
             mode="date"
@@ -52,6 +48,6 @@ export function WhenRow({
           )}
         </Sheet>
       )}
-    </>
+    />
   );
 }

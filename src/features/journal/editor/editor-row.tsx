@@ -1,0 +1,50 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Row } from '../../../ui/layout/stack';
+import { Icon, type IconComponent } from '../../../ui/primitives/icon';
+import { useRuledRowStyles } from '../../../ui/primitives/ruled-row-styles';
+import { Text } from '../../../ui/primitives/text';
+import { Touchable } from '../../../ui/primitives/touchable';
+
+/** Both at the default text size. A value with less room moves below its label. */
+const LABEL_WIDTH = 42;
+const MIN_VALUE_WIDTH = 150;
+
+interface EditorRowProps {
+  icon: IconComponent;
+  label: string;
+  /** Undefined when nothing is chosen. */
+  value: string | undefined;
+  renderSheet: (closeSheet: () => void) => ReactElement;
+}
+
+/** A ruled row that shows one field of the page and opens a sheet to change it. */
+export function EditorRow({ icon, label, value, renderSheet }: EditorRowProps): ReactElement {
+  const { row } = useRuledRowStyles();
+  const { fontScale } = useWindowDimensions();
+  const [isOpen, setIsOpen] = useState(false);
+  const valueText = value ?? 'None';
+  return (
+    <>
+      <Touchable label={`${label}: ${valueText}`} onPress={() => setIsOpen(true)} style={row}>
+        <Icon icon={icon} />
+        <Row canWrap gap="md" style={styles.texts}>
+          <Text color="ink2" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+            {label}
+          </Text>
+          <Text
+            color={value ? 'ink' : 'ink2'}
+            style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}
+          >
+            {valueText}
+          </Text>
+        </Row>
+        <Icon icon={ChevronRight} size={16} />
+      </Touchable>
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 }, value: { flexGrow: 1, flexShrink: 1 } });

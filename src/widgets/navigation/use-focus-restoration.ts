@@ -1,0 +1,2 @@
+/** Phones keep a covered screen's focus themselves. */
+export function useFocusRestoration(): void {}
