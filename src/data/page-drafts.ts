@@ -8,6 +8,8 @@ const pageDraftSchema = z.object({
   id: z.string(),
   /** The page as it was when editing began, so that saving writes only what changed since. Null for a new page. */
   base: pageSchema.nullable(),
+  /** The id of the blend or cellar item from which a new page was started. */
+  sourceId: z.string().optional(),
   values: pageFormValuesSchema,
 });
 const pageDraftsSchema = z.array(pageDraftSchema);

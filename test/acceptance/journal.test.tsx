@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { definePageDrafts } from '../../src/data/page-drafts';
 import { createTombstone } from '../../src/domain/records/record';
 import { buildCustomBlendInput, buildPage, buildPageInput } from '../support/record-builders';
 import { pickDateTime } from './support/pick-date-time';
@@ -44,6 +45,29 @@ describe('Autofill', () => {
     expect(await app.getDatabase().pages.readAll()).toMatchObject([
       { leaf: ['Virginia', 'Perique'], country: 'DK', cut: 'plug', strength: 5 },
     ]);
+  });
+
+  test('picking the same blend again keeps the edited facts', async () => {
+    await launchWithPages({ cut: 'plug' });
+    await pressControl(/^Nightcap/);
+    await pressControl('Edit');
+
+    await pressControl('Change blend');
+    await pickBlend('Peterson Nightcap');
+
+    expect(screen.getByLabelText('Cut: Plug')).toBeOnTheScreen();
+  });
+
+  test('a custom blend without facts takes those of its latest page', async () => {
+    const app = await createTestApp();
+    const blend = await app.getDatabase().customBlends.create(buildCustomBlendInput({ name: 'Jar Ends' }));
+    await app.getDatabase().pages.create(buildPageInput({ blendId: blend.id, cut: 'plug' }));
+    await app.launch();
+    await pressControl('New Page');
+
+    await pickBlend('Jar Ends');
+
+    expect(screen.getByLabelText('Cut: Plug')).toBeOnTheScreen();
   });
 });
 
@@ -154,6 +178,21 @@ describe('the page editor', () => {
 
     await screen.findByText('Your first page awaits');
     expect(screen.queryByText('You have an unfinished page.')).toBeNull();
+  });
+
+  test('starts a page on the chosen blend and keeps the draft about another', async () => {
+    const { app } = await launchWithPages({});
+    await pressControl('New Page');
+    await pickBlend(FLAKE);
+    await pressControl('Back');
+    await pressControl(/^Nightcap/);
+    await pressControl('About Peterson Nightcap', 'link');
+
+    await pressControl('New Page');
+    await pressControl('4 of 5', 'radio');
+
+    const drafts = app.deviceStore.get(definePageDrafts(undefined));
+    expect(drafts.map(({ values }) => values.blend.blendId)).toEqual(['cat-0001', FLAKE_ID]);
   });
 
   test('discards a draft on request', async () => {

@@ -23,16 +23,21 @@ export const pageFormSchema = pageFormValuesSchema.extend({
 export type PageFormValues = z.infer<typeof pageFormValuesSchema>;
 export type ValidPageForm = z.output<typeof pageFormSchema>;
 
-/** The facts that choosing `blend` fills in. */
-export function getAutofilledFacts(blend: Blend | undefined): PageFormValues['facts'] {
-  if (!blend) return { leaf: [], cut: null, country: null, strength: null };
-  return { leaf: blend.leaf, cut: blend.cut, country: blend.countryMade, strength: blend.strength };
+/** The facts that choosing `blend` fills in. Any that it lacks come from its first page in `pages`. */
+export function getAutofilledFacts(blend: Blend, pages: readonly Page[] = []): PageFormValues['facts'] {
+  const page = pages.find(({ blendId }) => blendId === blend.id);
+  return {
+    leaf: blend.leaf.length > 0 ? blend.leaf : (page?.leaf ?? []),
+    cut: blend.cut ?? page?.cut ?? null,
+    country: blend.countryMade ?? page?.country ?? null,
+    strength: blend.strength ?? page?.strength ?? null,
+  };
 }
 
 export function createEmptyPageForm(tastedAt: WallClockTime): PageFormValues {
   return {
     blend: null,
-    facts: getAutofilledFacts(undefined),
+    facts: { leaf: [], cut: null, country: null, strength: null },
     pipeId: null,
     cellarItemId: null,
     tastedAt,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useDatabase } from '../../../data/hooks/app-context';
 import type { Blend, BlendReference } from '../../../domain/catalog/blend-facts';
@@ -16,15 +16,16 @@ export function BlendSection({ form }: { form: PageForm }): ReactElement {
   const database = useDatabase();
   const { field: blendField, fieldState } = useController({ control: form.control, name: 'blend' });
   const { field: factsField } = useController({ control: form.control, name: 'facts' });
+  // Outlives Change blend, so that picking the same blend again keeps the page's facts and tin.
+  const lastBlendId = useRef(blendField.value?.blendId);
 
   function pickBlend(reference: BlendReference, blend: Blend): void {
-    const items = database.cellarItems.getSnapshot().active;
-    const linkedTin = items.find(
-      (item) => item.id === form.getValues('cellarItemId') && item.blendId === blend.id,
-    );
     blendField.onChange(reference);
-    factsField.onChange(getAutofilledFacts(blend));
-    form.setValue('cellarItemId', (linkedTin ?? findDefaultTin(items, reference))?.id ?? null);
+    if (blend.id === lastBlendId.current) return;
+    lastBlendId.current = blend.id;
+    factsField.onChange(getAutofilledFacts(blend, database.pages.getSnapshot().active));
+    const tin = findDefaultTin(database.cellarItems.getSnapshot().active, reference);
+    form.setValue('cellarItemId', tin?.id ?? null);
   }
 
   return (

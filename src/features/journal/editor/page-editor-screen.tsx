@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { DeviceStore } from '../../../data/device-store';
 import { useDeviceStore, useServices } from '../../../data/hooks/app-context';
 import { definePageDrafts, type PageDraft } from '../../../data/page-drafts';
 import type { ScreenProps } from '../../../widgets/navigation/feature';
@@ -6,14 +7,27 @@ import { MissingRecordScreen } from '../../../widgets/navigation/missing-record-
 import { PageEditor } from './page-editor';
 import { useDraftFactory } from './use-draft-factory';
 
-/** Opens the editor on the latest stored draft if there is one, and otherwise afresh. */
+/** The latest stored draft. A page started from a blend or a tin continues only a draft about the same one. */
+function findDraftToRestore(
+  deviceStore: DeviceStore,
+  { pageId, blendId, cellarItemId }: StackParams['PageEditor'] = {},
+): PageDraft | undefined {
+  const drafts = deviceStore.get(definePageDrafts(pageId));
+  const requestedId = cellarItemId ?? blendId;
+  if (requestedId === undefined) return drafts[0];
+  return drafts.find(({ sourceId, values }) =>
+    [sourceId, values.blend?.blendId, values.cellarItemId].includes(requestedId),
+  );
+}
+
+/** Opens the editor on a stored draft if there is one, and otherwise afresh. */
 export function PageEditorScreen({ route }: ScreenProps<'PageEditor'>): ReactElement {
   const deviceStore = useDeviceStore();
   const { createId } = useServices().persistence;
   const createDraft = useDraftFactory(route.params);
   const [{ draft, restoredId }, setSource] = useState<{ draft: PageDraft | null; restoredId?: string }>(
     () => {
-      const [storedDraft] = deviceStore.get(definePageDrafts(route.params?.pageId));
+      const storedDraft = findDraftToRestore(deviceStore, route.params);
       return storedDraft
         ? { draft: { ...storedDraft, id: createId() }, restoredId: storedDraft.id }
         : { draft: createDraft() };

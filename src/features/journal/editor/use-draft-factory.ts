@@ -36,11 +36,14 @@ export function useDraftFactory({
     if (!blend) return values;
     const reference = { blendId: blend.id, formerName: requestedTin?.formerName ?? null };
     const tin = requestedTin ?? findDefaultTin(database.cellarItems.getSnapshot().active, reference);
-    return { ...values, blend: reference, facts: getAutofilledFacts(blend), cellarItemId: tin?.id ?? null };
+    const facts = getAutofilledFacts(blend, database.pages.getSnapshot().active);
+    return { ...values, blend: reference, facts, cellarItemId: tin?.id ?? null };
   }
 
   return () => {
-    if (pageId === undefined) return { id: createId(), base: null, values: createNewPageForm() };
+    if (pageId === undefined) {
+      return { id: createId(), base: null, sourceId: cellarItemId ?? blendId, values: createNewPageForm() };
+    }
     return page ? { id: createId(), base: page, values: toPageForm(page) } : null;
   };
 }
