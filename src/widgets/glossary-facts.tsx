@@ -1,19 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Cut, Style } from '../domain/catalog/blend-facts';
 import { CUT_DESCRIPTIONS, LEAF_DESCRIPTIONS, STYLE_DESCRIPTIONS } from '../domain/catalog/glossary';
 import { capitalizeText } from '../domain/text/format-text';
 import { Sheet } from '../ui/overlays/sheet';
 import { Fact } from '../ui/primitives/fact';
 import { Text } from '../ui/primitives/text';
 
+const DESCRIPTIONS_BY_LABEL = { Style: STYLE_DESCRIPTIONS, Leaf: LEAF_DESCRIPTIONS, Cut: CUT_DESCRIPTIONS };
+
 interface GlossaryFactProps {
-  label: string;
+  label: keyof typeof DESCRIPTIONS_BY_LABEL;
   terms: string[];
-  descriptions: Record<string, string>;
 }
 
-function GlossaryFact({ label, terms, descriptions }: GlossaryFactProps): ReactElement {
+/** A blend's style, leaves or cut. A tap says what each of `terms` is. */
+export function GlossaryFact({ label, terms }: GlossaryFactProps): ReactElement {
+  const descriptions: Record<string, string> = DESCRIPTIONS_BY_LABEL[label];
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -34,21 +36,6 @@ function GlossaryFact({ label, terms, descriptions }: GlossaryFactProps): ReactE
   );
 }
 
-interface GlossaryFactsProps {
-  style?: Style | null;
-  leaf: string[];
-  cut: Cut | null;
-  strength: number | null;
-}
-
-/** A blend's facts for a `FactList`. Tapping the style, leaf or cut says what it is. */
-export function GlossaryFacts({ style, leaf, cut, strength }: GlossaryFactsProps): ReactElement {
-  return (
-    <>
-      {style && <GlossaryFact label="Style" terms={[style]} descriptions={STYLE_DESCRIPTIONS} />}
-      <GlossaryFact label="Leaf" terms={leaf} descriptions={LEAF_DESCRIPTIONS} />
-      {cut && <GlossaryFact label="Cut" terms={[cut]} descriptions={CUT_DESCRIPTIONS} />}
-      {strength !== null && <Fact label="Strength" value={`${strength} of 5`} />}
-    </>
-  );
+export function StrengthFact({ strength }: { strength: number }): ReactElement {
+  return <Fact label="Strength" value={`${strength} of 5`} />;
 }

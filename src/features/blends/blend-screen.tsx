@@ -6,7 +6,7 @@ import { findCatalogBlend } from '../../domain/catalog/catalog';
 import { Button } from '../../ui/primitives/button';
 import { Fact, FactList } from '../../ui/primitives/fact';
 import { RecordHeading } from '../../ui/primitives/record-heading';
-import { GlossaryFacts } from '../../widgets/glossary-facts';
+import { GlossaryFact, StrengthFact } from '../../widgets/glossary-facts';
 import { LinkedPages } from '../../widgets/linked-pages';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import type { ScreenProps } from '../../widgets/navigation/feature';
@@ -40,7 +40,10 @@ export function BlendScreen({ route }: ScreenProps<'Blend'>): ReactElement {
     >
       <RecordHeading overline={getDisplayHouse(blend)} title={blend.name} />
       <FactList>
-        <GlossaryFacts style={blend.style} leaf={blend.leaf} cut={blend.cut} strength={blend.strength} />
+        {blend.style && <GlossaryFact label="Style" terms={[blend.style]} />}
+        <GlossaryFact label="Leaf" terms={blend.leaf} />
+        {blend.cut && <GlossaryFact label="Cut" terms={[blend.cut]} />}
+        {blend.strength !== null && <StrengthFact strength={blend.strength} />}
         <Fact label="Flavoring" value={blend.flavorings.join(', ')} />
         <Fact label="Formerly" value={catalogBlend?.formerNames.map(formatBlendName).join(', ')} />
       </FactList>

@@ -6,6 +6,10 @@ import { Stamp, type StampProps } from '../../../ui/drawings/stamp';
 /** The stages of the animation, as values of `motion`. */
 const [RAISED, CONTACT, AT_REST] = [0, 1, 2];
 
+/** A phone first slides the page in, which would hide the stamp's fall. */
+const START_DELAY_MS = Platform.select({ native: 350, default: 0 });
+const RAISED_OPACITY = 0.15;
+
 /** In memory rather than in the URL, so that neither Back nor a reload replays the animation. */
 let pageIdToAnimate: string | null = null;
 
@@ -35,6 +39,7 @@ async function playAnimation(motion: Animated.Value, opacity: Animated.Value): P
     await animateTo(opacity, 1, 120, Easing.linear);
   } else {
     motion.setValue(RAISED);
+    opacity.setValue(RAISED_OPACITY);
     await Promise.all([animateTo(motion, CONTACT, 180, fallEasing), animateTo(opacity, 1, 180, fallEasing)]);
   }
   await Promise.allSettled([
@@ -47,16 +52,16 @@ async function playAnimation(motion: Animated.Value, opacity: Animated.Value): P
 export function AnimatedStamp({ pageId, ...stampProps }: StampProps & { pageId: string }): ReactElement {
   const [motion] = useState(() => new Animated.Value(AT_REST));
   const [shouldAnimate] = useState(pageIdToAnimate === pageId);
-  const [opacity] = useState(() => new Animated.Value(shouldAnimate ? 0.15 : 1));
+  const [opacity] = useState(() => new Animated.Value(shouldAnimate ? 0 : 1));
 
   useEffect(() => {
     if (!shouldAnimate) return;
-    // A frame later, because measuring the page can remount it once.
-    const frame = requestAnimationFrame(() => {
+    // Never at once, because measuring the page can remount it once.
+    const timeout = setTimeout(() => {
       pageIdToAnimate = null;
       void playAnimation(motion, opacity);
-    });
-    return () => cancelAnimationFrame(frame);
+    }, START_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [shouldAnimate, motion, opacity]);
 
   const inputRange = [RAISED, CONTACT, AT_REST];

@@ -4,22 +4,30 @@ import { getCountryName } from '../../../domain/catalog/countries';
 import { getPipeName } from '../../../domain/rack/pipe-name';
 import { isActive } from '../../../domain/records/record';
 import type { Page } from '../../../domain/records/schemas';
-import { Fact, FactList } from '../../../ui/primitives/fact';
-import { GlossaryFacts } from '../../../widgets/glossary-facts';
+import { Stack } from '../../../ui/layout/stack';
+import { Fact } from '../../../ui/primitives/fact';
+import { GlossaryFact, StrengthFact } from '../../../widgets/glossary-facts';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
+import { FactColumns } from './fact-columns';
 import { TinFacts } from './tin-facts';
 
 export function PageFacts({ page }: { page: Page }): ReactElement {
   const navigation = useAppNavigation();
   const pipe = useStoredRecord('pipes', page.pipeId);
   return (
-    <FactList>
-      <GlossaryFacts leaf={page.leaf} cut={page.cut} strength={page.strength} />
-      <Fact
-        label="Made in"
-        value={page.country && getCountryName(page.country)}
-        onPress={() => navigation.push('Blend', { blendId: page.blendId })}
-      />
+    <Stack gap="sm">
+      <GlossaryFact label="Leaf" terms={page.leaf} />
+      <FactColumns>
+        {page.country && (
+          <Fact
+            label="Made in"
+            value={getCountryName(page.country)}
+            onPress={() => navigation.push('Blend', { blendId: page.blendId })}
+          />
+        )}
+        {page.cut && <GlossaryFact label="Cut" terms={[page.cut]} />}
+        {page.strength !== null && <StrengthFact strength={page.strength} />}
+      </FactColumns>
       {pipe && (
         <Fact
           label="Pipe"
@@ -28,6 +36,6 @@ export function PageFacts({ page }: { page: Page }): ReactElement {
         />
       )}
       <TinFacts page={page} />
-    </FactList>
+    </Stack>
   );
 }
