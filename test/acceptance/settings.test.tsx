@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ERROR_LOG } from '../../src/data/error-log';
+import { PROFILE_ID } from '../../src/domain/records/schemas';
 import { launchApp, setClock } from './support/test-app';
 import { pickDateTime } from './support/pick-date-time';
 import { pressControl, setSwitch } from './support/user-actions';
@@ -37,8 +38,8 @@ describe('Reminder permission', () => {
     await app.launch();
     await openSettings();
 
+    await waitFor(() => expect(app.reminders.scheduledTime).toBeNull());
     expect(await screen.findByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
-    expect(app.reminders.scheduledTime).toBeNull();
   });
 });
 
@@ -67,6 +68,16 @@ test('the chosen units are saved in the profile', async () => {
 
   await screen.findByRole('button', { name: 'Units: Grams and kilograms' });
   expect(await app.getDatabase().profile.readAll()).toMatchObject([{ weightSystem: 'metric' }]);
+});
+
+test('a long list of options starts with the current choice', async () => {
+  const app = await launchApp();
+  await app.getDatabase().profile.setFields([PROFILE_ID], { currency: 'SEK' });
+  await openSettings();
+
+  await pressControl(/^Currency: SEK/);
+
+  expect(screen.getAllByRole('radio')[0]).toBeChecked();
 });
 
 test('a crash is logged on the device and shows a way back', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
 import { useDeviceStore, useServices } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
 import { useDeviceValue } from '../../data/hooks/use-device-value';
@@ -9,6 +10,11 @@ import { Stack } from '../../ui/layout/stack';
 import { Notice } from '../../ui/primitives/notice';
 import { REMINDER } from './reminder-setting';
 import { SettingsSection } from './settings-section';
+
+/** A web page cannot open the browser's settings. */
+const OPEN_SETTINGS_ACTION = Platform.select({
+  native: { label: 'Open settings', onPress: () => void Linking.openSettings() },
+});
 
 export function ReminderSection(): ReactElement {
   const { reminders } = useServices();
@@ -47,7 +53,9 @@ export function ReminderSection(): ReactElement {
             onChange={changeTime.run}
           />
         )}
-        {status === 'blocked' && <Notice message="Allow notifications in system settings" />}
+        {status === 'blocked' && (
+          <Notice message="Allow notifications in system settings" action={OPEN_SETTINGS_ACTION} />
+        )}
         <Notice isError message={toggle.error ?? changeTime.error} />
       </Stack>
     </SettingsSection>

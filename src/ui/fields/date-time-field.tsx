@@ -6,6 +6,7 @@ import { formatDate, formatTimeOfDay } from '../../domain/dates/format-date';
 import { Row } from '../layout/stack';
 import { Chip } from '../primitives/chip';
 import { useTheme } from '../theme/theme-context';
+import { DATE_RANGE } from './date-range';
 import { Field } from './field';
 
 export interface DateTimeFieldProps {
@@ -21,6 +22,11 @@ export interface DateTimeFieldProps {
 function toLocalDate(mode: DateTimeFieldProps['mode'], value: string): Date {
   return new Date(mode === 'date' ? `${value}T12:00:00` : `2000-01-15T${value}:00`);
 }
+
+const DATE_LIMITS = {
+  minimumDate: toLocalDate('date', DATE_RANGE.min),
+  maximumDate: toLocalDate('date', DATE_RANGE.max),
+};
 
 /** The system's picker: iOS draws it inline, Android opens a dialog for as long as it is mounted. */
 export function DateTimeField({ label, mode, value, onChange, locale }: DateTimeFieldProps): ReactElement {
@@ -50,6 +56,7 @@ export function DateTimeField({ label, mode, value, onChange, locale }: DateTime
           <DateTimePicker
             accessibilityLabel={label}
             mode={mode}
+            {...(mode === 'date' && DATE_LIMITS)}
             value={value === null ? new Date() : toLocalDate(mode, value)}
             accentColor={colors.action}
             themeVariant={isDark ? 'dark' : 'light'}

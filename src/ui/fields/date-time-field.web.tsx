@@ -1,6 +1,7 @@
 import { useState, type ChangeEvent, type ReactElement } from 'react';
 import { useTheme } from '../theme/theme-context';
 import { FONTS, RADII, SIZES, SPACING } from '../theme/tokens';
+import { DATE_RANGE } from './date-range';
 import type { DateTimeFieldProps } from './date-time-field';
 import { Field } from './field';
 
@@ -20,7 +21,7 @@ export function DateTimeField({ label, mode, value, onChange }: DateTimeFieldPro
         required
         type={mode}
         aria-label={label}
-        {...(mode === 'date' && { min: '1900-01-01', max: '2999-12-31' })}
+        {...(mode === 'date' && DATE_RANGE)}
         value={incompleteValue ?? value ?? ''}
         onChange={handleChange}
         onBlur={() => setIncompleteValue(null)}

@@ -43,9 +43,9 @@ export function TextField({
       <Field label={label} hint={counter ?? hint} error={shownError}>
         <TextInput
           aria-label={label}
+          aria-invalid={Boolean(shownError)}
           placeholderTextColor={colors.ink2}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-
           {...inputProps}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

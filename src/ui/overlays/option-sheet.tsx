@@ -16,7 +16,7 @@ interface OptionSheetProps<T> extends ChoiceProps<T> {
   children?: ReactNode;
 }
 
-/** Chooses one option and closes. A long list gains a search field. */
+/** Chooses one option and closes. A long list gains a search field, and starts with the current choice. */
 export function OptionSheet<T>({
   label,
   options,
@@ -28,19 +28,23 @@ export function OptionSheet<T>({
   const [query, setQuery] = useState('');
   const { matchesText } = createTextMatcher(query);
   const matches = options.filter((option) => matchesText(`${option.label} ${option.description ?? ''}`));
-  const searchField = <SearchField label="Search the list" value={query} onChange={setQuery} />;
+  const isLong = options.length >= MIN_OPTIONS_FOR_SEARCH;
+  if (isLong) matches.sort((left, right) => Number(right.value === value) - Number(left.value === value));
 
   function chooseOption(chosenValue: T): void {
     onChange(chosenValue);
     onClose();
   }
 
+  function chooseOnlyMatch(): void {
+    if (matches[0] && matches.length === 1) chooseOption(matches[0].value);
+  }
+
+  const searchField = (
+    <SearchField label="Search the list" value={query} onChange={setQuery} onSubmit={chooseOnlyMatch} />
+  );
   return (
-    <Sheet
-      title={label}
-      onClose={onClose}
-      header={options.length >= MIN_OPTIONS_FOR_SEARCH ? searchField : undefined}
-    >
+    <Sheet title={label} onClose={onClose} header={isLong ? searchField : undefined}>
       <View role="radiogroup" aria-label={label}>
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
           <OptionRow

@@ -34,7 +34,14 @@ export function Sheet({ title, onClose, closeLabel = 'Done', header, children }:
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, isWide && styles.dialog, { marginTop: insets.top + SPACING.xl * 2 }]}>
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.dialog,
+            header !== undefined && styles.fullHeight,
+            { marginTop: insets.top + SPACING.xl * 2 },
+          ]}
+        >
           <View style={styles.titleRow}>
             <Text variant="section" headingLevel={2} style={styles.title}>
               {title}
@@ -68,6 +75,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
+  // A sheet that shrank with its search results would move the field that is being typed in.
+  fullHeight: { flexGrow: 1 },
   dialog: { marginBottom: SPACING.xl * 2, borderRadius: RADII.page },
   titleRow: {
     flexDirection: 'row',
