@@ -4,10 +4,13 @@ import { usePreferences } from '../../data/hooks/use-preferences';
 import { useRecords } from '../../data/hooks/use-records';
 import { formatBlendName } from '../../domain/catalog/blend-name';
 import { getContainerName } from '../../domain/cellar/container-name';
+import { groupIdenticalItems } from '../../domain/cellar/item-groups';
+import { getDatedContainerName } from '../../domain/cellar/item-text';
 import { formatDate } from '../../domain/dates/format-date';
 import { getPipeName } from '../../domain/rack/pipe-name';
 import type { RecordOf } from '../../domain/records/collections';
 import { isTombstone } from '../../domain/records/record';
+import { joinDetails } from '../../domain/text/format-text';
 
 interface EntryText {
   title: string;
@@ -18,40 +21,59 @@ interface EntryText {
 
 export interface DeletedEntry extends EntryText {
   id: string;
+  /** Several for identical containers, which are listed as one entry. */
+  recordIds: string[];
   collection: CachedCollectionName;
   deletionTime: number;
 }
 
+type RecordGroup<C extends CachedCollectionName> = [RecordOf<C>, ...RecordOf<C>[]];
+
 function useEntries<C extends CachedCollectionName>(
   collection: C,
-  describe: (record: RecordOf<C>) => EntryText,
+  describeGroup: (group: RecordGroup<C>) => EntryText,
+  groupRecords = (records: RecordOf<C>[]): RecordGroup<C>[] => records.map((record) => [record]),
 ): DeletedEntry[] {
-  return [...useRecords(collection).byId.values()].flatMap((record) => {
-    if (isTombstone(record) || !record.isDeleted) return [];
-    return { id: record.id, collection, deletionTime: record.editTimes.isDeleted ?? 0, ...describe(record) };
-  });
+  const records = [...useRecords(collection).byId.values()].flatMap((record) =>
+    !isTombstone(record) && record.isDeleted ? [record] : [],
+  );
+  return groupRecords(records).map((group) => ({
+    id: group[0].id,
+    recordIds: group.map(({ id }) => id),
+    collection,
+    deletionTime: Math.max(...group.map(({ editTimes }) => editTimes.isDeleted ?? 0)),
+    ...describeGroup(group),
+  }));
 }
 
 /** Everything in Recently deleted, the latest deletion first. */
 export function useDeletedEntries(): DeletedEntry[] {
   const { getBlendName } = useBlendLookup();
   const preferences = usePreferences();
-  const pages = useEntries('pages', (page) => ({
+  const pages = useEntries('pages', ([page]) => ({
     title: formatBlendName(getBlendName(page)),
     detail: `Page · ${formatDate(page.tastedAt, preferences.locale)} · ${page.stampCode}`,
     tombstoneLabel: page.stampCode,
   }));
-  const cellarItems = useEntries('cellarItems', (item) => ({
-    title: formatBlendName(getBlendName(item)),
-    detail: `Cellar · ${getContainerName(item, preferences)}`,
-    tombstoneLabel: getContainerName(item, preferences),
-  }));
-  const pipes = useEntries('pipes', (pipe) => ({
+  const cellarItems = useEntries(
+    'cellarItems',
+    (group) => ({
+      title: formatBlendName(getBlendName(group[0])),
+      detail: joinDetails([
+        'Cellar',
+        `${group.length} × ${getDatedContainerName(group[0], preferences)}`,
+        group[0].location,
+      ]),
+      tombstoneLabel: getContainerName(group[0], preferences),
+    }),
+    groupIdenticalItems,
+  );
+  const pipes = useEntries('pipes', ([pipe]) => ({
     title: getPipeName(pipe),
     detail: 'Pipe',
     tombstoneLabel: getPipeName(pipe),
   }));
-  const customBlends = useEntries('customBlends', (blend) => ({
+  const customBlends = useEntries('customBlends', ([blend]) => ({
     title: formatBlendName(blend),
     detail: 'Custom blend',
     tombstoneLabel: formatBlendName(blend),
