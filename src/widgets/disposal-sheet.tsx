@@ -10,10 +10,10 @@ import { createDateField, TODAY_TEXT } from '../domain/forms/typed-fields';
 import { DISPOSAL_KINDS, type Disposal } from '../domain/records/schemas';
 import { FormTextField } from '../ui/fields/form-text-field';
 import { SegmentedControl } from '../ui/fields/segmented-control';
-import { Sheet } from '../ui/overlays/sheet';
 import { Button } from '../ui/primitives/button';
 import { Notice } from '../ui/primitives/notice';
 import { Text } from '../ui/primitives/text';
+import { FormSheet } from './form-sheet';
 
 const KIND_OPTIONS = DISPOSAL_KINDS.map((kind) => ({ value: kind, label: DISPOSAL_LABELS[kind] }));
 
@@ -26,7 +26,7 @@ interface DisposalSheetProps {
 /** Marks a tin or a pipe as sold, traded or given away. */
 export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProps): ReactElement {
   const dateField = createDateField(usePreferences(), useToday());
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createDisposalFormSchema(dateField, acquiredAt)),
     defaultValues: { kind: 'sold' as const, date: TODAY_TEXT },
   });
@@ -38,7 +38,7 @@ export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProp
     }),
   );
   return (
-    <Sheet title="Part with it" closeLabel="Cancel" onClose={onClose}>
+    <FormSheet title="Part with it" hasChanges={formState.isDirty} onClose={onClose}>
       <Text color="ink2">It leaves your totals and stays in your history, with its pages.</Text>
       <Controller
         control={control}
@@ -60,6 +60,6 @@ export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProp
       />
       <Notice isError message={save.error} />
       <Button label="Save" onPress={save.run} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -12,17 +12,17 @@ import { TODAY_TEXT } from '../../../domain/forms/typed-fields';
 import type { CellarItem } from '../../../domain/records/schemas';
 import { FormTextField } from '../../../ui/fields/form-text-field';
 import { Row } from '../../../ui/layout/stack';
-import { Sheet } from '../../../ui/overlays/sheet';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
 import { Text } from '../../../ui/primitives/text';
+import { FormSheet } from '../../../widgets/form-sheet';
 
 /** Finishes `item`, or changes the date and verdict of one that is already finished. */
 export function FinishSheet({ item, onClose }: { item: CellarItem; onClose: () => void }): ReactElement {
   const { cellarItems } = useDatabase();
   const preferences = usePreferences();
   const today = useToday();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createFinishFormSchema(preferences, today, item)),
     defaultValues: {
       finishedAt: createEventDateField(preferences, today).toText(item.finishedAt) || TODAY_TEXT,
@@ -36,7 +36,7 @@ export function FinishSheet({ item, onClose }: { item: CellarItem; onClose: () =
     return submitForm();
   });
   return (
-    <Sheet title="Buy again?" closeLabel="Cancel" onClose={onClose}>
+    <FormSheet title="Buy again?" hasChanges={formState.isDirty} onClose={onClose}>
       <Text color="ink2">
         A finished item leaves your totals and stays in your history, with your answer.
       </Text>
@@ -52,7 +52,7 @@ export function FinishSheet({ item, onClose }: { item: CellarItem; onClose: () =
         <Button variant="outline" label="Yes" onPress={() => finish.run(true)} style={styles.answer} />
         <Button variant="outline" label="No" onPress={() => finish.run(false)} style={styles.answer} />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }
 

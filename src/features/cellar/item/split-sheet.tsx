@@ -16,10 +16,10 @@ import { formatWeight } from '../../../domain/quantities/weight';
 import type { CellarItem } from '../../../domain/records/schemas';
 import { formatCount } from '../../../domain/text/format-text';
 import { FormTextField } from '../../../ui/fields/form-text-field';
-import { Sheet } from '../../../ui/overlays/sheet';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
 import { Text } from '../../../ui/primitives/text';
+import { FormSheet } from '../../../widgets/form-sheet';
 import { FormWeightField } from '../form-weight-field';
 
 /** "4 jars of 100 g, with 100 g left over". */
@@ -41,7 +41,7 @@ export function SplitSheet({ item, onClose }: { item: CellarItem; onClose: () =>
   const database = useDatabase();
   const preferences = usePreferences();
   const schema = createSplitFormSchema(item, preferences);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { jarCount: '2', jarWeight: toWeightInput(null, preferences) },
   });
@@ -54,7 +54,7 @@ export function SplitSheet({ item, onClose }: { item: CellarItem; onClose: () =>
     }),
   );
   return (
-    <Sheet title="Split into jars" closeLabel="Cancel" onClose={onClose}>
+    <FormSheet title="Split into jars" hasChanges={formState.isDirty} onClose={onClose}>
       <Text color="ink2">The jars share its weight, cost and value, and keep its age.</Text>
       <FormTextField
         selectTextOnFocus
@@ -69,6 +69,6 @@ export function SplitSheet({ item, onClose }: { item: CellarItem; onClose: () =>
       <Notice message={preview && describeSplit(item, preview, preferences)} />
       <Notice isError message={split.error} />
       <Button label="Split" onPress={split.run} />
-    </Sheet>
+    </FormSheet>
   );
 }
