@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRecord, useRecords } from '../../data/hooks/use-records';
 import { EMPTY_PAGE_FILTER } from '../../domain/journal/page-filter';
 import { Column, Screen } from '../../ui/layout/screen';
@@ -8,8 +9,10 @@ import { Stack } from '../../ui/layout/stack';
 import { TabHeader } from '../../ui/layout/tab-header';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Button } from '../../ui/primitives/button';
+import { SPACING } from '../../ui/theme/tokens';
 import type { TabProps } from '../../widgets/navigation/feature';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
+import { useFocusRestoration } from '../../widgets/navigation/use-focus-restoration';
 import { DraftNotice } from './draft-notice';
 import { EmptyJournal } from './list/empty-journal';
 import { JournalFilters } from './list/journal-filters';
@@ -24,6 +27,7 @@ export function JournalScreen({ route }: TabProps<'Journal'>): ReactElement {
   const [filter, setFilter] = useState(EMPTY_PAGE_FILTER);
   // Typing stays instant while a long journal is filtered.
   const deferredFilter = useDeferredValue(filter);
+  useFocusRestoration();
 
   const openPage = useCallback(
     (pageId: string) => (isWide ? navigation.setParams({ pageId }) : navigation.navigate('Page', { pageId })),
@@ -36,7 +40,7 @@ export function JournalScreen({ route }: TabProps<'Journal'>): ReactElement {
       <SplitView
         list={
           <>
-            <Column>
+            <Column style={styles.header}>
               <TabHeader title="Journal">
                 <Button
                   isCompact
@@ -62,3 +66,5 @@ export function JournalScreen({ route }: TabProps<'Journal'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.xs } });

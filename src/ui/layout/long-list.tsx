@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { SIZES } from '../theme/tokens';
 
@@ -16,6 +16,8 @@ interface LongListProps<T> extends Pick<FlatListProps<T>, 'ListEmptyComponent' |
   renderRow: (row: T) => ReactElement;
   /** Content of any height above the rows, which scrolls away with them. */
   header?: ReactElement;
+  /** The list returns to its top whenever this changes. */
+  scrollResetKey?: unknown;
 }
 
 /** A virtualized list whose rows have known heights, so that its cost does not depend on its length. */
@@ -25,10 +27,14 @@ export function LongList<T>({
   getRowLayout,
   renderRow,
   header,
+  scrollResetKey,
   ...listProps
 }: LongListProps<T>): ReactElement {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const listRef = useRef<FlatList<T>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
   function getItemLayout(_rows: unknown, index: number): RowLayout & { index: number } {
     const { length, offset } = getRowLayout(index);
@@ -38,6 +44,7 @@ export function LongList<T>({
   return (
     <FlatList
       {...listProps}
+      ref={listRef}
       ListHeaderComponent={
         header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>

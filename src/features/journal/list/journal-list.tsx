@@ -64,6 +64,7 @@ export const JournalList = memo(function JournalList({
       getKey={(row) => (isVolume(row) ? String(row.year) : row.id)}
       getRowLayout={getRowLayout}
       renderRow={renderRow}
+      scrollResetKey={filter}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No pages match" message="Try fewer words, or clear the filters." />
       }
