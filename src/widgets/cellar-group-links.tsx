@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePreferences } from '../data/hooks/use-preferences';
 import { useToday } from '../data/hooks/use-today';
 import { getVerdict, isInCellar } from '../domain/cellar/cellar-state';
@@ -8,12 +8,9 @@ import { describeState, formatQuantity } from '../domain/cellar/item-text';
 import type { CalendarDate } from '../domain/dates/calendar-date';
 import type { CellarItem } from '../domain/records/schemas';
 import { joinDetails } from '../domain/text/format-text';
-import { Button } from '../ui/primitives/button';
 import { ListRow } from '../ui/primitives/list-row';
+import { ExpandableList } from './expandable-list';
 import { useAppNavigation } from './navigation/use-app-navigation';
-
-const INITIAL_ROW_COUNT = 4;
-const ROWS_PER_STEP = 20;
 
 /** The age of an item in the cellar, or the verdict on a finished one. */
 function getHint(item: CellarItem, today: CalendarDate): string | undefined {
@@ -28,10 +25,11 @@ export function CellarGroupLinks({ groups }: { groups: ItemGroup[] }): ReactElem
   const navigation = useAppNavigation();
   const preferences = usePreferences();
   const today = useToday();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
-    <>
-      {groups.slice(0, rowCount).map((group) => {
+    <ExpandableList
+      rows={groups}
+      expandLabel="Show more items"
+      renderRow={(group) => {
         const [item] = group;
         return (
           <ListRow
@@ -46,14 +44,7 @@ export function CellarGroupLinks({ groups }: { groups: ItemGroup[] }): ReactElem
             onPress={() => navigation.push('CellarItem', { itemId: item.id })}
           />
         );
-      })}
-      {groups.length > rowCount && (
-        <Button
-          variant="plain"
-          label="Show more items"
-          onPress={() => setRowCount(rowCount + ROWS_PER_STEP)}
-        />
-      )}
-    </>
+      }}
+    />
   );
 }

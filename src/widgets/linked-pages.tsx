@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBlendLookup } from '../data/hooks/use-blend-lookup';
 import { usePreferences } from '../data/hooks/use-preferences';
@@ -10,17 +10,14 @@ import { formatCount } from '../domain/text/format-text';
 import { RatingDiamonds } from '../ui/drawings/rating-diamonds';
 import { StampThumbnail } from '../ui/drawings/stamp-thumbnail';
 import { Fill, Row } from '../ui/layout/stack';
-import { Button } from '../ui/primitives/button';
 import { SectionHeading } from '../ui/primitives/section-heading';
 import { Text } from '../ui/primitives/text';
 import { Touchable } from '../ui/primitives/touchable';
 import { createStylesHook } from '../ui/theme/theme-context';
 import { SPACING } from '../ui/theme/tokens';
+import { ExpandableList } from './expandable-list';
 import { useAppNavigation } from './navigation/use-app-navigation';
 import { getStampFacts } from './page-stamp-facts';
-
-const INITIAL_ROW_COUNT = 4;
-const ROWS_PER_STEP = 20;
 
 interface LinkedPagesProps {
   title: string;
@@ -63,7 +60,6 @@ function LinkedPageRow({ page, isSingleBlend }: { page: Page; isSingleBlend?: bo
 /** A section that lists the pages about one blend, pipe, tin or flavor. */
 export function LinkedPages({ title, pages, emptyMessage, isSingleBlend }: LinkedPagesProps): ReactElement {
   const styles = useStyles();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <View>
       <SectionHeading title={title}>
@@ -78,16 +74,11 @@ export function LinkedPages({ title, pages, emptyMessage, isSingleBlend }: Linke
           {emptyMessage}
         </Text>
       )}
-      {pages.slice(0, rowCount).map((page) => (
-        <LinkedPageRow key={page.id} page={page} isSingleBlend={isSingleBlend} />
-      ))}
-      {pages.length > rowCount && (
-        <Button
-          variant="plain"
-          label="Show more pages"
-          onPress={() => setRowCount(rowCount + ROWS_PER_STEP)}
-        />
-      )}
+      <ExpandableList
+        rows={pages}
+        expandLabel="Show more pages"
+        renderRow={(page) => <LinkedPageRow key={page.id} page={page} isSingleBlend={isSingleBlend} />}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRecords } from '../../data/hooks/use-records';
 import { formatBlendName } from '../../domain/catalog/blend-name';
+import { compareNames } from '../../domain/text/compare-names';
 import { LeafIcon } from '../../ui/drawings/glyphs';
 import { EmptyState } from '../../ui/primitives/empty-state';
 import { ListRow } from '../../ui/primitives/list-row';
@@ -9,10 +10,14 @@ import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 
 export function CustomBlendsScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { active } = useRecords('customBlends');
+  const sortedBlends = [...active].sort((left, right) =>
+    compareNames(formatBlendName(left), formatBlendName(right)),
+  );
   return (
     <ListScreen
       title="Custom blends"
-      data={useRecords('customBlends').active}
+      data={sortedBlends}
       renderItem={({ item }) => (
         <ListRow
           label={formatBlendName(item)}
