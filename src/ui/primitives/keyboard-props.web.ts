@@ -3,11 +3,10 @@ import type { KeyboardEvent } from 'react';
 const ROLES_ACTIVATED_BY_SPACE = ['radio', 'checkbox', 'switch', 'tab'];
 const STEP_BY_ARROW_KEY: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function focusSiblingRadio(radio: HTMLElement, step: number): void {
-  const radios = [
-    ...(radio.closest('[role=radiogroup]')?.querySelectorAll<HTMLElement>('[role=radio]') ?? []),
-  ];
-  radios.at((radios.indexOf(radio) + step) % radios.length)?.focus();
+function focusSibling(control: HTMLElement, step: number): void {
+  const group = control.closest('[role=radiogroup], [role=tablist]');
+  const siblings = [...(group?.querySelectorAll<HTMLElement>(`[role=${control.role}]`) ?? [])];
+  siblings.at((siblings.indexOf(control) + step) % siblings.length)?.focus();
 }
 
 function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
@@ -16,9 +15,9 @@ function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
   if (event.key === ' ' && ROLES_ACTIVATED_BY_SPACE.includes(control.role ?? '')) {
     event.preventDefault();
     control.click();
-  } else if (step && control.role === 'radio') {
+  } else if (step && (control.role === 'radio' || control.role === 'tab')) {
     event.preventDefault();
-    focusSiblingRadio(control, step);
+    focusSibling(control, step);
   }
 }
 
