@@ -2,18 +2,19 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { expectAccessible } from './support/expect-accessible';
 import { test } from './support/fixtures';
 import { drawSignature, passAgeGate, pressControl } from './support/journeys';
-import { createJournalWithPaths } from './support/screen-paths';
+import { createJournalWithPaths, SAMPLE_DATE } from './support/screen-paths';
 import { seedJournal } from './support/seed-journal';
 
 const MAX_TAB_PRESS_COUNT = 60;
 
 /** Opens `path` as the browser's Forward button would, without loading the app again. */
 async function openInPlace(page: Page, path: string) {
-  await page.evaluate(async (url) => {
+  const previousTitle = await page.title();
+  await page.evaluate((url) => {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise((resolve) => requestIdleCallback(resolve));
   }, path);
+  await expect(page).not.toHaveTitle(previousTitle);
   await expect(page).toHaveURL(path);
   await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(/Not found|Something went wrong/);
 }
@@ -27,12 +28,16 @@ async function tabToControl(page: Page, control: Locator) {
   await expect(control).toBeFocused();
 }
 
+// What the screens show depends on the date.
+test.beforeEach(({ page }) => page.clock.setSystemTime(`${SAMPLE_DATE}T12:00:00`));
+
 test('axe reports nothing on any screen of a full journal', async ({ page }) => {
   test.slow();
   const { journal, paths } = createJournalWithPaths();
   await seedJournal(page, journal);
   await page.goto('/settings');
   await page.getByRole('heading', { name: 'Settings' }).waitFor();
+  await expect(page).toHaveTitle(/^Settings/);
   const titles = new Set();
   for (const path of paths) {
     await openInPlace(page, path);
@@ -49,6 +54,7 @@ test('axe reports nothing on the tabs of a wide window', async ({ page }) => {
   await page.goto('/');
   for (const tabName of ['Journal', 'Cellar', 'Rack', 'Palate', 'Passport']) {
     await pressControl(page, tabName, 'tab');
+    await page.getByRole('heading', { name: tabName, exact: true }).waitFor();
     await expectAccessible(page);
   }
 });
@@ -85,6 +91,8 @@ test('a whole page, wheels included, can be written by keyboard alone', async ({
   await pressByKeyboard('tab', 'Hay');
   await pressByKeyboard('radio', /^Dry hay 3/);
   await pressByKeyboard('button', 'Done');
+  await expect(page).toHaveURL('/editor');
+  await expect(page.getByRole('button', { name: 'Aroma: Hay' })).toBeFocused();
   await tabToControl(page, page.getByRole('textbox', { name: 'Notes' }));
   await page.keyboard.type('No pointer was used.');
   await pressByKeyboard('button', 'Save');

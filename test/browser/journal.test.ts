@@ -14,6 +14,7 @@ import { seedJournal } from './support/seed-journal';
 test('a page written on first launch is there after a reload, stamped and signed', async ({ page }) => {
   await completeOnboarding(page);
   await writePage(page, { blend: 'SG FVF', aromas: [['Hay', 'Dry hay', 3]] });
+  await expect(page).toHaveURL(/\/pages\//);
 
   await page.reload();
 
@@ -30,6 +31,7 @@ test('a half-written page returns after a reload', async ({ page }) => {
   await enterText(page, 'Notes', 'Incense and bri');
   await pressControl(page, /^Aroma: /);
   await pressControl(page, /^Tar 2/, 'radio');
+  await expect(page).toHaveURL(/\/flavors/);
 
   await page.reload();
   await pressControl(page, 'Done');
@@ -47,6 +49,8 @@ test('a draft survives another tab saving a page of its own', async ({ page, con
   await otherTab.goto('/');
 
   await writePage(otherTab, { blend: 'penzance', notes: 'From the second tab' });
+  await pressControl(otherTab, 'Back');
+  await otherTab.getByText('You have an unfinished page.').waitFor();
   await page.reload();
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('From the first tab');
@@ -60,6 +64,7 @@ test('a double click on Save makes one page', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Save' }).dblclick();
   await expect(page.getByRole('img', { name: /^Stamp / })).toBeVisible();
+  await expect(page).toHaveURL(/\/pages\//);
   await page.goBack();
 
   await expect(page.getByRole('button', { name: /Volume I, 1 page$/ })).toBeVisible();
@@ -83,6 +88,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         await pressControl(page, `${rating} of 5`, 'radio');
         await pressControl(page, 'Save');
         await expect(page.getByRole('img', { name: /^Stamp ESO-2025-001.*, 1 JAN 2025$/ })).toBeVisible();
+        await expect(page).toHaveURL(/\/pages\//);
       }
       await pressControl(page, 'Back');
 
@@ -93,7 +99,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       page,
     }) => {
       const offset = timezoneId === 'Pacific/Auckland' ? '+13:00' : '-08:00';
-      await page.clock.setSystemTime(`2025-12-31T23:58:00${offset}`);
+      await page.clock.setFixedTime(`2025-12-31T23:58:00${offset}`);
       await completeOnboarding(page);
       await pressControl(page, 'New Page');
       await pickBlend(page, 'penzance');
@@ -139,6 +145,7 @@ test('a URL does not get past the age gate', async ({ page }) => {
 test('Back retraces the visited tabs', async ({ page }) => {
   await completeOnboarding(page);
   await pressControl(page, 'Rack', 'tab');
+  await expect(page).toHaveURL(/\/rack$/);
   await pressControl(page, 'Cellar', 'tab');
   await expect(page).toHaveURL(/\/cellar$/);
 
@@ -148,7 +155,7 @@ test('Back retraces the visited tabs', async ({ page }) => {
 });
 
 test('on a wide window, the page selected beside the list survives a reload', async ({ page }) => {
-  const journal = createSampleJournal();
+  const journal = createSampleJournal({}, '2025-06-01');
   await page.setViewportSize({ width: 1280, height: 800 });
   await seedJournal(page, journal);
   await page.goto('/journal');

@@ -21,4 +21,5 @@ export async function expectAccessible(page: Page) {
   await expect(page.locator('body')).toHaveAttribute('style', /rgb\(22, 20, 17\)/);
   expect.soft(await listViolations(page, { runOnly: COLOR_RULES }), `${page.url()} in dark`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
+  await expect(page.locator('body')).toHaveAttribute('style', /rgb\(245, 239, 226\)/);
 }

@@ -64,6 +64,8 @@ export async function writePage(page: Page, { blend, rating = 4, notes, aromas }
       await pressControl(page, new RegExp(`^${note} ${intensity},`), 'radio');
     }
     await pressControl(page, 'Done');
+    // The browser's history follows asynchronously, and must do so before the next navigation.
+    await expect(page).toHaveURL(/\/editor/);
   }
   await pressControl(page, 'Save');
   await expect(page.getByRole('img', { name: /^Stamp / })).toBeVisible();

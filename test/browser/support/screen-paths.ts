@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { createSampleJournal } from '../../../dev/demo/sample-journal';
 import { buildCustomBlend } from '../../support/record-builders';
 
+export const SAMPLE_DATE = '2026-11-20';
+
 const FEATURES_DIRECTORY = join(__dirname, '../../../src/features');
 const TAB_PATHS = ['journal', 'cellar', 'rack', 'palate', 'passport'];
 
@@ -18,7 +20,7 @@ function listPathPatterns() {
 
 /** A sample journal, and the URL path of every screen with its parameters taken from that journal. */
 export function createJournalWithPaths() {
-  const journal = { ...createSampleJournal(), customBlends: [buildCustomBlend()] };
+  const journal = { ...createSampleJournal({}, SAMPLE_DATE), customBlends: [buildCustomBlend()] };
   journal.pages[0].isDeleted = true;
   const page = journal.pages[40];
   const parameters: Record<string, string> = {
