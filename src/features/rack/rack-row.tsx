@@ -40,8 +40,9 @@ export function RackRow({
   const details = describePipe(pipe, usePreferences().locale);
   const photoBase64 = usePhoto(pipe.photoId);
   const pictureWidth = Math.min(MAX_PICTURE_WIDTH, useWindowDimensions().width * 0.31);
+  const label = [getPipeName(pipe), details, pipe.provenance].filter(Boolean).join(', ');
   return (
-    <LedgerRow label={`${getPipeName(pipe)}, ${details}`} isSelected={isSelected} onPress={onPress}>
+    <LedgerRow label={label} isSelected={isSelected} onPress={onPress}>
       <Stack gap="sm" style={styles.picture}>
         <PipePicture
           shape={pipe.shape}
@@ -52,7 +53,7 @@ export function RackRow({
         <ProvenanceTag provenance={pipe.provenance} />
       </Stack>
       <Fill>
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={2}>
           {getPipeName(pipe)}
         </Text>
         <Text variant="meta" color="ink2" numberOfLines={1}>

@@ -1,18 +1,20 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
 import { usePreferences } from '../../../data/hooks/use-preferences';
 import { useToday } from '../../../data/hooks/use-today';
 import type { CellarItem } from '../../../domain/records/schemas';
 import { LongList } from '../../../ui/layout/long-list';
 import { Column } from '../../../ui/layout/screen';
+import { useIsNarrow } from '../../../ui/layout/use-is-narrow';
 import { EmptyState } from '../../../ui/primitives/empty-state';
 import { RecentlyDeletedLink } from '../../../widgets/recently-deleted-link';
-import { ITEM_ROW_HEIGHT, ItemRow } from './item-row';
+import { ITEM_ROW_HEIGHTS, ItemRow } from './item-row';
 import { ListToolbar } from './list-toolbar';
 import { SelectionBar } from './selection-bar';
 import { useItemSelection } from './use-item-selection';
 import type { Ledger } from './use-ledger';
+import { getValueColumnWidth } from './value-cell';
 
 const NO_MATCHES = (
   <EmptyState icon={SearchX} title="No items match" message="Try fewer words, or clear the filters." />
@@ -39,6 +41,12 @@ export function ItemList({
   const preferences = usePreferences();
   const today = useToday();
   const selection = useItemSelection(ledger.groups);
+  const layout = useIsNarrow() ? 'stacked' : 'regular';
+  const rowHeight = ITEM_ROW_HEIGHTS[layout];
+  const valueColumnWidth = useMemo(
+    () => getValueColumnWidth(ledger.groups, preferences.locale),
+    [ledger.groups, preferences.locale],
+  );
   const hasItems = ledger.items.length > 0;
   return (
     <>
@@ -56,13 +64,15 @@ export function ItemList({
         }
         rows={ledger.groups}
         getKey={([item]) => item.id}
-        getRowLayout={(index) => ({ length: ITEM_ROW_HEIGHT, offset: index * ITEM_ROW_HEIGHT })}
+        getRowLayout={(index) => ({ length: rowHeight, offset: index * rowHeight })}
         renderRow={(group) => (
           <ItemRow
             group={group}
             blendName={getBlendName(group[0])}
             preferences={preferences}
             today={today}
+            layout={layout}
+            valueColumnWidth={valueColumnWidth}
             isSelected={detailItem !== undefined && group.includes(detailItem)}
             isChecked={selection.isActive ? selection.isChecked(group) : undefined}
             onOpen={onOpenItem}

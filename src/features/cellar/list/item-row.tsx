@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BlendName } from '../../../domain/catalog/blend-facts';
 import { getDisplayHouse } from '../../../domain/catalog/blend-name';
 import {
@@ -22,21 +22,19 @@ import { joinDetails } from '../../../domain/text/format-text';
 import { Fill, Row } from '../../../ui/layout/stack';
 import { LedgerRow } from '../../../ui/primitives/ledger-row';
 import { Text } from '../../../ui/primitives/text';
-import { createStylesHook } from '../../../ui/theme/theme-context';
 import { Badge, ONE_YEAR_LABEL } from '../badge';
+import { MAX_FIGURE_SCALE, ValueCell } from './value-cell';
 
-export const ITEM_ROW_HEIGHT = 66;
-const VALUE_COLUMN_WIDTH = 76;
-/** A longer amount is set smaller, to fit VALUE_COLUMN_WIDTH. */
-const MAX_LARGE_AMOUNT_LENGTH = 7;
-/** Limits the growth of the figures, so that large text leaves room for the name. */
-const MAX_FIGURE_SCALE = 1.3;
+export const ITEM_ROW_HEIGHTS = { regular: 66, stacked: 84 };
 
 interface ItemRowProps {
   group: ItemGroup;
   blendName: BlendName;
   preferences: Preferences;
   today: CalendarDate;
+  /** A stacked row gives the age a line of its own, which leaves more room for the name. */
+  layout: keyof typeof ITEM_ROW_HEIGHTS;
+  valueColumnWidth: number;
   isSelected: boolean;
   /** Undefined unless many are being selected. */
   isChecked: boolean | undefined;
@@ -62,30 +60,75 @@ function getDateCell(item: CellarItem, today: CalendarDate, locale: string): Dat
   return { text, accessibleText: text, badge: getVerdict(item) ? 'Buy again' : null };
 }
 
-function ValueCell({ value, cost }: { value: string; cost: string | null }): ReactElement {
-  const styles = useStyles();
-  const width = VALUE_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FIGURE_SCALE);
+interface RowLinesProps {
+  name: string;
+  details: string;
+  dateCell: DateCell;
+}
+
+function RegularLines({
+  name,
+  details,
+  dateCell,
+  isCheckbox,
+}: RowLinesProps & { isCheckbox: boolean }): ReactElement {
   return (
-    <View style={[styles.valueCell, { width }]}>
-      <Text
-        variant={value.length > MAX_LARGE_AMOUNT_LENGTH ? 'metaStrong' : 'row'}
-        align="right"
-        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      >
-        {value}
-      </Text>
-      {cost !== null && (
-        <Text variant="caption" color="ink2" align="right" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
-          {cost}
+    <Fill style={styles.lines}>
+      <Row>
+        <Text variant="row" numberOfLines={1} style={styles.text}>
+          {name}
         </Text>
-      )}
-    </View>
+        {!isCheckbox && <Text maxFontSizeMultiplier={MAX_FIGURE_SCALE}>{dateCell.text}</Text>}
+      </Row>
+      <Row>
+        <Text variant="meta" color="ink2" numberOfLines={1} style={styles.text}>
+          {details}
+        </Text>
+        {/* The checkbox narrows the row, so the age moves off the name's line. */}
+        {isCheckbox ? (
+          <Text variant="meta">{dateCell.text}</Text>
+        ) : (
+          dateCell.badge !== null && <Badge label={dateCell.badge} />
+        )}
+      </Row>
+    </Fill>
+  );
+}
+
+function StackedLines({ name, details, dateCell }: RowLinesProps): ReactElement {
+  return (
+    <Fill style={styles.lines}>
+      <Text variant="row" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="meta" color="ink2" numberOfLines={1}>
+        {details}
+      </Text>
+      <Row>
+        {dateCell.text !== null && (
+          <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={MAX_FIGURE_SCALE} style={styles.age}>
+            {dateCell.text}
+          </Text>
+        )}
+        {dateCell.badge !== null && <Badge label={dateCell.badge} />}
+      </Row>
+    </Fill>
   );
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement {
-  const { group, blendName, preferences, today, isSelected, isChecked, onOpen, onToggle } = props;
-  const styles = useStyles();
+  const {
+    group,
+    blendName,
+    preferences,
+    today,
+    layout,
+    valueColumnWidth,
+    isSelected,
+    isChecked,
+    onOpen,
+    onToggle,
+  } = props;
   const [item] = group;
   const state = getCellarState(item);
   const isCheckbox = isChecked !== undefined;
@@ -100,6 +143,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
     isInCellar(item) && item.location,
   ];
   const figures = [dateCell.accessibleText, dateCell.badge, `value ${valueText ?? 'unknown'}`, costText];
+  const lines = { name: blendName.name, details: joinDetails(details), dateCell };
   return (
     <LedgerRow
       label={[blendName.name, ...details, ...figures].filter(Boolean).join(', ')}
@@ -108,38 +152,14 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
       onPress={() => (isCheckbox ? onToggle(group) : onOpen(item.id))}
       onLongPress={() => onToggle(group)}
     >
-      <Fill style={styles.lines}>
-        <Row>
-          <Text variant="row" numberOfLines={1} style={styles.text}>
-            {blendName.name}
-          </Text>
-          {!isCheckbox && <Text maxFontSizeMultiplier={MAX_FIGURE_SCALE}>{dateCell.text}</Text>}
-        </Row>
-        <Row>
-          <Text variant="meta" color="ink2" numberOfLines={1} style={styles.text}>
-            {joinDetails(details)}
-          </Text>
-          {/* The checkbox narrows the row, so the age moves off the name's line. */}
-          {isCheckbox ? (
-            <Text variant="meta">{dateCell.text}</Text>
-          ) : (
-            dateCell.badge !== null && <Badge label={dateCell.badge} />
-          )}
-        </Row>
-      </Fill>
-      <ValueCell value={valueText ?? '–'} cost={costText} />
+      {layout === 'stacked' ? (
+        <StackedLines {...lines} />
+      ) : (
+        <RegularLines {...lines} isCheckbox={isCheckbox} />
+      )}
+      <ValueCell value={valueText ?? '–'} cost={costText} columnWidth={valueColumnWidth} />
     </LedgerRow>
   );
 });
 
-const useStyles = createStylesHook(({ colors }) => ({
-  lines: { gap: 2 },
-  text: { flex: 1 },
-  valueCell: {
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    gap: 5,
-    borderLeftWidth: 1,
-    borderColor: colors.marginLine,
-  },
-}));
+const styles = StyleSheet.create({ lines: { gap: 2 }, text: { flex: 1 }, age: { flexShrink: 1 } });

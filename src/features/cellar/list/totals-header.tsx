@@ -10,6 +10,7 @@ import { formatWeight } from '../../../domain/quantities/weight';
 import type { Money } from '../../../domain/records/schemas';
 import { formatCount, joinDetails } from '../../../domain/text/format-text';
 import { Fill, Row } from '../../../ui/layout/stack';
+import { useIsNarrow } from '../../../ui/layout/use-is-narrow';
 import { Rule } from '../../../ui/primitives/rule';
 import { Text } from '../../../ui/primitives/text';
 import { SPACING, TEXT_STYLES } from '../../../ui/theme/tokens';
@@ -19,6 +20,7 @@ const MAX_HERO_LENGTH = 7;
 
 function MoneyTotal({ label, amounts }: { label: string; amounts: Money[] }): ReactElement {
   const { locale } = usePreferences();
+  const isNarrow = useIsNarrow();
   const [mainAmount] = amounts;
   const mainText = mainAmount ? formatCompactMoney(mainAmount, locale) : '–';
   return (
@@ -32,7 +34,7 @@ function MoneyTotal({ label, amounts }: { label: string; amounts: Money[] }): Re
         {label}
       </Text>
       <Text
-        variant={mainText.length > MAX_HERO_LENGTH ? 'heroSmall' : 'hero'}
+        variant={isNarrow || mainText.length > MAX_HERO_LENGTH ? 'heroSmall' : 'hero'}
         maxFontSizeMultiplier={1.4}
         style={styles.mainAmount}
       >
@@ -98,7 +100,7 @@ export function TotalsHeader({ ledger, children }: { ledger: Ledger; children?: 
       </View>
       {amounts.length > 1 && (
         <Text aria-hidden variant="subtitle" style={styles.otherAmounts}>
-          and {formatAmounts(amounts.slice(1), locale)}
+          plus {formatAmounts(amounts.slice(1), locale)}
         </Text>
       )}
       <Rule variant="double" />
