@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useAction } from '../data/hooks/use-action';
 import { usePreferences } from '../data/hooks/use-preferences';
@@ -21,10 +21,12 @@ interface DisposalSheetProps {
   acquiredAt: PartialDate | null;
   onSave: (disposal: Disposal) => Promise<void>;
   onClose: () => void;
+  /** Further fields, shown before the date. */
+  children?: ReactNode;
 }
 
 /** Marks a tin or a pipe as sold, traded or given away. */
-export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProps): ReactElement {
+export function DisposalSheet({ acquiredAt, onSave, onClose, children }: DisposalSheetProps): ReactElement {
   const dateField = createDateField(usePreferences(), useToday());
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createDisposalFormSchema(dateField, acquiredAt)),
@@ -52,10 +54,12 @@ export function DisposalSheet({ acquiredAt, onSave, onClose }: DisposalSheetProp
           />
         )}
       />
+      {children}
       <FormTextField
         control={control}
         name="date"
         label="Date"
+        autoCorrect={false}
         hint="A day, a month or just a year. Leave it empty if unknown."
       />
       <Notice isError message={save.error} />

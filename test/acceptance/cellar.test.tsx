@@ -199,7 +199,7 @@ test('a bag that is split into jars keeps its weight, cost and age', async () =>
 test('a traded tin moves from the totals to the history', async () => {
   await launchCellar([{ cost: toDollars(12) }, { cost: toDollars(12) }]);
   await pressControl(/^Nightcap/);
-  await pressControl('Sold, traded or given away: One');
+  await pressControl('Sold, traded or given away');
   await pressControl('Traded', 'radio');
   await pressControl('Save');
   await screen.findByText('Traded Jun 15, 2027');
@@ -207,6 +207,16 @@ test('a traded tin moves from the totals to the history', async () => {
   expect(await screen.findByLabelText('Total value: $12')).toBeOnTheScreen();
   await pressControl('History');
   expect(await findRowLabels()).toEqual([expect.stringMatching(/^Nightcap, 1 × 50 g, Traded/)]);
+});
+
+test('a whole row can be sold at once', async () => {
+  const app = await launchCellar([{}, {}]);
+  await pressControl(/^Nightcap/);
+  await pressControl('Sold, traded or given away');
+  await pressControl('All 2', 'radio');
+  await pressControl('Save');
+  await screen.findByText('Sold Jun 15, 2027');
+  expect(app.listItems().map(({ disposal }) => disposal?.kind)).toEqual(['sold', 'sold']);
 });
 
 test.each([

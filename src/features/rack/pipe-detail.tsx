@@ -12,7 +12,7 @@ import { capitalizeText } from '../../domain/text/format-text';
 import { HeaderBar } from '../../ui/layout/header-bar';
 import { ScrollColumn } from '../../ui/layout/screen';
 import { ToolbarActions } from '../../ui/layout/toolbar-actions';
-import { Fact, FactList } from '../../ui/primitives/fact';
+import { FactGrid } from '../../ui/primitives/fact';
 import { RecordHeading } from '../../ui/primitives/record-heading';
 import { Text } from '../../ui/primitives/text';
 import { DeleteSheet } from '../../widgets/delete-sheet';
@@ -52,13 +52,15 @@ export function PipeDetail({ pipe, toolbarStart, onDeleted }: PipeDetailProps): 
       <ScrollColumn>
         <RecordHeading overline={model && pipe.maker} title={model || pipe.maker || 'Unnamed pipe'} />
         <PipePlate shape={pipe.shape} material={pipe.material} photoBase64={photoBase64} />
-        <FactList>
-          <Fact label="Shape" value={pipe.shape} />
-          <Fact label="Material" value={pipe.material && capitalizeText(pipe.material)} />
-          <Fact label="Provenance" value={pipe.provenance && capitalizeText(pipe.provenance)} />
-          <Fact label="Acquired" value={pipe.acquiredAt && formatDate(pipe.acquiredAt, locale)} />
-          <Fact label="Price" value={pipe.price && formatCompactMoney(pipe.price, locale)} />
-        </FactList>
+        <FactGrid
+          facts={{
+            Shape: pipe.shape,
+            Material: pipe.material && capitalizeText(pipe.material),
+            Provenance: pipe.provenance && capitalizeText(pipe.provenance),
+            Acquired: pipe.acquiredAt && formatDate(pipe.acquiredAt, locale),
+            Price: pipe.price && formatCompactMoney(pipe.price, locale),
+          }}
+        />
         {story !== '' && (
           <Text selectable variant="subtitle">
             {story}

@@ -1,12 +1,14 @@
+import Handshake from 'lucide-react-native/icons/handshake';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useDatabase } from '../../data/hooks/app-context';
 import { useAction } from '../../data/hooks/use-action';
 import { usePreferences } from '../../data/hooks/use-preferences';
 import { describeDisposal } from '../../domain/disposal';
 import type { Pipe } from '../../domain/records/schemas';
-import { Row } from '../../ui/layout/stack';
-import { Button } from '../../ui/primitives/button';
+import { ListRow } from '../../ui/primitives/list-row';
 import { Notice } from '../../ui/primitives/notice';
+import { Rule } from '../../ui/primitives/rule';
 import { DisposalSheet } from '../../widgets/disposal-sheet';
 
 /** Marks the pipe as sold, traded or given away, or takes that back. */
@@ -26,8 +28,9 @@ export function PipeDisposal({ pipe }: { pipe: Pipe }): ReactElement {
     );
   }
   return (
-    <Row>
-      <Button variant="plain" label="Sold, traded or given away" onPress={() => setIsOpen(true)} />
+    <View>
+      <Rule />
+      <ListRow icon={Handshake} label="Sold, traded or given away" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <DisposalSheet
           acquiredAt={pipe.acquiredAt}
@@ -35,6 +38,6 @@ export function PipeDisposal({ pipe }: { pipe: Pipe }): ReactElement {
           onClose={() => setIsOpen(false)}
         />
       )}
-    </Row>
+    </View>
   );
 }

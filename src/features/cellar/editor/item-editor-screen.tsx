@@ -15,12 +15,11 @@ import {
   type ValidItemForm,
 } from '../../../domain/cellar/item-form';
 import { findItemGroup, type ItemGroup } from '../../../domain/cellar/item-groups';
-import { Field } from '../../../ui/fields/field';
-import { SegmentedControl } from '../../../ui/fields/segmented-control';
 import { BlendPicker } from '../../../widgets/blend-picker/blend-picker';
 import type { ScreenProps } from '../../../widgets/navigation/feature';
 import { FormScreen } from '../../../widgets/navigation/form-screen';
 import { MissingRecordScreen } from '../../../widgets/navigation/missing-record-screen';
+import { ScopeField } from '../scope-field';
 import { ItemFormFields } from './item-form-fields';
 
 interface ItemFormProps {
@@ -50,19 +49,7 @@ function ItemForm({ group, initialBlend }: ItemFormProps): ReactElement {
 
   return (
     <FormScreen title={group ? 'Edit item' : 'New item'} form={form} onSave={saveForm}>
-      {group && group.length > 1 && (
-        <Field label="Apply changes to">
-          <SegmentedControl
-            label="Apply changes to"
-            options={[
-              { value: true, label: `All ${group.length}` },
-              { value: false, label: 'Just one' },
-            ]}
-            value={isEditingAll}
-            onChange={setIsEditingAll}
-          />
-        </Field>
-      )}
+      {group && <ScopeField itemCount={group.length} isAll={isEditingAll} onChange={setIsEditingAll} />}
       <BlendPicker
         value={blendField.value}
         error={fieldState.error?.message}

@@ -12,7 +12,7 @@ import { UNDATED, type Money } from '../../../domain/records/schemas';
 import { joinDetails } from '../../../domain/text/format-text';
 import { TinIcon } from '../../../ui/drawings/glyphs';
 import { Fill, Row } from '../../../ui/layout/stack';
-import { Fact, FactList } from '../../../ui/primitives/fact';
+import { FactGrid } from '../../../ui/primitives/fact';
 import { Icon } from '../../../ui/primitives/icon';
 import { Text } from '../../../ui/primitives/text';
 import { Badge, ONE_YEAR_LABEL } from '../badge';
@@ -41,15 +41,17 @@ export function ItemFacts({ group }: { group: ItemGroup }): ReactElement {
         </Fill>
         {isInCellar(item) && hasOneYearBadge(item, today) && <Badge label={ONE_YEAR_LABEL} />}
       </Row>
-      <FactList>
-        <Fact label="Cost" value={formatAmount(item.cost)} />
-        <Fact label="Current value" value={formatAmount(item.value)} />
-        <Fact label="Location" value={item.location} />
-        <Fact label="Tin date" value={formatItemDate(item.tinDate)} />
-        <Fact label="Purchased" value={formatItemDate(item.purchasedAt)} />
-        <Fact label="Cellared" value={formatItemDate(item.cellaredAt)} />
-        <Fact label="Opened" value={formatItemDate(item.openedAt)} />
-      </FactList>
+      <FactGrid
+        facts={{
+          Cost: formatAmount(item.cost),
+          'Current value': formatAmount(item.value),
+          Location: item.location,
+          'Tin date': formatItemDate(item.tinDate),
+          Purchased: formatItemDate(item.purchasedAt),
+          Cellared: formatItemDate(item.cellaredAt),
+          Opened: formatItemDate(item.openedAt),
+        }}
+      />
     </>
   );
 }

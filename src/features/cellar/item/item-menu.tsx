@@ -5,21 +5,18 @@ import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDatabase } from '../../../data/hooks/app-context';
 import { getCellarState, isInCellar } from '../../../domain/cellar/cellar-state';
 import type { ItemGroup } from '../../../domain/cellar/item-groups';
 import { LeafIcon } from '../../../ui/drawings/glyphs';
 import { ListRow } from '../../../ui/primitives/list-row';
 import { Rule } from '../../../ui/primitives/rule';
 import { DeleteSheet } from '../../../widgets/delete-sheet';
-import { DisposalSheet } from '../../../widgets/disposal-sheet';
 import { useAppNavigation } from '../../../widgets/navigation/use-app-navigation';
 import { FinishSheet } from './finish-sheet';
+import { ItemDisposalSheet } from './item-disposal-sheet';
 import { SplitSheet } from './split-sheet';
 
-const DISPOSAL_LABEL = 'Sold, traded or given away';
-
-type SheetName = 'verdict' | 'split' | 'disposeOne' | 'disposeAll' | 'deleteOne';
+type SheetName = 'verdict' | 'split' | 'disposal' | 'deleteOne';
 
 function formatVerdict(buyAgain: boolean | null): string {
   if (buyAgain === null) return 'Not answered';
@@ -29,13 +26,10 @@ function formatVerdict(buyAgain: boolean | null): string {
 /** The secondary actions on the first item of `group`. */
 export function ItemMenu({ group }: { group: ItemGroup }): ReactElement {
   const navigation = useAppNavigation();
-  const { cellarItems } = useDatabase();
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
   const [item] = group;
-  const groupIds = group.map(({ id }) => id);
   const hasSeveral = group.length > 1;
-  const oneItemHint = hasSeveral ? 'One' : undefined;
   return (
     <View>
       <Rule />
@@ -61,45 +55,23 @@ export function ItemMenu({ group }: { group: ItemGroup }): ReactElement {
         <>
           <ListRow
             icon={Split}
-            label="Split into jars"
-            hint={oneItemHint}
+            label={hasSeveral ? 'Split one into jars' : 'Split into jars'}
             onPress={() => setSheet('split')}
           />
-          <ListRow
-            icon={Handshake}
-            label={DISPOSAL_LABEL}
-            hint={oneItemHint}
-            onPress={() => setSheet('disposeOne')}
-          />
-          {hasSeveral && (
-            <ListRow
-              icon={Handshake}
-              label={DISPOSAL_LABEL}
-              hint={`All ${group.length}`}
-              onPress={() => setSheet('disposeAll')}
-            />
-          )}
+          <ListRow icon={Handshake} label="Sold, traded or given away" onPress={() => setSheet('disposal')} />
         </>
       )}
       {hasSeveral && <ListRow icon={Trash} label="Delete one" onPress={() => setSheet('deleteOne')} />}
 
       {sheet === 'verdict' && <FinishSheet item={item} onClose={closeSheet} />}
       {sheet === 'split' && <SplitSheet item={item} onClose={closeSheet} />}
-      {(sheet === 'disposeOne' || sheet === 'disposeAll') && (
-        <DisposalSheet
-          acquiredAt={item.purchasedAt}
-          onSave={(disposal) =>
-            cellarItems.setFields(sheet === 'disposeAll' ? groupIds : [item.id], { disposal })
-          }
-          onClose={closeSheet}
-        />
-      )}
+      {sheet === 'disposal' && <ItemDisposalSheet group={group} onClose={closeSheet} />}
       {sheet === 'deleteOne' && (
         // Deletes the last item, because the screen's route names the first.
         <DeleteSheet
           title={`Delete one of ${group.length}?`}
           collection="cellarItems"
-          ids={groupIds.slice(-1)}
+          ids={group.slice(-1).map(({ id }) => id)}
           onDeleted={closeSheet}
           onCancel={closeSheet}
         />
