@@ -173,6 +173,20 @@ test('the totals follow the filter', async () => {
   expect(screen.getByText('1 item has no value')).toBeOnTheScreen();
 });
 
+test('the location filter keeps its name after its last item is moved', async () => {
+  await launchCellar([{ location: 'Closet' }]);
+  await pressControl('Filters');
+  await pressControl('Location');
+  await pressControl('Closet', 'radio');
+  await pressControl('Select');
+  await pressControl('Select all');
+  await pressControl('Move');
+  await enterText('New location', 'Attic');
+  await pressControl('Move');
+  await screen.findByText('No items match');
+  expect(screen.getByLabelText('Location: Closet')).toBeOnTheScreen();
+});
+
 test('the history filters to a buy-again list', async () => {
   await launchCellar([
     { finishedAt: '2026-03-01', buyAgain: true },

@@ -57,7 +57,7 @@ export function filterItems(
 }
 
 /** The distinct locations of `items`, in alphabetical order. */
-export function listLocations(items: readonly CellarItem[]): string[] {
+export function listLocations(items: readonly Pick<CellarItem, 'location'>[]): string[] {
   const locations = new Set(items.map((item) => item.location));
   locations.delete('');
   return [...locations].sort(compareNames);

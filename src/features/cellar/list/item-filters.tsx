@@ -17,13 +17,17 @@ interface ItemFiltersProps {
 
 export function ItemFilters({ ledger, searchLabel, children }: ItemFiltersProps): ReactElement {
   const { items, filter, updateFilter } = ledger;
+  // The chosen location stays an option after its last item is moved, so that its chip still names it.
   const locationOptions = useMemo(
     () => [
       { value: null, label: 'Any location' },
-      ...listLocations(items).map((location) => ({ value: location, label: location })),
+      ...listLocations([...items, { location: filter.location ?? '' }]).map((location) => ({
+        value: location,
+        label: location,
+      })),
       { value: '', label: 'No location' },
     ],
-    [items],
+    [items, filter.location],
   );
   return (
     <FilterBar
