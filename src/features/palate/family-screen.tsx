@@ -1,15 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { FAMILIES } from '../../domain/flavors/flavor-wheels';
 import { EmptyState } from '../../ui/primitives/empty-state';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import type { ScreenProps } from '../../widgets/navigation/feature';
 import { FamilyDetail } from './family-detail';
+import { findFamily } from './find-family';
 import { usePalate } from './use-palate';
 
 export function FamilyScreen({ route }: ScreenProps<'FlavorFamily'>): ReactElement {
   const palate = usePalate();
-  const family = [...FAMILIES.aroma, ...FAMILIES.tasteFeel].find(({ id }) => id === route.params.familyId);
+  const family = findFamily(route.params.familyId);
   if (!family) {
     return (
       <DetailScreen title="Not found">

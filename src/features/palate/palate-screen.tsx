@@ -9,25 +9,27 @@ import { SplitView } from '../../ui/layout/split-view';
 import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Button } from '../../ui/primitives/button';
 import { SPACING } from '../../ui/theme/tokens';
+import type { TabProps } from '../../widgets/navigation/feature';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 import { EmptyPalate } from './empty-palate';
 import { FamilyDetail } from './family-detail';
+import { findFamily } from './find-family';
 import { PalateOverview } from './palate-overview';
 import { RecommendationsSection } from './recommendations-section';
 import { usePalate } from './use-palate';
 
-export function PalateScreen(): ReactElement {
+export function PalateScreen({ route }: TabProps<'Palate'>): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const palate = usePalate();
   const [filter, setFilter] = useState<CandidateFilter>({ style: null, scope: 'all' });
-  const [selectedFamily, setSelectedFamily] = useState<FlavorFamily | null>(null);
+  const selectedFamily = findFamily(route.params?.familyId);
 
   const emptyReason = findEmptyPalateReason(palate);
   if (emptyReason) return <EmptyPalate reason={emptyReason} />;
 
-  const openFamily = (family: FlavorFamily): void =>
-    isWide ? setSelectedFamily(family) : navigation.navigate('FlavorFamily', { familyId: family.id });
+  const openFamily = ({ id: familyId }: FlavorFamily): void =>
+    isWide ? navigation.setParams({ familyId }) : navigation.navigate('FlavorFamily', { familyId });
   const recommendations = <RecommendationsSection palate={palate} filter={filter} onChange={setFilter} />;
   const overview = (
     <ScrollColumn contentContainerStyle={styles.overview}>
@@ -41,7 +43,7 @@ export function PalateScreen(): ReactElement {
         variant="plain"
         icon={ChevronLeft}
         label="Recommendations"
-        onPress={() => setSelectedFamily(null)}
+        onPress={() => navigation.setParams({ familyId: undefined })}
         style={styles.backButton}
       />
       <FamilyDetail palate={palate} family={selectedFamily} />

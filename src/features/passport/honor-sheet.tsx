@@ -30,6 +30,11 @@ export function HonorSheet({ honor, period, onClose }: HonorSheetProps): ReactEl
     <Sheet title={joinDetails([name, period])} onClose={onClose}>
       <Stack>
         <Text variant="prose">For {requirement}.</Text>
+        {unit === 'leaves' && (
+          <Text color="ink2">
+            A variety that you choose on a page, such as Red Virginia, counts as a leaf of its own.
+          </Text>
+        )}
         <FactList>
           <Fact label="Earned" value={earningPage ? formatDate(earningPage.tastedAt, locale) : 'Not yet'} />
           <Fact label="On record" value={String(entries.length)} />

@@ -6,7 +6,7 @@ export type TabParams = {
   Journal: { pageId?: string } | undefined;
   Cellar: { itemId?: string } | undefined;
   Rack: { pipeId?: string } | undefined;
-  Palate: undefined;
+  Palate: { familyId?: string } | undefined;
   Passport: { year?: string } | undefined;
 };
 
