@@ -13,6 +13,14 @@ async function addItem(page: Page, blend: string, fields: Record<string, string>
   await pressControl(page, 'Save');
 }
 
+/** Two rows beside the detail pane. */
+async function openWideCellar(page: Page) {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const cellarItems = ['2019', '2020'].map((cellaredAt) => buildCellarItem({ cellaredAt }));
+  await seedJournal(page, { ...createSampleJournal({ pageCount: 0 }), cellarItems });
+  await page.goto('/cellar');
+}
+
 function getRows(page: Page) {
   return page.getByRole('button', { name: /^\D.* \d × / });
 }
@@ -61,13 +69,19 @@ test('the header scrolls away, and a cellar of 4,000 tins scrolls to its last ro
 });
 
 test('on a wide window, a finished item stays in the detail pane for Undo', async ({ page }) => {
-  await page.setViewportSize({ width: 1280, height: 800 });
-  const cellarItems = ['2019', '2020'].map((cellaredAt) => buildCellarItem({ cellaredAt }));
-  await seedJournal(page, { ...createSampleJournal({ pageCount: 0 }), cellarItems });
-  await page.goto('/cellar');
+  await openWideCellar(page);
   await pressControl(page, 'Finish');
   await pressControl(page, 'Yes');
   await expect(getRows(page)).toHaveCount(1);
   await pressControl(page, 'Undo');
   await expect(getRows(page)).toHaveCount(2);
+});
+
+test('on a wide window, the keyboard moves from a row to its detail pane and back', async ({ page }) => {
+  await openWideCellar(page);
+  await getRows(page).first().press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(getRows(page).first()).toBeFocused();
 });

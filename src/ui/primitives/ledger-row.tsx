@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CheckMark } from '../fields/option-row';
+import { FocusDetailContext } from '../layout/split-view';
 import { createStylesHook } from '../theme/theme-context';
 import { SPACING } from '../theme/tokens';
 import { Touchable } from './touchable';
@@ -20,17 +21,27 @@ interface LedgerRowProps {
 export function LedgerRow({
   isSelected,
   isChecked,
+  onPress,
   children,
   ...touchableProps
 }: LedgerRowProps): ReactElement {
   const styles = useStyles();
   const isCheckbox = isChecked !== undefined;
+  const focusDetail = use(FocusDetailContext);
+
+  function handlePress(): void {
+    onPress();
+    if (!isCheckbox) focusDetail();
+  }
+
   return (
     <Touchable
       isNamedByContent
       {...touchableProps}
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isChecked}
+      aria-current={isSelected || undefined}
+      onPress={handlePress}
       style={[styles.row, isSelected && styles.selected]}
     >
       <View style={styles.content}>
