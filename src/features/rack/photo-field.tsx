@@ -54,6 +54,7 @@ export function PhotoField({
         />
         {photoBase64 !== null && <Button variant="plain" label="Remove photo" onPress={removePhoto} />}
       </Row>
+      {pick.isRunning && <Notice message="Waiting for the photo…" />}
       <Notice isError message={pick.error ?? refusal} />
     </Stack>
   );
