@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { RecordInput } from '../../src/domain/records/edit';
 import type { CellarItem } from '../../src/domain/records/schemas';
 import { buildCellarItemInput, buildPageInput, buildPipeInput } from '../support/record-builders';
@@ -40,9 +40,12 @@ async function submitNewItem(fields: Record<string, string>) {
   await pressControl('Save');
 }
 
-async function findRowLabels(): Promise<string[]> {
-  const rows = await screen.findAllByRole('button', { name: /, value / });
-  return rows.map((row) => row.props.accessibilityLabel);
+/** Retries, because the list follows a write or a filter in a later render. */
+async function expectRowLabels(expectedLabels: unknown[]) {
+  await waitFor(() => {
+    const rows = screen.getAllByRole('button', { name: /, value / });
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(expectedLabels);
+  });
 }
 
 async function finishItem(answer: 'Yes' | 'No') {
@@ -59,7 +62,7 @@ test('Aging badge: an item cellared 366 days ago has the badge and sorts first u
   await submitNewItem({ 'Cellared date': '14 June 2026' });
   await pressControl('Sort: Name');
   await pressControl('Aged longest', 'radio');
-  expect(await findRowLabels()).toEqual([
+  await expectRowLabels([
     'Nightcap, 1 × 50 g, Peterson, 1 year, 1 year+, value unknown',
     'Full Virginia Flake, 1 × 50 g, Samuel Gawith, 11 months, value unknown',
   ]);
@@ -194,7 +197,7 @@ test('the history filters to a buy-again list', async () => {
   ]);
   await pressControl('History');
   await pressControl('Buy again', 'radio');
-  expect(await findRowLabels()).toEqual([expect.stringMatching(/^Nightcap, .*Mar 2026, Buy again/)]);
+  await expectRowLabels([expect.stringMatching(/^Nightcap, .*Mar 2026, Buy again/)]);
 });
 
 test('a bag that is split into jars keeps its weight, cost and age', async () => {
@@ -205,9 +208,7 @@ test('a bag that is split into jars keeps its weight, cost and age', async () =>
   await pressControl('Split');
   await screen.findByText('4 × 125 g jar');
   await pressControl('Back');
-  expect(await findRowLabels()).toEqual([
-    'Nightcap, 4 × 125 g, Peterson, 2 years, 1 year+, value $60, cost $60',
-  ]);
+  await expectRowLabels(['Nightcap, 4 × 125 g, Peterson, 2 years, 1 year+, value $60, cost $60']);
 });
 
 test('a traded tin moves from the totals to the history', async () => {
@@ -220,7 +221,7 @@ test('a traded tin moves from the totals to the history', async () => {
   await pressControl('Back');
   expect(await screen.findByLabelText('Total value: $12')).toBeOnTheScreen();
   await pressControl('History');
-  expect(await findRowLabels()).toEqual([expect.stringMatching(/^Nightcap, 1 × 50 g, Traded/)]);
+  await expectRowLabels([expect.stringMatching(/^Nightcap, 1 × 50 g, Traded/)]);
 });
 
 test('a whole row can be sold at once', async () => {
@@ -237,16 +238,13 @@ test.each([
   ['Move', 'New location', 'Attic', 'Nightcap, 2 × 50 g, Peterson, Attic, value unknown'],
   ['Revalue', 'Current value', '25', 'Nightcap, 2 × 50 g, Peterson, value $50'],
 ])('%s changes the selected rows alone', async (action, fieldLabel, text, expectedRow) => {
-  await launchCellar([{}, {}, { grams: 100 }]);
+  await launchCellar([{}, {}, { grams: 100, cellaredAt: '2027-06-14' }]);
   await pressControl('Select');
   await pressControl(/^Nightcap, 2 × 50 g/, 'checkbox');
   await pressControl(action);
   await enterText(fieldLabel, text);
   await pressControl(action);
-  expect((await findRowLabels()).sort()).toEqual([
-    'Nightcap, 1 × 100 g, Peterson, value unknown',
-    expectedRow,
-  ]);
+  await expectRowLabels(['Nightcap, 1 × 100 g, Peterson, 1 day, value unknown', expectedRow]);
 });
 
 test('deleting a selection excludes rows that the search hides', async () => {
@@ -254,6 +252,7 @@ test('deleting a selection excludes rows that the search hides', async () => {
   await pressControl('Select');
   await pressControl('Select all');
   await enterText('Search the cellar', 'nightcap');
+  await screen.findByText('1 selected');
   await pressControl('Delete');
   await screen.findByText('Delete 1 item?');
   await pressControl('Delete');

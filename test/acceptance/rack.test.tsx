@@ -1,8 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { beforeEach, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildPageInput, buildPipeInput } from '../support/record-builders';
-import { createTestApp, launchApp } from './support/test-app';
+import { createTestApp, launchApp, setClock } from './support/test-app';
 import { enterText, pressControl } from './support/user-actions';
+
+beforeEach(() => setClock('2027-06-15T12:00'));
 
 async function startPipeForm() {
   const app = await launchApp();

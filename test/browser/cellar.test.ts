@@ -5,19 +5,24 @@ import { test } from './support/fixtures';
 import { completeOnboarding, enterText, pickBlend, pressControl } from './support/journeys';
 import { seedJournal } from './support/seed-journal';
 
+const TODAY = '2027-06-15';
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(new Date(`${TODAY}T12:00`)));
+
 async function addItem(page: Page, blend: string, fields: Record<string, string>) {
   await pressControl(page, 'Add Item');
   await pickBlend(page, blend);
   await pressControl(page, '50 g');
   for (const [label, text] of Object.entries(fields)) await enterText(page, label, text);
   await pressControl(page, 'Save');
+  await expect(page).toHaveURL('/cellar');
 }
 
 /** Two rows beside the detail pane. */
 async function openWideCellar(page: Page) {
   await page.setViewportSize({ width: 1280, height: 800 });
   const cellarItems = ['2019', '2020'].map((cellaredAt) => buildCellarItem({ cellaredAt }));
-  await seedJournal(page, { ...createSampleJournal({ pageCount: 0 }), cellarItems });
+  await seedJournal(page, { ...createSampleJournal({ pageCount: 0 }, TODAY), cellarItems });
   await page.goto('/cellar');
 }
 
@@ -28,7 +33,6 @@ function getRows(page: Page) {
 test('Aging badge: an item cellared 366 days ago has the badge and sorts first under "Aged longest"', async ({
   page,
 }) => {
-  await page.clock.setSystemTime(new Date('2027-06-15T12:00'));
   await completeOnboarding(page);
   await pressControl(page, 'Cellar', 'tab');
   await addItem(page, 'Peterson Nightcap', { 'Cellared date': '14 June 2026' });
@@ -47,8 +51,10 @@ test('Finishing: a finished item is out of the total and in the history after a 
   await pressControl(page, 'Finish');
   await pressControl(page, 'No');
   await pressControl(page, 'Back');
+  // A reload during the history traversal that Back starts would be aborted.
+  await expect(page).toHaveURL('/cellar');
 
-  await page.goto('/cellar');
+  await page.reload();
   await expect(page.getByLabel('Total value: $60')).toBeVisible();
   await pressControl(page, 'History');
   await pressControl(page, /^Nightcap .*Finished/);
@@ -56,7 +62,7 @@ test('Finishing: a finished item is out of the total and in the history after a 
 });
 
 test('the header scrolls away, and a cellar of 4,000 tins scrolls to its last row', async ({ page }) => {
-  const journal = createSampleJournal({ tinCount: 3999, yearCount: 26, pageCount: 0 });
+  const journal = createSampleJournal({ tinCount: 3999, yearCount: 26, pageCount: 0 }, TODAY);
   journal.cellarItems.push(buildCellarItem({ location: 'Undated shelf' }));
   await seedJournal(page, journal);
   await page.goto('/cellar');

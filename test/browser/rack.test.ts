@@ -26,7 +26,7 @@ async function chooseFile(page: Page, buttonName: string, buffer: Buffer) {
 }
 
 test('with 40 pipes, replacing one photo changes no other, and all survive a reload', async ({ page }) => {
-  const journal = createSampleJournal({ pipeCount: PIPE_COUNT });
+  const journal = createSampleJournal({ pipeCount: PIPE_COUNT }, '2025-06-01');
   for (const [index, pipe] of journal.pipes.entries()) {
     pipe.photoId = `photo-${index}`;
     journal.photos.push(createRecord<Photo>(pipe.photoId, { base64: await createJpeg(page, index * 8) }, 0));
@@ -41,6 +41,7 @@ test('with 40 pipes, replacing one photo changes no other, and all survive a rel
   await expect(preview).not.toHaveAttribute('src', `data:image/jpeg;base64,${journal.photos[0].base64}`);
   const newSource = (await preview.getAttribute('src'))!;
   await pressControl(page, 'Save');
+  await expect(page).not.toHaveURL(/pipe-editor/);
   await pressControl(page, 'Rack', 'tab');
   await expect(page).toHaveURL(/\/rack$/);
   await page.reload();
@@ -71,6 +72,7 @@ test('the browser’s Back asks before it discards a filled form', async ({ page
   await pressControl(page, 'Rack', 'tab');
   await pressControl(page, 'Add Pipe');
   await enterText(page, 'Maker', 'Stanwell');
+  await expect(page).toHaveURL('/pipe-editor');
 
   await page.goBack();
   await pressControl(page, 'Keep editing');
