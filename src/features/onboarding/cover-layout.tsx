@@ -24,10 +24,23 @@ export function CoverLayout({ children }: { children: ReactNode }): ReactElement
         <ThemeContext value={COVER_THEME}>
           <View style={[styles.cover, isWide && styles.half]}>
             <Emblem size={isWide ? 240 : phoneEmblemSize} />
-            <Text variant="title" color="foil" align="center" headingLevel={1} style={styles.title}>
+            <Text
+              variant="title"
+              color="foil"
+              align="center"
+              headingLevel={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               Tasting Journal
             </Text>
-            <Text variant="subtitle" color="foil" align="center" style={styles.subtitle}>
+            <Text
+              variant="subtitle"
+              color="foil"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.subtitle}
+            >
               & Cellar Ledger
             </Text>
           </View>

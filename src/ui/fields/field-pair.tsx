@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useWrappingStyle } from '../layout/use-wrapping-style';
 import { SPACING } from '../theme/tokens';
 
 const MIN_FIELD_WIDTH = 130;
@@ -10,11 +11,7 @@ export function FieldPair({
 }: {
   children: [ReactElement, ReactElement];
 }): ReactElement {
-  const fieldStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
-  };
+  const fieldStyle = useWrappingStyle(MIN_FIELD_WIDTH);
   return (
     <View style={styles.pair}>
       <View style={fieldStyle}>{first}</View>

@@ -43,10 +43,10 @@ export function Sheet({ title, onClose, closeLabel = 'Done', header, children }:
           ]}
         >
           <View style={styles.titleRow}>
-            <Text variant="section" headingLevel={2} style={styles.title}>
+            <Text variant="section" headingLevel={2} maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Text>
-            <Button variant="plain" label={closeLabel} onPress={onClose} />
+            <Button variant="plain" label={closeLabel} onPress={onClose} style={styles.closeButton} />
           </View>
           {header !== undefined && <View style={styles.header}>{header}</View>}
           <ScrollView
@@ -87,6 +87,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
+  closeButton: { maxWidth: '42%' },
   header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
 }));

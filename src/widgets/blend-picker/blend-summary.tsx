@@ -21,7 +21,9 @@ export function BlendSummary({
   const blend = findBlend(reference.blendId);
   return (
     <Fill>
-      <Text variant={nameVariant}>{blendName.name}</Text>
+      <Text variant={nameVariant} maxFontSizeMultiplier={1.6}>
+        {blendName.name}
+      </Text>
       <Text variant="meta" color="ink2">
         {joinDetails([
           getDisplayHouse(blendName),

@@ -5,6 +5,7 @@ import { Drawing } from '../../../ui/drawings/drawing';
 import { FlavorWheelGraphic } from '../../../ui/drawings/flavor-wheel';
 import { getCenteredPlacement } from '../../../ui/drawings/geometry';
 import { Row, Stack } from '../../../ui/layout/stack';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { Card } from '../../../ui/primitives/card';
 import { Icon, type IconComponent } from '../../../ui/primitives/icon';
 import { Text } from '../../../ui/primitives/text';
@@ -14,6 +15,7 @@ import { SPACING } from '../../../ui/theme/tokens';
 
 const WHEEL_SIZE = 88;
 const BADGE_SIZE = 36;
+const MIN_TEXT_WIDTH = 140;
 
 interface ChartPlaceholderProps {
   icon: IconComponent;
@@ -26,6 +28,7 @@ interface ChartPlaceholderProps {
 /** An empty wheel beside the reason that there is no chart. */
 export function ChartPlaceholder({ icon, title, message, action }: ChartPlaceholderProps): ReactElement {
   const styles = useStyles();
+  const textStyle = useWrappingStyle(MIN_TEXT_WIDTH);
   const card = (
     <Card style={styles.card}>
       <View style={styles.wheel}>
@@ -36,7 +39,7 @@ export function ChartPlaceholder({ icon, title, message, action }: ChartPlacehol
           <Icon icon={icon} size={18} />
         </View>
       </View>
-      <Stack gap="xs" style={styles.text}>
+      <Stack gap="xs" style={textStyle}>
         <Text variant="row">{title}</Text>
         <Text variant="meta" color="ink2">
           {message}
@@ -61,7 +64,7 @@ export function ChartPlaceholder({ icon, title, message, action }: ChartPlacehol
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   wheel: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
@@ -72,5 +75,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: BADGE_SIZE / 2,
     backgroundColor: colors.page,
   },
-  text: { flex: 1 },
 }));

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '../../../ui/layout/stack';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { Icon, type IconComponent } from '../../../ui/primitives/icon';
 import { useRuledRowStyles } from '../../../ui/primitives/ruled-row-styles';
 import { Text } from '../../../ui/primitives/text';
 import { Touchable } from '../../../ui/primitives/touchable';
 
-/** Both at the default text size. A value with less room moves below its label. */
 const LABEL_WIDTH = 42;
 const MIN_VALUE_WIDTH = 150;
 
@@ -23,6 +23,7 @@ interface EditorRowProps {
 export function EditorRow({ icon, label, value, renderSheet }: EditorRowProps): ReactElement {
   const { row } = useRuledRowStyles();
   const { fontScale } = useWindowDimensions();
+  const valueStyle = useWrappingStyle(MIN_VALUE_WIDTH);
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value ?? 'None';
   return (
@@ -33,10 +34,7 @@ export function EditorRow({ icon, label, value, renderSheet }: EditorRowProps): 
           <Text color="ink2" style={{ minWidth: LABEL_WIDTH * fontScale }}>
             {label}
           </Text>
-          <Text
-            color={value ? 'ink' : 'ink2'}
-            style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}
-          >
+          <Text color={value ? 'ink' : 'ink2'} style={valueStyle}>
             {valueText}
           </Text>
         </Row>
@@ -47,4 +45,4 @@ export function EditorRow({ icon, label, value, renderSheet }: EditorRowProps): 
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1 }, value: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FAMILY_DESCRIPTIONS } from '../../../domain/catalog/glossary';
 import type { FlavorFamily, FlavorNote, Flavors } from '../../../domain/flavors/flavor-wheels';
 import { Row, Stack } from '../../../ui/layout/stack';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { FamilyDot } from '../../../ui/primitives/family-legend';
 import { Rule } from '../../../ui/primitives/rule';
 import { Text } from '../../../ui/primitives/text';
@@ -11,6 +12,7 @@ import { createStylesHook } from '../../../ui/theme/theme-context';
 import { RADII, SIZES } from '../../../ui/theme/tokens';
 
 const INTENSITY_LABELS = ['None', 'Trace', 'Mild', 'Strong'];
+const MIN_NOTE_LABEL_WIDTH = 80;
 
 interface NoteRowProps {
   note: FlavorNote;
@@ -20,11 +22,12 @@ interface NoteRowProps {
 
 function NoteRow({ note, intensity, onChange }: NoteRowProps): ReactElement {
   const styles = useStyles();
+  const labelStyle = useWrappingStyle(MIN_NOTE_LABEL_WIDTH);
   const checkedStyle = intensity === 0 ? styles.checkedNone : styles.checkedIntensity;
   const checkedColor = intensity === 0 ? 'ink' : 'onAction';
   return (
-    <Row>
-      <Text variant={intensity > 0 ? 'row' : 'prose'} style={styles.name}>
+    <Row canWrap>
+      <Text variant={intensity > 0 ? 'row' : 'prose'} style={labelStyle}>
         {note.label}
       </Text>
       <View role="radiogroup" aria-label={note.label} style={[styles.columns, styles.track]}>
@@ -64,9 +67,9 @@ export function FamilyNotes({ family, flavors, onChange }: FamilyNotesProps): Re
   return (
     <Stack gap="sm">
       <View>
-        <Row>
+        <Row canWrap>
           <FamilyDot familyId={family.id} />
-          <Text variant="section" headingLevel={2} maxFontSizeMultiplier={1.2} style={styles.name}>
+          <Text variant="section" headingLevel={2} maxFontSizeMultiplier={1.2}>
             {family.label}
           </Text>
           <View aria-hidden style={styles.columns}>
@@ -97,8 +100,7 @@ export function FamilyNotes({ family, flavors, onChange }: FamilyNotesProps): Re
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  name: { flex: 1 },
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', marginLeft: 'auto' },
   columnLabel: { width: SIZES.touchTarget },
   track: { borderRadius: RADII.field, backgroundColor: colors.well },
   option: {

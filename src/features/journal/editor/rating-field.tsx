@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { RatingDiamond } from '../../../ui/drawings/rating-diamonds';
 import { FieldError } from '../../../ui/fields/field';
 import { Row } from '../../../ui/layout/stack';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { Text } from '../../../ui/primitives/text';
 import { Touchable } from '../../../ui/primitives/touchable';
 import { RADII, SIZES, SPACING } from '../../../ui/theme/tokens';
 
 const RATINGS = [1, 2, 3, 4, 5];
+const MIN_LABEL_WIDTH = 56;
 
 interface RatingFieldProps {
   rating: number | null;
@@ -16,10 +18,11 @@ interface RatingFieldProps {
 }
 
 export function RatingField({ rating, error, onChange }: RatingFieldProps): ReactElement {
+  const labelStyle = useWrappingStyle(MIN_LABEL_WIDTH);
   return (
     <View style={styles.field}>
-      <Row>
-        <Row canWrap gap="md" style={styles.label}>
+      <Row canWrap>
+        <Row canWrap gap="md" style={labelStyle}>
           <Text variant="label" color="ink2">
             Rating
           </Text>
@@ -47,7 +50,6 @@ export function RatingField({ rating, error, onChange }: RatingFieldProps): Reac
 
 const styles = StyleSheet.create({
   field: { paddingVertical: SPACING.sm },
-  label: { flex: 1 },
   options: { flexDirection: 'row', marginRight: -10 },
   option: {
     width: SIZES.touchTarget,

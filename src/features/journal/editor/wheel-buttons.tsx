@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   getWheelIntensities,
   listScoredFamilies,
@@ -12,12 +12,12 @@ import {
 import { capitalizeText } from '../../../domain/text/format-text';
 import { FlavorWheel } from '../../../ui/drawings/flavor-wheel';
 import { Fill } from '../../../ui/layout/stack';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { Text } from '../../../ui/primitives/text';
 import { Touchable } from '../../../ui/primitives/touchable';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { PageForm } from './use-page-form';
 
-/** At the default text size. With less room, the buttons stack. */
 const MIN_BUTTON_WIDTH = 160;
 
 /** "Smoky, woody and 6 more". */
@@ -36,7 +36,7 @@ export function WheelButtons({
   onOpen: (wheel: WheelId) => void;
 }): ReactElement {
   const flavors = useWatch({ control: form.control, name: 'flavors' });
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const buttonStyle = useWrappingStyle(MIN_BUTTON_WIDTH);
   return (
     <View style={styles.buttons}>
       {WHEEL_IDS.map((wheel) => {
@@ -46,7 +46,7 @@ export function WheelButtons({
             key={wheel}
             label={`${WHEEL_LABELS[wheel]}: ${summary}`}
             onPress={() => onOpen(wheel)}
-            style={[styles.button, { flexBasis }]}
+            style={[styles.button, buttonStyle]}
           >
             <FlavorWheel wheel={wheel} intensities={getWheelIntensities(wheel, flavors)} size={64} />
             <Fill>
@@ -64,5 +64,5 @@ export function WheelButtons({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.lg },
-  button: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

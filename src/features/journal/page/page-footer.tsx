@@ -26,7 +26,7 @@ export function PageFooter({ page }: { page: Page }): ReactElement {
   return (
     <View {...measureProps}>
       <View style={styles.signatureRow}>
-        <Text variant="label" color="ink2" style={styles.signatureLabel}>
+        <Text variant="label" color="ink2" maxFontSizeMultiplier={1.4} style={styles.signatureLabel}>
           Signature of holder
         </Text>
         {signature && <SignatureImage signature={signature} width={150} height={54} />}

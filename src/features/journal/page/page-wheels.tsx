@@ -9,6 +9,7 @@ import {
   type WheelId,
 } from '../../../domain/flavors/flavor-wheels';
 import { describeWheel, FlavorWheel } from '../../../ui/drawings/flavor-wheel';
+import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { FamilyLegend } from '../../../ui/primitives/family-legend';
 import { Text } from '../../../ui/primitives/text';
@@ -16,9 +17,12 @@ import { Touchable } from '../../../ui/primitives/touchable';
 import { SPACING } from '../../../ui/theme/tokens';
 import { WheelDetail } from './wheel-detail';
 
+const WHEEL_SIZE = 116;
+
 /** Both wheels, small. A tap opens the labelled wheel and its notes. */
 export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
   const [openWheel, setOpenWheel] = useState<WheelId | null>(null);
+  const wheelStyle = useWrappingStyle(WHEEL_SIZE);
   return (
     <View style={styles.wheels}>
       {WHEEL_IDS.map((wheel) => {
@@ -30,12 +34,12 @@ export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
             key={wheel}
             label={describeWheel({ wheel, intensities })}
             onPress={() => setOpenWheel(wheel)}
-            style={styles.wheel}
+            style={[styles.wheel, wheelStyle]}
           >
             <Text variant="label" color="ink2">
               {WHEEL_LABELS[wheel]}
             </Text>
-            <FlavorWheel wheel={wheel} intensities={intensities} size={116} />
+            <FlavorWheel wheel={wheel} intensities={intensities} size={WHEEL_SIZE} />
             {families.length > 0 ? (
               <FamilyLegend isCentered families={families} />
             ) : (
@@ -56,6 +60,6 @@ export function PageWheels({ flavors }: { flavors: Flavors }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wheels: { flexDirection: 'row' },
-  wheel: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  wheels: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  wheel: { alignItems: 'center', gap: SPACING.sm },
 });
