@@ -145,6 +145,17 @@ describe('the page editor', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(notes);
   });
 
+  test('says beside Save that the notes are too long', async () => {
+    await launchWithPages({});
+    await pressControl(/^Nightcap/);
+    await pressControl('Edit');
+    await enterText('Notes', 'x'.repeat(4001));
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Shorten the notes to 4,000 characters.')).toBeOnTheScreen();
+  });
+
   test('keeps a draft when the app is killed', async () => {
     const app = await launchApp();
     await pressControl('New Page');

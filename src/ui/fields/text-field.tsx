@@ -103,7 +103,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fieldSizing: 'content',
     minHeight: 132,
     // On a phone the field scrolls past this height, so that the caret stays above the keyboard.
-    maxHeight: Platform.select({ native: 180, default: 420 }),
+    maxHeight: Platform.select({ native: 180, default: 300 }),
     fontSize: 17,
     lineHeight: 24,
     textAlignVertical: 'top',

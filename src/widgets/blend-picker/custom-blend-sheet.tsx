@@ -28,7 +28,7 @@ export function CustomBlendSheet({ initialName, onCreated, onClose }: CustomBlen
   );
   return (
     <FormSheet title="Custom blend" hasChanges={formState.isDirty} onClose={onClose}>
-      <BlendNameFields control={control} />
+      <BlendNameFields control={control} onSubmitEditing={() => create.run()} />
       <Notice isError message={create.error} />
       <Button label="Add blend" onPress={create.run} />
     </FormSheet>

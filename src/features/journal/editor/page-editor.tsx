@@ -42,7 +42,8 @@ export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps):
   const { errors } = useFormState({ control });
   const save = useSavePage(form, base, discardDraft);
   // Repeated beside Save, because the field may be scrolled out of view.
-  const formError = errors.blend || errors.rating ? 'A page needs a blend and a rating.' : null;
+  const formError =
+    errors.blend || errors.rating ? 'A page needs a blend and a rating.' : errors.notes?.message;
 
   function startOver(): void {
     discardDraft();

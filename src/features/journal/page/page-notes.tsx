@@ -6,7 +6,7 @@ import { Text } from '../../../ui/primitives/text';
 import { OtherVersions } from '../../../widgets/other-versions';
 
 export function PageNotes({ page }: { page: Page }): ReactElement {
-  const notes = getText(page, 'notes');
+  const notes = getText(page, 'notes').trim();
   return (
     <>
       {notes !== '' && (
