@@ -5,7 +5,7 @@ import { useRecords } from '../../data/hooks/use-records';
 import { formatBlendName } from '../../domain/catalog/blend-name';
 import { getContainerName } from '../../domain/cellar/container-name';
 import { groupIdenticalItems } from '../../domain/cellar/item-groups';
-import { getDatedContainerName } from '../../domain/cellar/item-text';
+import { describeState, getDatedContainerName } from '../../domain/cellar/item-text';
 import { formatDate } from '../../domain/dates/format-date';
 import { getPipeName } from '../../domain/rack/pipe-name';
 import type { RecordOf } from '../../domain/records/collections';
@@ -62,6 +62,7 @@ export function useDeletedEntries(): DeletedEntry[] {
       detail: joinDetails([
         'Cellar',
         `${group.length} × ${getDatedContainerName(group[0], preferences)}`,
+        describeState(group[0], preferences.locale),
         group[0].location,
       ]),
       tombstoneLabel: getContainerName(group[0], preferences),
