@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { PlainTab } from '../ui/layout/plain-tab';
 import { Button } from '../ui/primitives/button';
 import { EmptyState } from '../ui/primitives/empty-state';
@@ -12,6 +12,7 @@ interface EmptyTabProps extends ComponentProps<typeof EmptyState> {
   tabTitle: keyof typeof COLLECTION_BY_TAB;
   addLabel: string;
   onAdd: () => void;
+  extraAction?: ReactNode;
 }
 
 /** The Journal, Cellar or Rack before its first record: add one, or import many. */
@@ -19,6 +20,7 @@ export function EmptyTab({
   tabTitle,
   addLabel,
   onAdd,
+  extraAction,
   children,
   ...emptyState
 }: EmptyTabProps): ReactElement {
@@ -29,6 +31,7 @@ export function EmptyTab({
       <EmptyState {...emptyState}>
         <Button icon={Plus} label={addLabel} onPress={onAdd} />
         <Button variant="plain" label="Import a spreadsheet" onPress={() => navigation.navigate('Import')} />
+        {extraAction}
       </EmptyState>
       <RecentlyDeletedLink collection={COLLECTION_BY_TAB[tabTitle]} />
     </PlainTab>

@@ -19,6 +19,15 @@ function listShownBlends() {
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
+test('an empty journal leads a returning collector to sign-in', async () => {
+  await launchWithPages();
+
+  await pressControl('I already have a journal');
+  await pressControl('Sign in');
+
+  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 describe('the journal list', () => {
   const flakePage = { blendId: FLAKE_ID, rating: 5, notes: 'Crème brûlée', flavors: { 'driedFruit.fig': 2 } };
 
