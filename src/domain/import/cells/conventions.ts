@@ -4,6 +4,7 @@ import { parseWeight } from '../../quantities/weight';
 import { listFilledCells, type TableRow } from '../files/table';
 import { findColumn, getCell, type Layout } from '../layout/detect-layout';
 import type { Field } from '../layout/fields';
+import type { Column } from '../layout/map-columns';
 import { findHeaderUnit, foldHeader, PER_CONTAINER_PATTERN } from '../layout/match-header';
 import type { RowSelection } from '../layout/select-rows';
 
@@ -64,6 +65,11 @@ function extractNumber(cell: string, decimalSeparator: DecimalSeparator): number
   return result.isValid ? result.value : 0;
 }
 
+function isSameAmount(left: number, right: number): boolean {
+  return Math.abs(left - right) < 0.005;
+}
+
+/** Returns 'each' when the heading, the sizes or a total proves it. Nothing in a file proves 'row'. */
 function detectBasis(
   field: AmountField,
   layout: Layout,
@@ -85,21 +91,31 @@ function detectBasis(
   const getNumber = (row: TableRow, numberField: Field): number =>
     extractNumber(getCell(layout, row, numberField), decimalSeparator);
   const getCount = (row: TableRow): number => getNumber(row, 'count') || 1;
-  if (field === 'weight') {
-    const isTooLightToShare = (row: TableRow): boolean => {
-      const grams = parseWeight(getCell(layout, row, field), {
-        defaultUnit: findHeaderUnit(header),
-        decimalSeparator,
-      });
-      return grams.isValid && getCount(row) > 1 && grams.value / getCount(row) < MIN_TIN_GRAMS;
-    };
-    const sharedRows = dataRows.filter((row) => getCount(row) > 1);
-    if (sharedRows.filter(isTooLightToShare).length >= sharedRows.length / 2) return 'each';
+  const getProduct = (row: TableRow): number => getNumber(row, field) * getCount(row);
+  const multipleRows = dataRows.filter((row) => getCount(row) > 1);
+  const defaultUnit = findHeaderUnit(header);
+
+  function isTooLightToDivide(row: TableRow): boolean {
+    const grams = parseWeight(getCell(layout, row, field), { defaultUnit, decimalSeparator });
+    return grams.isValid && grams.value / getCount(row) < MIN_TIN_GRAMS;
   }
+
+  function holdsProducts({ index, field: columnField }: Column): boolean {
+    const getTotal = (row: TableRow): number => extractNumber(row.cells[index] ?? '', decimalSeparator);
+    return (
+      columnField === 'extra' &&
+      multipleRows.every((row) => isSameAmount(getTotal(row), getProduct(row))) &&
+      multipleRows.some((row) => getTotal(row) > 0)
+    );
+  }
+
+  if (field === 'weight' && multipleRows.filter(isTooLightToDivide).length >= multipleRows.length / 2)
+    return 'each';
+  if (layout.columns.some(holdsProducts)) return 'each';
   if (!totalsRow) return null;
   // A plain sum of the column proves nothing, since people also add up prices that are per tin.
-  const sumOfProducts = dataRows.reduce((sum, row) => sum + getNumber(row, field) * getCount(row), 0);
-  return Math.abs(sumOfProducts - getNumber(totalsRow, field)) < 0.005 ? 'each' : null;
+  const sumOfProducts = dataRows.reduce((sum, row) => sum + getProduct(row), 0);
+  return isSameAmount(sumOfProducts, getNumber(totalsRow, field)) ? 'each' : null;
 }
 
 function detectRatingScale(layout: Layout, rows: TableRow[]): number {

@@ -2,6 +2,7 @@ import type { Tables } from '../files/read-tables';
 import { cleanCell, listFilledCells, type Table, type TableRow } from '../files/table';
 import type { ImportContext } from '../import-context';
 import { type Field, IMPORT_KINDS, type ImportKind } from './fields';
+import { guessField } from './guess-from-cells';
 import { HEADER_WORDS } from './header-words';
 import { restorePipeKeeperHeaders } from './known-formats';
 import { createHeaderMatcher } from './match-header';
@@ -55,7 +56,9 @@ function listHeaderCandidates(rows: TableRow[], preferredKind: ImportKind): Head
       const cleanedCells = cells.map((cell) => cleanCell(cell).slice(0, MAX_HEADER_LENGTH));
       const headers = restorePipeKeeperHeaders(cleanedCells, rows[index + 1]);
       const words = headers.slice(0, MAX_SCORED_COLUMN_COUNT).filter((header) => /^\D/.test(header));
-      const fields = words.flatMap((header) => matchHeader(header)?.field ?? []);
+      const fields = words.flatMap(
+        (header) => matchHeader(header)?.field ?? guessField(kind, header, []) ?? [],
+      );
       const isRack = kind === 'pipes' && fields.length > 1 && RACK_HEADERS_PATTERN.test(words.join('\t'));
       const score = scoreFields(kind, new Set(fields)) + (isRack ? RACK_HEADERS_SCORE : 0);
       return { kind, rowNumber, headers, score };

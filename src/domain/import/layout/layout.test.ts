@@ -39,6 +39,7 @@ describe('guessing columns', () => {
   it.each([
     ['Brand,Blend,Qty,Date,Rating', 'cellarItems'],
     ['Date,Tobacco,Notes', 'pages'],
+    ['Date,Tobacco,Ounces', 'cellarItems'],
     ['Pipe Maker,Model / Shape,Finish,Year,Purchase Date,Cost,New/Estate,Weight (g)', 'pipes'],
     ['Pipe,Bought,Price,Weight (g),Tobacco', 'pipes'],
     ['Brand,Name,Stem,Weight (g),Price', 'pipes'],

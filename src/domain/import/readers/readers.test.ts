@@ -152,6 +152,10 @@ describe('prices', () => {
     );
   });
 
+  it('lets a column of products prove that prices are per container', () => {
+    expect(listQuestionIds(previewTins('Qty;Price;Total', ['3;12;36', '2;15;30']))).toEqual([]);
+  });
+
   it('divides the price of a row exactly', () => {
     const costs = listValues(previewTins('Qty;Total price', ['3;10']), 'cost');
     expect(costs.map(({ minorUnits }) => minorUnits)).toEqual([334, 333, 333]);
