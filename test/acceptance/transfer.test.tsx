@@ -55,6 +55,34 @@ test('another sheet of a workbook can be chosen', async () => {
   expect(await screen.findByText('Choose the column that names the blend.')).toBeOnTheScreen();
 });
 
+test('the next sheet of a workbook is imported without choosing the file again', async () => {
+  await chooseFile('workbook.xlsx');
+  await pressControl('Import 3 containers');
+  await pressControl('Import another of its sheets');
+  expect(await screen.findByRole('button', { name: 'Import 1 page and 1 pipe' })).toBeEnabled();
+});
+
+test('doubtful blends with one match are accepted together', async () => {
+  const app = await chooseFile(
+    'cellar.csv',
+    Buffer.from('Blend,Qty\nPeterson Royal Yach,1\nPeterson Early Morning Pip,1'),
+  );
+  await pressControl('Accept all 2 with one match');
+  await pressControl('Import 2 containers');
+  await screen.findByText('Added 2 containers');
+  expect(app.getDatabase().customBlends.getSnapshot().active).toEqual([]);
+});
+
+test('Back from the preview returns to the pasted cells', async () => {
+  await launchApp();
+  await pressControl('Import a spreadsheet');
+  await enterText('Or paste cells', '2 x Escudo 50g');
+  await pressControl('Preview pasted cells');
+  await screen.findByRole('button', { name: /^Import 2 containers/ });
+  await pressControl('Back');
+  expect(await screen.findByDisplayValue('2 x Escudo 50g')).toBeOnTheScreen();
+});
+
 test('Unicode Text is read with the TextDecoder that phones have', async () => {
   await chooseFile('cellar.txt', Buffer.from('\ufeffBlend\tQty\nW.Ø. Larsen Old Fashioned\t1', 'utf16le'));
   expect(await screen.findByRole('button', { name: 'Import 1 container' })).toBeEnabled();

@@ -29,6 +29,8 @@ export interface Question {
   choices: Choice[];
   /** The reply that applies until there is one. */
   fallback: string;
+  /** The only plausible choice, if there is one. Such questions can be answered all at once. */
+  suggestion?: string;
   /** Present when the collector may type a reply. */
   input?: { label: string; parse: (text: string) => ParseResult<unknown> };
 }
@@ -36,6 +38,10 @@ export interface Question {
 export interface AskedQuestion extends Question {
   rowNumbers: number[];
   reply: string | null;
+}
+
+export function isBlocking({ mode, reply }: AskedQuestion): boolean {
+  return mode === 'required' && reply === null;
 }
 
 /** Lists each question once, with the rows that raised it. */

@@ -4,10 +4,10 @@ import {
   type RefusalReason,
 } from '../../domain/backup/backup-format';
 import { CONTENT_COLLECTIONS, type ContentCounts } from '../../domain/backup/restore-record';
-import { formatNumber } from '../../domain/quantities/format-number';
+import { formatCount } from '../../domain/text/format-text';
 
 const SIZE_LIMIT = `${MAX_UNPACKED_BYTES / 1_000_000} MB`;
-const NOUNS = { pages: 'page', cellarItems: 'cellar item', pipes: 'pipe', customBlends: 'custom blend' };
+const NOUNS = { pages: 'page', cellarItems: 'container', pipes: 'pipe', customBlends: 'custom blend' };
 
 export const JOURNAL_TOO_LARGE_MESSAGE = `Your journal is over the ${SIZE_LIMIT} that a backup can hold, so none was made. Remove some photos or empty Recently deleted, then try again.`;
 
@@ -20,11 +20,8 @@ export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
 };
 
 /** "1,200 pages, 1 pipe". Empty when every count is zero. */
-export function formatContentCounts(counts: ContentCounts, locale: string): string {
+export function formatContentCounts(counts: ContentCounts): string {
   return CONTENT_COLLECTIONS.filter((collection) => counts[collection] > 0)
-    .map((collection) => {
-      const count = counts[collection];
-      return `${formatNumber(count, locale)} ${NOUNS[collection]}${count === 1 ? '' : 's'}`;
-    })
+    .map((collection) => formatCount(counts[collection], NOUNS[collection]))
     .join(', ');
 }

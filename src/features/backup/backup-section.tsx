@@ -11,10 +11,10 @@ import { formatDate } from '../../domain/dates/format-date';
 import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
 import { Fact } from '../../ui/primitives/fact';
+import { Intro } from '../../ui/primitives/intro';
 import { Notice } from '../../ui/primitives/notice';
 import { ProgressBar } from '../../ui/primitives/progress-bar';
-import { SectionHeading } from '../../ui/primitives/section-heading';
-import { Text } from '../../ui/primitives/text';
+import { Rule } from '../../ui/primitives/rule';
 import { JOURNAL_TOO_LARGE_MESSAGE } from './backup-messages';
 import { useBackupTask } from './use-backup-task';
 
@@ -24,6 +24,7 @@ export function BackupSection(): ReactElement {
   const lastBackupDate = useDeviceValue(LAST_BACKUP_DATE);
   const deviceStore = useDeviceStore();
   const [unconfirmedDate, setUnconfirmedDate] = useState<CalendarDate | null>(null);
+  const [downloadedName, setDownloadedName] = useState<string | null>(null);
 
   const recordBackup = useAction('Record backup', (date: CalendarDate) => {
     setUnconfirmedDate(null);
@@ -31,25 +32,30 @@ export function BackupSection(): ReactElement {
   });
   const backup = useBackupTask('Make backup', async (context, onProgress) => {
     onProgress(0);
+    setDownloadedName(null);
     const today = toCalendarDate(new Date());
+    const name = `tasting-journal-${today}.${BACKUP_FILE_EXTENSION}`;
     const result = await files.shareFile({
-      name: `tasting-journal-${today}.${BACKUP_FILE_EXTENSION}`,
+      name,
       // Not application/zip, which Safari unpacks after the download.
       mimeType: 'application/octet-stream',
       bytes: await createBackup(context, onProgress),
     });
-    if (result.kind === 'downloaded') recordBackup.run(today);
+    if (result.kind === 'downloaded') {
+      setDownloadedName(name);
+      recordBackup.run(today);
+    }
     // A phone's share sheet does not say whether the file was saved or the sheet dismissed.
     setUnconfirmedDate(result.kind === 'shared' ? today : null);
   });
 
   return (
     <Stack>
-      <SectionHeading title="Keep a copy" />
-      <Text color="ink2">
+      <Intro title="Keep a copy">
         One file with every page, tin, pipe and photo, and your signature. Keep it somewhere other than this
         device. Anyone who has the file can read it.
-      </Text>
+      </Intro>
+      <Rule variant="double" />
       <Fact
         label="Last backup"
         value={lastBackupDate ? formatDate(lastBackupDate, locale) : 'None made on this device'}
@@ -65,6 +71,7 @@ export function BackupSection(): ReactElement {
           action={{ label: 'Yes, I did', onPress: () => recordBackup.run(unconfirmedDate) }}
         />
       )}
+      <Notice message={downloadedName && `Saved to your downloads as ${downloadedName}`} />
       <Notice isError message={backup.refusalReason ? JOURNAL_TOO_LARGE_MESSAGE : backup.error} />
     </Stack>
   );

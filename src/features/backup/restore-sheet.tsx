@@ -30,14 +30,17 @@ export function RestoreSheet({ backup, plan, onConfirm, onCancel }: RestoreSheet
   const { locale } = usePreferences();
   const [shouldUndelete, setShouldUndelete] = useState(false);
   const activeCounts = mapContentCollections((collection) => backup.activeIds[collection].size);
-  const deletedText = formatContentCounts(plan.deletedCounts, locale);
+  const deletedText = formatContentCounts(plan.deletedCounts);
   return (
     <Sheet title="Restore this backup?" closeLabel="Cancel" onClose={onCancel}>
       <Card>
         <Fact label="Made" value={formatDateTime(toWallClockTime(new Date(backup.createdAt)), locale)} />
-        <Fact label="Holds" value={formatContentCounts(activeCounts, locale) || 'No pages, tins or pipes'} />
+        <Fact label="Holds" value={formatContentCounts(activeCounts) || 'No pages, tins or pipes'} />
         {!plan.isJournalEmpty && (
-          <Fact label="New to this journal" value={formatContentCounts(plan.missingCounts, locale)} />
+          <Fact
+            label="New to this journal"
+            value={formatContentCounts(plan.missingCounts) || 'No pages, tins or pipes'}
+          />
         )}
       </Card>
       <Text color="ink2">{plan.isJournalEmpty ? ADOPT_MESSAGE : MERGE_MESSAGE}</Text>

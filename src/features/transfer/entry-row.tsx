@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Fill, Row } from '../../ui/layout/stack';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '../../ui/layout/stack';
 import { Icon, type IconComponent } from '../../ui/primitives/icon';
 import { Text } from '../../ui/primitives/text';
 import { createStylesHook } from '../../ui/theme/theme-context';
@@ -13,17 +14,21 @@ interface EntryRowProps {
   children?: ReactNode;
 }
 
-/** A ruled row with a title over its details. */
+const MIN_TEXT_WIDTH = 110;
+
+/** A ruled row with a title over its details. With large text, `children` move below them. */
 export function EntryRow({ title, details, icon, children }: EntryRowProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="md" style={useStyles().row}>
+    <Row canWrap gap="md" style={styles.row}>
       {icon && <Icon icon={icon} />}
-      <Fill>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="row">{title}</Text>
         <Text variant="meta" color="ink2">
           {details}
         </Text>
-      </Fill>
+      </View>
       {children}
     </Row>
   );
@@ -31,4 +36,5 @@ export function EntryRow({ title, details, icon, children }: EntryRowProps): Rea
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderColor: colors.rule },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -9,8 +9,8 @@ import { loadJournal } from '../../data/import/load-journal';
 import { exportCsv } from '../../domain/export/export-csv';
 import type { ImportKind } from '../../domain/import/layout/fields';
 import { formatCount } from '../../domain/text/format-text';
-import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Notice } from '../../ui/primitives/notice';
 import { Rule } from '../../ui/primitives/rule';
 import { Text } from '../../ui/primitives/text';
@@ -61,14 +61,9 @@ export function ExportScreen(): ReactElement {
 
   return (
     <DetailScreen title="Export">
-      <Stack gap="sm">
-        <Text variant="heroSmall" headingLevel={2}>
-          Take it with you
-        </Text>
-        <Text variant="prose" color="ink2">
-          Each list becomes a CSV file that opens in any spreadsheet and can be imported here again.
-        </Text>
-      </Stack>
+      <Intro title="Take it with you">
+        Each list becomes a CSV file that opens in any spreadsheet and can be imported here again.
+      </Intro>
       <View>
         <Rule variant="strong" />
         {KINDS_IN_TAB_ORDER.map((kind) => (

@@ -15,7 +15,7 @@ export function ImportScreen(): ReactElement {
     setOutcome(newOutcome);
   }
 
-  if (outcome) return <ResultStep outcome={outcome} onRestart={() => setOutcome(null)} />;
   if (source) return <ReviewStep source={source} onImported={showOutcome} onClose={() => setSource(null)} />;
+  if (outcome) return <ResultStep outcome={outcome} onRead={setSource} onRestart={() => setOutcome(null)} />;
   return <SourceStep pastedText={pastedText} onPaste={setPastedText} onRead={setSource} />;
 }

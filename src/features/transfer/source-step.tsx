@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../ui/fields/text-field';
 import { Stack } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Notice } from '../../ui/primitives/notice';
 import { Rule } from '../../ui/primitives/rule';
 import { Text } from '../../ui/primitives/text';
@@ -20,17 +21,20 @@ interface SourceStepProps {
 export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): ReactElement {
   const reader = useImportSource(onRead);
   const hasPastedText = pastedText.trim() !== '';
+  const errorNotice = <Notice isError message={reader.error} />;
+  // On a phone the field grows with what is pasted, which would push anything below it out of reach.
+  const footer = hasPastedText && (
+    <>
+      {errorNotice}
+      <Button label="Preview pasted cells" onPress={() => reader.readPastedText(pastedText)} />
+    </>
+  );
   return (
-    <DetailScreen title="Import">
-      <Stack gap="sm">
-        <Text variant="heroSmall" headingLevel={2}>
-          Bring your collection
-        </Text>
-        <Text variant="prose" color="ink2">
-          Your cellar, pipes or tasting log, from your own spreadsheet, Tobacco Cellar or PipeKeeper. You
-          check everything before it is added.
-        </Text>
-      </Stack>
+    <DetailScreen title="Import" footer={footer}>
+      <Intro title="Bring your collection">
+        Your cellar, pipes or tasting log, from your own spreadsheet, Tobacco Cellar or PipeKeeper. You check
+        everything before it is added.
+      </Intro>
       <Stack gap="sm">
         <Button
           variant={hasPastedText ? 'outline' : 'primary'}
@@ -42,7 +46,7 @@ export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): Re
           Excel (.xlsx), CSV or TSV. It is read on this device.
         </Text>
       </Stack>
-      <Notice isError message={reader.error} />
+      {!hasPastedText && errorNotice}
       <Rule />
       <TextField
         multiline
@@ -53,9 +57,6 @@ export function SourceStep({ pastedText, onPaste, onRead }: SourceStepProps): Re
         value={pastedText}
         onChange={onPaste}
       />
-      {hasPastedText && (
-        <Button label="Preview pasted cells" onPress={() => reader.readPastedText(pastedText)} />
-      )}
       <RecentImports />
       <DiscardGuard hasChanges={hasPastedText} />
     </DetailScreen>

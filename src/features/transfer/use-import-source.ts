@@ -8,7 +8,7 @@ import { readFileTables, readTextTables, type Tables } from '../../domain/import
 import { createImportContext, type ImportContext } from '../../domain/import/import-context';
 import { IMPORT_KINDS, type ImportKind } from '../../domain/import/layout/fields';
 import { MAX_IMPORT_BYTES, TOO_LARGE_MESSAGE } from '../../domain/import/limits';
-import type { ParseResult } from '../../domain/quantities/parse-result';
+import { acceptValue, type ParseResult } from '../../domain/quantities/parse-result';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 import { KIND_DETAILS } from './import-kinds';
 
@@ -21,6 +21,8 @@ export interface ImportSource {
 interface SourceReader {
   chooseFile: () => void;
   readPastedText: (text: string) => void;
+  /** Opens further sheets of a workbook against the journal as it is now. */
+  openSheets: (name: string, tables: Tables) => void;
   isReading: boolean;
   error: string | null;
 }
@@ -62,11 +64,15 @@ export function useImportSource(onRead: (source: ImportSource) => void): SourceR
   const readPastedText = useAction('Read pasted cells', (text: string) =>
     openTables('Pasted cells', readTextTables(text)),
   );
+  const openSheets = useAction('Open sheets', (name: string, tables: Tables) =>
+    openTables(name, acceptValue(tables)),
+  );
 
   return {
     chooseFile: chooseFile.run,
     readPastedText: readPastedText.run,
+    openSheets: openSheets.run,
     isReading: chooseFile.isRunning,
-    error: refusal ?? chooseFile.error ?? readPastedText.error,
+    error: refusal ?? chooseFile.error ?? readPastedText.error ?? openSheets.error,
   };
 }

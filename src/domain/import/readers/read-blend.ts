@@ -6,10 +6,12 @@ import { getBlendKey, getMatchName } from '../blend-matcher';
 import { quoteCell, readWord, readWordList } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 import { findCountry, findCut, findFlavoring, findLeaf, findStrength, findStyle } from '../cells/vocabulary';
+import type { Question } from '../questions';
 import { readBlendCell } from './split-quantity';
 
 type BlendFacts = Omit<Blend, 'id' | keyof BlendName>;
 
+const BLEND_QUESTION_PREFIX = 'blend:';
 const OWN_BLEND_REPLY = 'own';
 /** A year or parenthesis in a name, which the catalog's name for the blend would lose. */
 const REMARK_PATTERN = /\d{4}|\(/;
@@ -26,6 +28,10 @@ export function readBlendFacts(row: RowReader): BlendFacts {
   };
 }
 
+export function isBlendQuestion({ id }: Question): boolean {
+  return id.startsWith(BLEND_QUESTION_PREFIX);
+}
+
 function chooseCandidate(
   row: RowReader,
   blendName: BlendName,
@@ -33,7 +39,7 @@ function chooseCandidate(
 ): BlendMatch | undefined {
   const labels = candidates.map((candidate) => formatBlendName(getMatchName(candidate)));
   const reply = row.askQuestion({
-    id: `blend:${getBlendKey(blendName)}`,
+    id: BLEND_QUESTION_PREFIX + getBlendKey(blendName),
     prompt: `Which blend is ${quoteCell(formatBlendName(blendName))}?`,
     mode: 'optional',
     choices: [
@@ -41,6 +47,7 @@ function chooseCandidate(
       { value: OWN_BLEND_REPLY, label: 'Keep it as I wrote it' },
     ],
     fallback: OWN_BLEND_REPLY,
+    suggestion: labels.length === 1 ? labels[0] : undefined,
   });
   const candidate = candidates[labels.indexOf(reply)];
   if (candidate && REMARK_PATTERN.test(blendName.name)) row.keepInNotes('blend');

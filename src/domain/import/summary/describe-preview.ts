@@ -25,8 +25,8 @@ export function describeEmptyPreview({ skippedRows }: ImportPreview): string {
     : 'No row has anything to add. Check the columns below, or choose another file.';
 }
 
-/** "Row 12", "Rows 2–4, 6, 9". */
-export function describeRowNumbers(rowNumbers: number[], maxRangeCount = 5): string {
+/** "Row 12", "Rows 2–4, 6, 9", or past `maxRangeCount` "40 rows, from row 2". */
+export function describeRowNumbers(rowNumbers: number[], maxRangeCount = 3): string {
   const ranges: { first: number; last: number }[] = [];
   for (const rowNumber of rowNumbers) {
     const range = ranges.at(-1);
@@ -34,8 +34,8 @@ export function describeRowNumbers(rowNumbers: number[], maxRangeCount = 5): str
     else ranges.push({ first: rowNumber, last: rowNumber });
   }
   if (ranges.length === 0) return '';
-  const labels = ranges
-    .slice(0, maxRangeCount)
-    .map(({ first, last }) => (first === last ? first : `${first}–${last}`));
-  return `${rowNumbers.length === 1 ? 'Row' : 'Rows'} ${labels.join(', ')}${ranges.length > maxRangeCount ? ' and more' : ''}`;
+  if (ranges.length > maxRangeCount)
+    return `${formatCount(rowNumbers.length, 'row')}, from row ${rowNumbers[0]}`;
+  const labels = ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`));
+  return `${rowNumbers.length === 1 ? 'Row' : 'Rows'} ${labels.join(', ')}`;
 }

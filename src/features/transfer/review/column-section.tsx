@@ -28,7 +28,7 @@ export function ColumnSection({
     <>
       <ExpandableSection
         title="Columns"
-        note="Change any that is wrong"
+        note="Change any"
         items={layout.columns}
         initialCount={layout.format.id === 'sheet' ? 20 : 3}
         renderItem={(column) => (

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/primitives/button';
 import { SectionHeading } from '../../../ui/primitives/section-heading';
 import { Text } from '../../../ui/primitives/text';
+import { SPACING } from '../../../ui/theme/tokens';
 
 interface ExpandableSectionProps<T> {
   title: string;
@@ -11,6 +12,8 @@ interface ExpandableSectionProps<T> {
   items: T[];
   initialCount: number;
   renderItem: (item: T) => ReactElement;
+  /** Shown between the heading and the items. */
+  children?: ReactNode;
 }
 
 const PAGE_SIZE = 50;
@@ -22,8 +25,10 @@ export function ExpandableSection<T>({
   items,
   initialCount,
   renderItem,
+  children,
 }: ExpandableSectionProps<T>): ReactElement | null {
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [addedCount, setAddedCount] = useState(0);
+  const visibleCount = initialCount + addedCount;
   if (items.length === 0) return null;
   const moreLabel = `Show ${Math.min(items.length - visibleCount, PAGE_SIZE)} more`;
   return (
@@ -33,15 +38,18 @@ export function ExpandableSection<T>({
           {note}
         </Text>
       </SectionHeading>
+      {Boolean(children) && <View style={styles.lead}>{children}</View>}
       {items.slice(0, visibleCount).map(renderItem)}
       {items.length > visibleCount && (
         <Button
           variant="plain"
           label={moreLabel}
           accessibleLabel={`${moreLabel}: ${title}`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setAddedCount(addedCount + PAGE_SIZE)}
         />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ lead: { paddingTop: SPACING.md } });

@@ -4,17 +4,17 @@ import type { Table } from '../../../domain/import/files/table';
 import { chooseTable } from '../../../domain/import/layout/find-header';
 import { assignField } from '../../../domain/import/layout/map-columns';
 import { previewImport } from '../../../domain/import/preview-import';
-import { NO_ANSWERS } from '../../../domain/import/questions';
+import { type ImportAnswers, isBlocking, NO_ANSWERS } from '../../../domain/import/questions';
 import { formatCount } from '../../../domain/text/format-text';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
 import { DetailScreen } from '../../../widgets/navigation/detail-screen';
-import { DiscardGuard } from '../../../widgets/navigation/discard-guard';
 import type { ImportOutcome } from '../result-step';
 import type { ImportSource } from '../use-import-source';
+import { BackGuard } from './back-guard';
 import { ColumnSection } from './column-section';
 import { ProgressStep } from './progress-step';
-import { QuestionSection } from './question-section';
+import { OpenQuestionSections, QuestionSection } from './question-sections';
 import { RowSections } from './row-sections';
 import { SourceHeading } from './source-heading';
 import { TotalsLedger } from './totals-ledger';
@@ -31,7 +31,9 @@ export function ReviewStep({ source, onImported, onClose }: ReviewStepProps): Re
   const [table, setTable] = useState(() => chooseTable(tables, context.preferredKind));
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const preview = useMemo(() => previewImport(table, context, answers), [table, context, answers]);
-  const run = useImportRun(source.name, onImported);
+  const run = useImportRun(source.name, (entry) =>
+    onImported({ ...entry, preview, otherTables: tables.filter((other) => other !== table) }),
+  );
   if (run.isRunning) return <ProgressStep run={run} totalCount={preview.drafts.length} />;
 
   function changeTable(newTable: Table): void {
@@ -39,13 +41,11 @@ export function ReviewStep({ source, onImported, onClose }: ReviewStepProps): Re
     setTable(newTable);
   }
 
-  function setReply(questionId: string, reply: string | null): void {
-    setAnswers({ ...answers, replies: { ...answers.replies, [questionId]: reply } });
+  function addReplies(replies: ImportAnswers['replies']): void {
+    setAnswers({ ...answers, replies: { ...answers.replies, ...replies } });
   }
 
-  const unansweredCount = preview.questions.filter(
-    ({ mode, reply }) => mode === 'required' && reply === null,
-  ).length;
+  const unansweredCount = preview.questions.filter(isBlocking).length;
   const importLabel =
     preview.drafts.length > 0 ? `Import ${describeTotals(preview.totals)}` : 'Nothing to import';
   const footer = (
@@ -65,11 +65,7 @@ export function ReviewStep({ source, onImported, onClose }: ReviewStepProps): Re
   );
 
   return (
-    <DetailScreen
-      title="Preview"
-      actions={<Button variant="plain" label="Change file" onPress={onClose} />}
-      footer={footer}
-    >
+    <DetailScreen title="Preview" footer={footer}>
       <SourceHeading
         source={source}
         table={table}
@@ -78,14 +74,14 @@ export function ReviewStep({ source, onImported, onClose }: ReviewStepProps): Re
         onChangeKind={(kind) => setAnswers({ ...answers, kind, fields: {} })}
       />
       <TotalsLedger preview={preview} />
-      <QuestionSection title="Questions" questions={preview.questions} onReply={setReply} />
+      <OpenQuestionSections key={table.name} questions={preview.questions} onReply={addReplies} />
       <RowSections preview={preview} />
       <ColumnSection
         layout={preview.layout}
         onChange={(index, field) => setAnswers(assignField(answers, index, field))}
       />
-      <QuestionSection title="How it was read" questions={preview.settledQuestions} onReply={setReply} />
-      <DiscardGuard hasChanges={answers !== NO_ANSWERS} />
+      <QuestionSection title="How it was read" questions={preview.settledQuestions} onReply={addReplies} />
+      <BackGuard hasAnswers={answers !== NO_ANSWERS} onBack={onClose} />
     </DetailScreen>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Table } from '../../../domain/import/files/table';
 import type { Layout } from '../../../domain/import/layout/detect-layout';
 import { IMPORT_KINDS, type ImportKind } from '../../../domain/import/layout/fields';
+import { joinDetails } from '../../../domain/text/format-text';
 import { MenuRow } from '../../../ui/fields/menu-row';
 import { SegmentedControl } from '../../../ui/fields/segmented-control';
 import { Stack } from '../../../ui/layout/stack';
@@ -33,7 +34,7 @@ export function SourceHeading({
     <Stack>
       <View>
         <Text variant="label" color="ink2">
-          {layout.format.label}
+          {joinDetails([layout.format.label, tableOptions.length === 1 && table.name])}
         </Text>
         <Text variant="section">{source.name}</Text>
         {tableOptions.length > 1 && (

@@ -14,6 +14,9 @@ import { Text } from '../../../ui/primitives/text';
 import { createStylesHook } from '../../../ui/theme/theme-context';
 import { SPACING } from '../../../ui/theme/tokens';
 
+/** The amounts are large already, and a figure must not break across lines. */
+const MAX_AMOUNT_SCALE = 1.2;
+
 function LedgerLineRow({ line, isLast }: { line: LedgerLine; isLast: boolean }): ReactElement {
   const styles = useStyles();
   const { label, amount, sheetAmount, isAgreed } = line;
@@ -33,7 +36,7 @@ function LedgerLineRow({ line, isLast }: { line: LedgerLine; isLast: boolean }):
         )}
       </Fill>
       <View style={styles.amount}>
-        <Text variant="section" align="right">
+        <Text variant="section" align="right" maxFontSizeMultiplier={MAX_AMOUNT_SCALE}>
           {amount}
         </Text>
       </View>

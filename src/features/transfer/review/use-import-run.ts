@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { type Action, useAction } from '../../../data/hooks/use-action';
+import type { FinishedImport } from '../../../data/import/import-log';
 import { writeImport } from '../../../data/import/write-import';
 import { describeTotals } from '../../../domain/import/summary/describe-preview';
 import type { ImportPreview } from '../../../domain/import/preview-import';
-import type { ImportOutcome } from '../result-step';
 import { useImportStorage } from '../use-import-storage';
 
 export interface ImportRun extends Action<[preview: ImportPreview]> {
@@ -12,13 +12,13 @@ export interface ImportRun extends Action<[preview: ImportPreview]> {
   cancel: () => void;
 }
 
-export function useImportRun(sourceName: string, onImported: (outcome: ImportOutcome) => void): ImportRun {
+export function useImportRun(sourceName: string, onImported: (entry: FinishedImport) => void): ImportRun {
   const storage = useImportStorage();
   const [controller, setController] = useState<AbortController | null>(null);
   const [writtenCount, setWrittenCount] = useState(0);
   const [isCancelled, setIsCancelled] = useState(false);
 
-  const action = useAction('Import', async ({ drafts, totals, layout }: ImportPreview) => {
+  const action = useAction('Import', async ({ drafts, totals }: ImportPreview) => {
     const newController = new AbortController();
     setController(newController);
     setWrittenCount(0);
@@ -31,7 +31,7 @@ export function useImportRun(sourceName: string, onImported: (outcome: ImportOut
       onProgress: setWrittenCount,
     };
     const entry = await writeImport(storage, job);
-    if (entry) onImported({ ...entry, kind: layout.kind });
+    if (entry) onImported(entry);
     else setIsCancelled(true);
   });
 

@@ -1,26 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { describeRowNumbers } from '../../../domain/import/summary/describe-preview';
-import type { AskedQuestion } from '../../../domain/import/questions';
-import { joinDetails } from '../../../domain/text/format-text';
+import { type AskedQuestion, isBlocking } from '../../../domain/import/questions';
 import { ChipGroup } from '../../../ui/fields/chip-group';
 import { TextField } from '../../../ui/fields/text-field';
-import { Stack } from '../../../ui/layout/stack';
+import { Row, Stack } from '../../../ui/layout/stack';
 import { Text } from '../../../ui/primitives/text';
 import { createStylesHook } from '../../../ui/theme/theme-context';
 import { SPACING } from '../../../ui/theme/tokens';
-import { ExpandableSection } from './expandable-section';
 
-interface QuestionSectionProps {
-  title: string;
-  questions: AskedQuestion[];
-  onReply: (questionId: string, reply: string | null) => void;
+interface QuestionRowProps {
+  question: AskedQuestion;
+  onReply: (reply: string | null) => void;
 }
 
-function QuestionRow({
-  question,
-  onReply,
-}: { question: AskedQuestion } & Pick<QuestionSectionProps, 'onReply'>): ReactElement {
-  const { id, prompt, mode, choices, input, reply, fallback, rowNumbers } = question;
+export function QuestionRow({ question, onReply }: QuestionRowProps): ReactElement {
+  const { prompt, mode, choices, input, reply, fallback, rowNumbers } = question;
   const isChoice = choices.some(({ value }) => value === reply);
   const [text, setText] = useState(isChoice ? '' : (reply ?? ''));
   const [isTouched, setIsTouched] = useState(false);
@@ -29,23 +23,27 @@ function QuestionRow({
 
   function chooseReply(value: string | null): void {
     setText('');
-    onReply(id, value);
+    onReply(value);
   }
 
   function typeReply(newText: string): void {
     setText(newText);
     const newReply = input?.parse(newText).isValid ? newText : null;
-    if (newReply !== reply) onReply(id, newReply);
+    if (newReply !== reply) onReply(newReply);
   }
 
   return (
     <Stack gap="xs" style={useStyles().question}>
-      <Text variant="label" color="ink2">
-        {joinDetails([
-          describeRowNumbers(rowNumbers),
-          mode === 'required' && reply === null && 'Needs an answer',
-        ])}
-      </Text>
+      <Row canWrap>
+        {isBlocking(question) && (
+          <Text variant="label" color="red">
+            Needs an answer
+          </Text>
+        )}
+        <Text variant="label" color="ink2">
+          {describeRowNumbers(rowNumbers) || 'All rows'}
+        </Text>
+      </Row>
       <Text variant="prose">{prompt}</Text>
       <ChipGroup
         label={prompt}
@@ -64,18 +62,6 @@ function QuestionRow({
         />
       )}
     </Stack>
-  );
-}
-
-export function QuestionSection({ title, questions, onReply }: QuestionSectionProps): ReactElement {
-  const isRequired = ({ mode }: AskedQuestion): boolean => mode === 'required';
-  return (
-    <ExpandableSection
-      title={title}
-      items={[...questions.filter(isRequired), ...questions.filter((question) => !isRequired(question))]}
-      initialCount={8}
-      renderItem={(question) => <QuestionRow key={question.id} question={question} onReply={onReply} />}
-    />
   );
 }
 
