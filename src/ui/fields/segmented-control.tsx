@@ -27,6 +27,7 @@ export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceP
                 variant={isChecked ? 'controlStrong' : 'control'}
                 color={isChecked ? 'ink' : 'ink2'}
                 align="center"
+                maxFontSizeMultiplier={1.4}
               >
                 {option.label}
               </Text>
