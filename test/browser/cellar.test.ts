@@ -91,3 +91,14 @@ test('on a wide window, the keyboard moves from a row to its detail pane and bac
   await page.keyboard.press('Escape');
   await expect(getRows(page).first()).toBeFocused();
 });
+
+test('the browser’s Back closes the sheet of the tab that it leaves', async ({ page }) => {
+  await seedJournal(page, createSampleJournal({ pageCount: 0 }, TODAY));
+  await page.goto('/rack');
+  await pressControl(page, 'Cellar', 'tab');
+  await expect(page).toHaveURL('/cellar');
+  await pressControl(page, 'Sort: Aged longest');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../layout/use-is-wide';
@@ -22,6 +23,9 @@ export function Sheet({ title, onClose, closeLabel = 'Done', header, children }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  // A tab stays mounted when the browser's Back leaves it, so its sheet would cover the next screen.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
