@@ -73,6 +73,7 @@ export function PassportScreen({ route }: TabProps<'Passport'>): ReactElement {
           <ScrollView
             ref={coverScrollRef}
             bounces={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={isWide && styles.fullHeight}
           >
             <PassportCover {...selection} />
