@@ -13,9 +13,9 @@ import type { Fields } from '../../../domain/records/edit';
 import { formatCount } from '../../../domain/text/format-text';
 import { FormMoneyField } from '../../../ui/fields/form-money-field';
 import { FormTextField } from '../../../ui/fields/form-text-field';
-import { Sheet } from '../../../ui/overlays/sheet';
 import { Button } from '../../../ui/primitives/button';
 import { Notice } from '../../../ui/primitives/notice';
+import { FormSheet } from '../../../widgets/form-sheet';
 
 interface SelectionSheetProps {
   itemIds: string[];
@@ -25,6 +25,7 @@ interface SelectionSheetProps {
 
 interface BulkEditSheetProps extends SelectionSheetProps {
   verb: string;
+  hasChanges: boolean;
   handleSubmit: UseFormHandleSubmit<FieldValues, Fields>;
   renderField: (submitForm: () => void) => ReactNode;
 }
@@ -33,6 +34,7 @@ interface BulkEditSheetProps extends SelectionSheetProps {
 function BulkEditSheet({
   itemIds,
   verb,
+  hasChanges,
   handleSubmit,
   renderField,
   onSaved,
@@ -47,17 +49,21 @@ function BulkEditSheet({
     }),
   );
   return (
-    <Sheet title={`${verb} ${formatCount(itemIds.length, 'item')}`} closeLabel="Cancel" onClose={onCancel}>
+    <FormSheet
+      title={`${verb} ${formatCount(itemIds.length, 'item')}`}
+      hasChanges={hasChanges}
+      onClose={onCancel}
+    >
       {renderField(() => save.run())}
       <Notice isError message={save.error} />
       <Button label={verb} onPress={save.run} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
 export function MoveSheet(props: SelectionSheetProps): ReactElement {
   const locations = listLocations(useRecords('cellarItems').active);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ location: typedNameSchema.min(1, 'Enter a location') })),
     defaultValues: { location: '' },
   });
@@ -65,6 +71,7 @@ export function MoveSheet(props: SelectionSheetProps): ReactElement {
     <BulkEditSheet
       {...props}
       verb="Move"
+      hasChanges={formState.isDirty}
       handleSubmit={handleSubmit}
       renderField={(submitForm) => (
         <FormTextField
@@ -82,7 +89,7 @@ export function MoveSheet(props: SelectionSheetProps): ReactElement {
 export function RevalueSheet(props: SelectionSheetProps): ReactElement {
   const preferences = usePreferences();
   const valueSchema = createMoneySchema(preferences).refine((value) => value !== null, 'Enter a value');
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ value: valueSchema })),
     defaultValues: { value: toMoneyInput(null, preferences) },
   });
@@ -90,6 +97,7 @@ export function RevalueSheet(props: SelectionSheetProps): ReactElement {
     <BulkEditSheet
       {...props}
       verb="Revalue"
+      hasChanges={formState.isDirty}
       handleSubmit={handleSubmit}
       renderField={(submitForm) => (
         <FormMoneyField
