@@ -11,6 +11,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsFullyLoaded } from '../../data/hooks/use-records';
 import { useTheme } from '../../ui/theme/theme-context';
+import { useFocusRestoration } from '../../widgets/navigation/use-focus-restoration';
 
 const ScreensContext = createContext<Record<string, ComponentType<never>>>({});
 
@@ -34,6 +35,7 @@ interface DeferredScreenProps {
 /** The screen of `route`, held back until its code and every record are in memory, so it shows no partial total. */
 export function DeferredScreen({ route }: DeferredScreenProps): ReactElement {
   const { colors } = useTheme();
+  useFocusRestoration();
   const isFullyLoaded = useIsFullyLoaded();
   const Screen = use(ScreensContext)[route.name] as ComponentType<DeferredScreenProps> | undefined;
   if (Screen && isFullyLoaded) return <Screen route={route} />;

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { HeaderBar } from '../../ui/layout/header-bar';
 import { Screen, ScreenFooter, ScrollColumn } from '../../ui/layout/screen';
 import { BackButton } from './back-button';
-import { useFocusRestoration } from './use-focus-restoration';
 
 interface DetailScreenProps {
   /** Leave it out when the content has its own level 1 heading. */
@@ -14,7 +13,6 @@ interface DetailScreenProps {
 
 /** A pushed screen: Back, then scrolling content. */
 export function DetailScreen({ title, actions, footer, children }: DetailScreenProps): ReactElement {
-  useFocusRestoration();
   return (
     <Screen>
       <HeaderBar title={title} left={<BackButton />} right={actions} />
