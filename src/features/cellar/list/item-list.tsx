@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
 import { usePreferences } from '../../../data/hooks/use-preferences';
 import { useToday } from '../../../data/hooks/use-today';
@@ -49,7 +50,8 @@ export function ItemList({
   );
   const hasItems = ledger.items.length > 0;
   return (
-    <>
+    <View style={styles.container}>
+      {selection.isActive && <SelectionBar selection={selection} itemCount={ledger.matchingItems.length} />}
       <LongList
         header={
           <Column>
@@ -82,7 +84,11 @@ export function ItemList({
         ListEmptyComponent={hasItems ? NO_MATCHES : emptyState}
         ListFooterComponent={<RecentlyDeletedLink collection="cellarItems" />}
       />
-      {selection.isActive && <SelectionBar selection={selection} itemCount={ledger.matchingItems.length} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The selection bar is drawn last but comes first, so that focus reaches it without passing every row.
+  container: { flex: 1, flexDirection: 'column-reverse' },
+});
