@@ -3,7 +3,7 @@ import { G } from 'react-native-svg';
 import type { BlendName } from '../../domain/catalog/blend-facts';
 import { getDisplayHouse } from '../../domain/catalog/blend-name';
 import type { Page } from '../../domain/records/schemas';
-import { capitalizeText } from '../../domain/text/format-text';
+import { capitalizeText, joinDetails } from '../../domain/text/format-text';
 import { RatingDiamondsGraphic } from '../drawings/rating-diamonds';
 import { fitText, type TextSizes } from '../drawings/text-layout';
 import { useTheme } from '../theme/theme-context';
@@ -13,7 +13,6 @@ import { TextLines } from './image-text';
 
 /** The width to the left of the stamp. */
 const HEADING_WIDTH = 280;
-const FACTS_WIDTH = 400;
 const NAME_SIZES: TextSizes = [
   { fontSize: 60, maxLines: 1 },
   { fontSize: 46, maxLines: 1 },
@@ -25,10 +24,12 @@ const NAME_SIZES: TextSizes = [
 const HOUSE_SIZES: TextSizes = [
   { fontSize: 24, maxLines: 1 },
   { fontSize: 18, maxLines: 1 },
+  { fontSize: 13, maxLines: 1 },
 ];
 const FACTS_SIZES: TextSizes = [
   { fontSize: 17, maxLines: 1 },
   { fontSize: 15, maxLines: 1 },
+  { fontSize: 13, maxLines: 1 },
 ];
 
 /** The house, name, rating and leaf. The name grows upward from a fixed last baseline. */
@@ -36,7 +37,7 @@ export function PageImageHeading({ page, blendName }: { page: Page; blendName: B
   const { colors } = useTheme();
   const name = fitText(blendName.name, HEADING_WIDTH, NAME_SIZES);
   const house = fitText(getDisplayHouse(blendName), HEADING_WIDTH, HOUSE_SIZES);
-  const facts = [capitalizeText(page.cut ?? ''), page.leaf.join(', ')].filter(Boolean).join(' · ');
+  const facts = joinDetails([capitalizeText(page.cut ?? ''), page.leaf.join(', ')]);
 
   const lineHeight = 1.08 * name.fontSize;
   const lastBaseline = page.rating === null ? 166 : 150;
@@ -56,7 +57,12 @@ export function PageImageHeading({ page, blendName }: { page: Page; blendName: B
       {page.rating !== null && (
         <RatingDiamondsGraphic rating={page.rating} x={CONTENT.left} y={170} size={15} />
       )}
-      <TextLines {...fitText(facts, FACTS_WIDTH, FACTS_SIZES)} x={CONTENT.left} y={219} fill={colors.ink2} />
+      <TextLines
+        {...fitText(facts, CONTENT.width, FACTS_SIZES)}
+        x={CONTENT.left}
+        y={219}
+        fill={colors.ink2}
+      />
     </G>
   );
 }
