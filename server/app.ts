@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
@@ -16,9 +15,6 @@ import { registerOpenApi } from './http/openapi';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { registerSyncRoutes } from './sync/routes';
-
-/** Most bytes of a pull are photos in base64, which a higher quality makes slower but no smaller. */
-const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } };
 
 /** For every route but push. A wheel with every note scored fits. */
 const MAX_BODY_BYTES = 16_000;
@@ -46,11 +42,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Api> {
 
   await registerSecurityHeaders(api, settings);
   await api.register(rateLimit, { max: settings.requestsPerMinute, timeWindow: '1 minute' });
-  await api.register(compress, {
-    encodings: ['br', 'gzip'],
-    globalDecompression: false,
-    brotliOptions: BROTLI_OPTIONS,
-  });
+  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   registerAuthentication(api, pool);
   registerErrorHandlers(api, logError);
   await registerOpenApi(api);

@@ -21,17 +21,6 @@ export interface DatabaseLifecycle {
   close(): Promise<void>;
 }
 
-/** Closes the row store when opening fails halfway. Left open, it would block reopening or deleting the database. */
-async function openDatabaseOrRelease(persistence: Persistence, onForcedClose: () => void): Promise<Database> {
-  const rowStore = await persistence.openRowStore(onForcedClose);
-  try {
-    return await openDatabase({ ...persistence, openRowStore: () => Promise.resolve(rowStore) });
-  } catch (error) {
-    await rowStore.close();
-    throw error;
-  }
-}
-
 export function createDatabaseLifecycle(
   persistence: Persistence,
   deviceStore: DeviceStore,
@@ -60,7 +49,7 @@ export function createDatabaseLifecycle(
 
   async function reopenDatabase(): Promise<void> {
     await closeDatabase();
-    database = await openDatabaseOrRelease(persistence, () => void runOperation(reopenDatabase));
+    database = await openDatabase(persistence, () => void runOperation(reopenDatabase));
     await Promise.all([
       database.profile.load(),
       database.customBlends.load(),

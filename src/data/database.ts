@@ -45,11 +45,7 @@ const compareByCreation: Comparator<BaseRecord> = (left, right) =>
 const comparePages: Comparator<Page> = (left, right) =>
   compareText(right.tastedAt, left.tastedAt) || compareByCreation(left, right);
 
-/** Opens the collections without reading their records. See `Persistence.openRowStore` for `onForcedClose`. */
-export async function openDatabase(
-  persistence: Persistence,
-  onForcedClose: () => void = () => {},
-): Promise<Database> {
+async function createDatabase(persistence: Persistence, rowStore: RowStore): Promise<Database> {
   const damagedRows = new DamagedRows();
 
   function createTable<T extends BaseRecord>(collection: RecordCollection<T>, defaultRecord?: T): Table<T> {
@@ -64,7 +60,6 @@ export async function openDatabase(
     return { ...table, ...createRecordCache(table.collection, table, compare) };
   }
 
-  const rowStore = await persistence.openRowStore(onForcedClose);
   const rxDatabase = await createRxDatabase<Collections>({
     name: persistence.databaseName,
     storage: createRowStorage(rowStore, { isValidDocument, damagedRows }),
@@ -93,4 +88,19 @@ export async function openDatabase(
       await rowStore.close();
     },
   };
+}
+
+/** Opens the collections without reading their records. See `Persistence.openRowStore` for `onForcedClose`. */
+export async function openDatabase(
+  persistence: Persistence,
+  onForcedClose: () => void = () => {},
+): Promise<Database> {
+  const rowStore = await persistence.openRowStore(onForcedClose);
+  try {
+    return await createDatabase(persistence, rowStore);
+  } catch (error) {
+    // Left open, the row store would block reopening or deleting the database.
+    await rowStore.close();
+    throw error;
+  }
 }
