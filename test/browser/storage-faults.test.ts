@@ -154,7 +154,7 @@ test.describe('two tabs', () => {
     await pressControl(page, 'Delete all data on this device');
     await pressControl(page, 'Delete everything');
     for (const tab of [page, editorTab]) await expect(tab.getByText('For adults only')).toBeVisible();
-    expect(await editorTab.evaluate(() => Object.keys(localStorage))).toEqual([]);
+    await expect.poll(() => editorTab.evaluate(() => Object.keys(localStorage))).toEqual([]);
     expect(Object.values(await readBrowserRecords(context)).flat()).toEqual([]);
   });
 });

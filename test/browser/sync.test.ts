@@ -81,6 +81,8 @@ test('two browser profiles share pages, a photo and the signature', async ({ pag
 test("a second tab waits for the first tab's request", async ({ page, context, backend }) => {
   await completeOnboarding(page);
   await signInFromSettings(page, backend);
+  // Without this, the request's timeout would release the lock if the second tab is slow to load.
+  await page.evaluate(() => void (AbortController.prototype.abort = () => {}));
   await page.route('**/sync/pull?*', () => {});
   await Promise.all([page.waitForRequest('**/sync/pull?*'), pressControl(page, 'Sync now')]);
 

@@ -8,6 +8,7 @@ import { getLaunchOptions } from '../support/chromium';
 import { advanceTime } from '../support/server/advance-time';
 import { REPOSITORY_ROOT } from '../support/server/server-environment';
 import { createEmail } from '../support/server/signed-in-device';
+import { WAIT_OPTIONS } from './child-server';
 import { buildWheel, startSharedBackend } from './helpers';
 import { startProxy } from './http-proxy';
 
@@ -43,7 +44,7 @@ async function signInWithTwoTabs() {
     [email, backend.smtp.getMailedCode(email)],
   );
   await expect
-    .poll(() => tabs[1].evaluate(() => window.authClient.getSession()), { timeout: 10_000 })
+    .poll(() => tabs[1].evaluate(() => window.authClient.getSession()), WAIT_OPTIONS)
     .toEqual(session);
   return { proxy, context, tabs, session };
 }
@@ -51,13 +52,24 @@ async function signInWithTwoTabs() {
 it("tells a tab of another tab's sign-in and sign-out", async () => {
   const { tabs, session } = await signInWithTwoTabs();
   await tabs[0].evaluate(() => window.authClient.signOut());
-  await expect
-    .poll(() => tabs[1].evaluate(() => window.authStates), { timeout: 10_000 })
-    .toEqual([session, null]);
+  await expect.poll(() => tabs[1].evaluate(() => window.authStates), WAIT_OPTIONS).toEqual([session, null]);
 });
 
+/** Holds the reply to a refresh until a second refresh has been answered, so that the two always overlap. */
+function pairRefreshReplies(proxy) {
+  const heldRelays = [];
+  proxy.handleRequest = ({ path, forwardRequest, relayReply }) => {
+    if (path !== '/auth/refresh') return forwardRequest();
+    forwardRequest((reply) => {
+      heldRelays.push(() => relayReply(reply));
+      if (heldRelays.length === 2) heldRelays.splice(0).forEach((relay) => relay());
+    });
+  };
+}
+
 it('keeps two tabs signed in when both refresh at once', async () => {
-  const { tabs, session } = await signInWithTwoTabs();
+  const { proxy, tabs, session } = await signInWithTwoTabs();
+  pairRefreshReplies(proxy);
   const request = { userId: session.userId, collection: 'pages', mark: null, since: 0, limit: 1 };
   const pullPages = (tab) => tab.evaluate((request) => window.syncClient.pull(request), request);
   for (let round = 0; round < 10; round++) {

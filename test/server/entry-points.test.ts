@@ -24,9 +24,14 @@ async function startEntry(environment, options) {
 }
 
 describe('the built server', () => {
-  const entryPath = 'dist/server/main.mjs';
+  // Not dist/server, which `npm test` rebuilds while these tests run.
+  const outputDirectory = 'dist/entry-point-test';
+  const entryPath = `${outputDirectory}/main.mjs`;
 
-  beforeAll(() => void execSync('npm run build:server', { cwd: REPOSITORY_ROOT }));
+  beforeAll(() => {
+    execSync(`npm run build:server -- --outdir=${outputDirectory}`, { cwd: REPOSITORY_ROOT });
+    return () => rmSync(join(REPOSITORY_ROOT, outputDirectory), { recursive: true });
+  });
 
   it('reads .env, migrates an empty database and signs a device in', async () => {
     const smtp = await startSmtpListener();

@@ -18,7 +18,7 @@ export async function startProxy(backend) {
       createRequest(backend.url + url, { method, headers }, onReply)
         .on('error', () => response.destroy())
         .end(recorded.body);
-    proxy.handleRequest({ path: recorded.path, response, forwardRequest });
+    proxy.handleRequest({ path: recorded.path, response, forwardRequest, relayReply });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());

@@ -67,7 +67,8 @@ it('loses nothing acknowledged and stays up when its connections are dropped und
     buildList(8, () => server),
     device,
   );
-  for (let round = 0; round < 5; round++) {
+  // A drop can fall between two requests, so rounds continue until one has interrupted a push.
+  for (let round = 0; round < 5 || load.failureCount === 0; round++) {
     await database.dropConnections();
     const pageCount = load.acknowledgedPages.length;
     await vi.waitUntil(() => load.acknowledgedPages.length > pageCount + 50, WAIT_OPTIONS);
