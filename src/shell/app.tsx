@@ -19,7 +19,13 @@ interface AppProps {
   lifecycle: DatabaseLifecycle;
 }
 
-function OpenJournal({ lifecycle }: Pick<AppProps, 'lifecycle'>): ReactElement {
+function OpenJournal({
+  lifecycle,
+  wasErased,
+}: {
+  lifecycle: DatabaseLifecycle;
+  wasErased: boolean;
+}): ReactElement {
   // After the first render, so that launch takes the same time however large the journal is.
   useEffect(() => void lifecycle.loadRemainingRecords(), [lifecycle]);
   return (
@@ -27,7 +33,7 @@ function OpenJournal({ lifecycle }: Pick<AppProps, 'lifecycle'>): ReactElement {
       <CrashBoundary>
         {(hasCrashed) => (
           <Gate>
-            <RootNavigator shouldIgnoreUrl={hasCrashed} />
+            <RootNavigator shouldIgnoreUrl={hasCrashed || wasErased} />
           </Gate>
         )}
       </CrashBoundary>
@@ -44,7 +50,7 @@ export function App({ services, deviceStore, lifecycle }: AppProps): ReactElemen
           <ThemeProvider>
             {(hasFonts || fontError) && (
               <DatabaseProvider lifecycle={lifecycle}>
-                <OpenJournal lifecycle={lifecycle} />
+                {(wasErased) => <OpenJournal lifecycle={lifecycle} wasErased={wasErased} />}
               </DatabaseProvider>
             )}
           </ThemeProvider>

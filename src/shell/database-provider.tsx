@@ -11,16 +11,18 @@ import { useSignOut } from '../data/hooks/use-sign-out';
 import { useSubject } from '../data/hooks/use-subject';
 import { MessageScreen } from './message-screen';
 
+/** `children` learn of an erase, so that they do not reopen the screen on which it was requested. */
 export function DatabaseProvider({
   lifecycle,
   children,
 }: {
   lifecycle: DatabaseLifecycle;
-  children: ReactNode;
+  children: (wasErased: boolean) => ReactNode;
 }): ReactElement | null {
   const { reminders } = useServices();
   const signOut = useSignOut();
   const state = useSubject(lifecycle.state);
+  const [wasErased, setWasErased] = useState(false);
   const [confirmation, setConfirmation] = useState<EraseConfirmation>();
 
   const eraseDevice = useCallback(
@@ -29,6 +31,7 @@ export function DatabaseProvider({
       await reminders.cancelReminder();
       setConfirmation(nextConfirmation);
       await lifecycle.erase();
+      setWasErased(true);
       if (lifecycle.state.getValue().status === 'failed') setConfirmation(undefined);
     },
     [signOut, reminders, lifecycle],
@@ -50,7 +53,7 @@ export function DatabaseProvider({
   }
   return (
     <DatabaseContext value={state.database}>
-      <EraseDeviceContext value={eraseDevice}>{children}</EraseDeviceContext>
+      <EraseDeviceContext value={eraseDevice}>{children(wasErased)}</EraseDeviceContext>
     </DatabaseContext>
   );
 }

@@ -118,4 +118,8 @@ test('/delete-account lets a visitor without the app delete an account', async (
   await expectAccessible(page);
   await pressControl(page, 'Done');
   await expect(page.getByText('For adults only')).toBeVisible();
+  await passAgeGate(page);
+  await drawSignature(page);
+  await pressControl(page, 'Save');
+  await expect(page).toHaveURL('/journal');
 });
