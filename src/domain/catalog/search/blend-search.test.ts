@@ -9,7 +9,7 @@ const { searchBlends } = createBlendSearch([]);
 const findFirstBlend = (query) => searchBlends(query, 1)[0]?.blend;
 
 describe('searchBlends', () => {
-  it.each(['queries-tuning.csv', 'queries-held-out.csv'])(
+  it.each(['queries-tuning.csv', 'queries-held-out.csv', 'queries-unseen.csv'])(
     'ranks the expected blend first for 95 in 100 of %s',
     (fileName) => {
       const rows = readCatalogFixture(fileName);
@@ -29,6 +29,15 @@ describe('searchBlends', () => {
     ['a split word', 'west minster', 'G.L. Pease Westminster'],
     ['a number word', 'burley flake three', 'Cornell & Diehl Burley Flake No. 3'],
     ['a transposition', 'maragte', 'Esoterica Margate'],
+    ['a misplaced letter', 'royal yatch', 'Peterson Royal Yacht'],
+    ['a word without its vowels', 'sqdn ldr', 'Samuel Gawith Squadron Leader'],
+    ['the initials of a compound word', 'JKP', 'G.L. Pease JackKnife Plug'],
+    ['initials without an article', 'FMAP', 'McClelland Frog Morton Across the Pond'],
+    ['"and" without spaces', 'whiteandblack', 'Solani White and Black'],
+    ['a diminutive', 'stoney', 'Esoterica Stonehaven'],
+    ['a two-digit year', "xmas cheer '98", 'McClelland Christmas Cheer 1998'],
+    ['a size and a container', 'FVF 250g box', 'Samuel Gawith Full Virginia Flake'],
+    ['a size, a year and a count', 'Tilbury 1.75 oz 2017 x2', 'Esoterica Tilbury'],
     ['the house last', 'navy flake samuel gawith', 'Samuel Gawith Navy Flake'],
     ['the maker as the house', 'germain dunbar', 'Esoterica Dunbar'],
   ])('accepts %s', (_, query, expectedName) => {

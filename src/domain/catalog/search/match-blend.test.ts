@@ -33,6 +33,7 @@ describe('matchBlend', () => {
     ['an alias of two houses', 'Gawith', 'Balkan Flake'],
     ['a series without its vintage', 'C&D', 'Eight State Burley'],
     ['a name with an extra year', 'C&D', 'Sun Bear 2031'],
+    ['a two-digit year', 'McClelland', 'Christmas Cheer 98'],
     ['a name with another cut', 'Esoterica', 'Stonehaven Plug'],
     ['a house that shares only one word', 'Home mix', 'Chestnut'],
     ['a name without its cut', 'Rattray’s', 'Marlin'],

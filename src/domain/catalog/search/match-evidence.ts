@@ -5,13 +5,12 @@ import { listHouseOwners } from './house-names';
 import type { Candidate } from './rank-candidates';
 import type { IndexEntry, SearchIndex } from './search-index';
 import type { TermMatch } from './term-matches';
-import { isFillerWord, isGenericWord, isNumber, omitWords, splitWords } from './words';
+import { isFillerWord, isGenericWord, isNumber, isYear, omitWords, splitWords } from './words';
 
 const MIN_RELIABLE_INITIALS_LENGTH = 3;
 const MIN_RELIABLE_MISSPELLING_LENGTH = 6;
 /** A house often reuses a shorter name, such as "Rum & Maple", outside the series. */
 const MIN_WORD_COUNT_WITHOUT_SERIES = 3;
-const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 /** A single letter may label a variant, as in "Jar A". */
 function isSignificantWord(word: string): boolean {
@@ -81,9 +80,7 @@ function hasOnlySafeOmissions(candidate: Candidate): boolean {
 /** "McClelland 5100". A year is a vintage, which several blends of a house may share. */
 function isHouseAndStockNumber(candidate: Candidate): boolean {
   const matchedText = listMatchedWords(candidate).join(' ');
-  return (
-    hasHouse(candidate) && isNumber(matchedText) && matchedText.length > 1 && !YEAR_PATTERN.test(matchedText)
-  );
+  return hasHouse(candidate) && isNumber(matchedText) && matchedText.length > 1 && !isYear(matchedText);
 }
 
 /** "Escudo": a brand that another company owns is used as the name of its blend. */

@@ -2,12 +2,12 @@ import type { Blend, BlendName } from '../blend-facts';
 import { isCatalogBlend } from '../catalog';
 import { listHouseNameTerms, listHouseOwners, listHouseWordTerms } from './house-names';
 import { appendValue, TermDictionary } from './term-dictionary';
-import { getInitials, listPhrases, splitWords, sumWordWeights } from './words';
+import { getInitials, listPhrases, listShortInitials, splitWords, sumWordWeights } from './words';
 
 /** The owner's own blends rank beside the best-known catalog blends. */
 const CUSTOM_BLEND_RANK = 10;
-/** Below 1, so that the initials of a name alone rank before those of a house and name. */
-const COMBINED_INITIALS_NAME_SHARE = 0.7;
+/** Below 1, so that the initials of every word of a name rank before any other kind of initials. */
+const SECONDARY_INITIALS_NAME_SHARE = 0.7;
 
 /** One name of a blend: its present name, an alias or a former name. */
 export interface IndexEntry {
@@ -70,13 +70,16 @@ function addNameTerms(index: SearchIndex, entry: IndexEntry): void {
     index.name.addTerm(text, posting);
     if (words.length > 1) index.initials.addTerm(getInitials(words), posting);
   }
+  for (const term of listShortInitials(entry.nameWords)) {
+    index.initials.addTerm(term, { entries, nameMask: ~0, nameShare: SECONDARY_INITIALS_NAME_SHARE });
+  }
 }
 
 /** Adds the initials of house and name together: "OGS" for Orlik Golden Sliced. */
 function addCombinedInitials(index: SearchIndex, house: string, entries: IndexEntry[]): void {
   const houseInitials = getInitials(splitWords(house));
   for (const entry of entries) {
-    const posting = { entries: [entry], nameMask: ~0, nameShare: COMBINED_INITIALS_NAME_SHARE };
+    const posting = { entries: [entry], nameMask: ~0, nameShare: SECONDARY_INITIALS_NAME_SHARE };
     const term = houseInitials + getInitials(entry.nameWords);
     if (term.length > 2) index.initials.addTerm(term, posting);
   }

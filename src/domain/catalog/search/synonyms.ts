@@ -39,12 +39,13 @@ const SYNONYM_GROUPS = [
   'whiskey whisky',
 ].map((group) => group.split(' '));
 
-/** Playful spellings that are common on tins, in both directions: "Kake", "DeLite". */
+/** Playful spellings that are common on tins ("Kake", "DeLite"), and "and" inside "halfandhalf". */
 const RESPELLINGS: [RegExp, string][] = [
   [/^c(?=[aour]..)/, 'k'],
   [/^k(?=[aour]..)/, 'c'],
   [/ight/, 'ite'],
   [/ite/, 'ight'],
+  [/(...)and(?=...)/, '$1'],
 ];
 
 /** The other spellings of `text`. */

@@ -2,6 +2,9 @@ import { distance } from 'fastest-levenshtein';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
+const SHORT_YEAR_PATTERN = /^\d\d$/;
+const CONSONANTS_PATTERN = /^[b-df-hj-np-tv-z]{3,6}$/;
+const DIMINUTIVE_PATTERN = /^([a-z]{4,})(?:y|ie)$/;
 
 /** Maps terms to values, for lookup by exact text, by prefix and by edit distance. */
 export class TermDictionary<Value> {
@@ -28,6 +31,18 @@ export class TermDictionary<Value> {
       .sort((left, right) => left.length - right.length);
   }
 
+  /** The terms that `text` may abbreviate: "98" for 1998, "sqdn" for Squadron, "stoney" for Stonehaven. */
+  findExpansions(text: string): string[] {
+    if (SHORT_YEAR_PATTERN.test(text)) return [`19${text}`, `20${text}`];
+    if (this.hasTerm(text)) return [];
+    if (CONSONANTS_PATTERN.test(text)) {
+      const subsequencePattern = new RegExp(`^${[...text].join('.*')}`);
+      return this.getTermsWithInitial(text).filter((term) => subsequencePattern.test(term));
+    }
+    const stem = DIMINUTIVE_PATTERN.exec(text)?.[1];
+    return stem ? this.findCompletions(stem) : [];
+  }
+
   /** The terms that have the first letter of `text` and are exactly `editCount` edits from it. */
   findSimilarTerms(text: string, editCount: 1 | 2): string[] {
     const minLength = editCount === 1 ? MIN_LENGTH_FOR_ONE_EDIT : MIN_LENGTH_FOR_TWO_EDITS;
@@ -50,14 +65,12 @@ export function appendValue<Value>(valuesByKey: Map<string, Value[]>, key: strin
   else valuesByKey.set(key, [value]);
 }
 
-/** The Levenshtein distance, except that a lone transposition ("falke") is one edit. */
+function sortLetters(text: string): string {
+  return [...text].sort().join('');
+}
+
+/** The Levenshtein distance, except that one misplaced letter ("falke", "yatch") is one edit. */
 function countEdits(left: string, right: string): number {
   const editCount = distance(left, right);
-  if (editCount !== 2 || left.length !== right.length) return editCount;
-  const index = left.split('').findIndex((letter, letterIndex) => letter !== right[letterIndex]);
-  return left[index] === right[index + 1] &&
-    left[index + 1] === right[index] &&
-    left.endsWith(right.slice(index + 2))
-    ? 1
-    : 2;
+  return editCount === 2 && sortLetters(left) === sortLetters(right) ? 1 : editCount;
 }

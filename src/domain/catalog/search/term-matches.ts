@@ -11,7 +11,7 @@ export const MIN_PREFIX_LENGTH = 3;
 const MAX_MISSPELLED_PHRASE_WORD_COUNT = 2;
 const NAME_PREFIX_QUALITY = 0.85;
 
-type MatchKind = 'exact' | 'synonym' | 'prefix' | 'oneEdit' | 'twoEdits';
+type MatchKind = 'exact' | 'synonym' | 'prefix' | 'abbreviation' | 'oneEdit' | 'twoEdits';
 
 /** A way for typed text to match a term, with its `quality` from 0 to 1. */
 interface MatchRule {
@@ -37,6 +37,7 @@ const MATCH_RULES: MatchRule[] = [
   { field: 'name', kind: 'oneEdit', quality: 0.8 },
   { field: 'house', kind: 'oneEdit', quality: 0.8 },
   { field: 'houseWord', kind: 'prefix', quality: 0.8 },
+  { field: 'name', kind: 'abbreviation', quality: 0.7 },
   { field: 'houseWord', kind: 'oneEdit', quality: 0.7 },
   { field: 'name', kind: 'twoEdits', quality: 0.6 },
   { field: 'house', kind: 'twoEdits', quality: 0.6 },
@@ -77,6 +78,8 @@ function findTerms(
       return listSynonyms(text);
     case 'prefix':
       return isLast || text.length >= MIN_PREFIX_LENGTH ? dictionary.findCompletions(text) : [];
+    case 'abbreviation':
+      return words.length === 1 ? dictionary.findExpansions(text) : [];
     case 'oneEdit':
     case 'twoEdits':
       // A different digit means a different blend, not a misspelling.

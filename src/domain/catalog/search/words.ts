@@ -12,8 +12,15 @@ const FILLER_WORDS = new Set(
 );
 /** Words for the form of a blend, which collectors add or omit freely. */
 const CUT_WORDS = new Set('mixture mix flake flakes plug cut loose ready rubbed ribbon'.split(' '));
+const MINOR_WORDS = new Set('the of o on in to with'.split(' '));
+const CONTAINER_WORDS = new Set('bag bags box can cans jar jars pouch pouches tins tub'.split(' '));
 const FILLER_WORD_WEIGHT = 0.15;
-const CUT_WORD_WEIGHT = 0.4;
+/** The weight of a cut, a container or a year, each of which may be part of a name or only describe a tin. */
+const DESCRIPTIVE_WORD_WEIGHT = 0.4;
+
+/** A tin's size or a count of tins: "50g", "1.75 oz", "x2". */
+const QUANTITY_PATTERN =
+  /\b(\d{1,3}(?:[.,/]\d+)? ?(?:g|gr|grams?|kg|oz|ounces?|lbs?|pounds?)|x\d\d?|\d\d?x)\b/i;
 
 /** Adjacent words. */
 export interface Phrase {
@@ -24,14 +31,30 @@ export interface Phrase {
   wordMask: number;
 }
 
-/** Folds `text` and splits it at spaces and between letters and digits. "and" is dropped, as "&" is. */
+/**
+ * Folds `text` and splits it at spaces and between letters and digits, except that a quantity stays one word.
+ * "and" is dropped, as "&" is.
+ */
 export function splitWords(text: string): string[] {
-  const words = foldText(text).match(/\d+|[^\d ]+/g) ?? [];
+  const words = text.split(QUANTITY_PATTERN).flatMap((part) => {
+    const foldedPart = foldText(part);
+    if (QUANTITY_PATTERN.test(part)) return [foldedPart.replace(/ /g, '')];
+    return foldedPart.match(/\d+|[^\d ]+/g) ?? [];
+  });
   return words.filter((word, index) => index === 0 || word !== 'and');
 }
 
 export function isNumber(word: string): boolean {
   return /^\d+$/.test(word);
+}
+
+export function isYear(word: string): boolean {
+  return /^(19|20)\d\d$/.test(word);
+}
+
+/** `splitWords` leaves letters and digits together in no other word. */
+function isQuantity(word: string): boolean {
+  return /\d/.test(word) && !isNumber(word);
 }
 
 export function isFillerWord(word: string): boolean {
@@ -43,8 +66,8 @@ export function isGenericWord(word: string): boolean {
 }
 
 function getWordWeight(word: string): number {
-  if (FILLER_WORDS.has(word)) return FILLER_WORD_WEIGHT;
-  return CUT_WORDS.has(word) ? CUT_WORD_WEIGHT : 1;
+  if (FILLER_WORDS.has(word) || isQuantity(word)) return FILLER_WORD_WEIGHT;
+  return CUT_WORDS.has(word) || CONTAINER_WORDS.has(word) || isYear(word) ? DESCRIPTIVE_WORD_WEIGHT : 1;
 }
 
 export function sumWordWeights(words: string[]): number {
@@ -54,6 +77,15 @@ export function sumWordWeights(words: string[]): number {
 /** The first letter of each of `words`; a number is kept whole. */
 export function getInitials(words: string[]): string {
   return words.map((word) => (isNumber(word) ? word : word.charAt(0))).join('');
+}
+
+/** The initials of `words` without "the", and without any minor word: "fmot" and "fmt" for "fmott". */
+export function listShortInitials(words: string[]): string[] {
+  const shortenedNames = [
+    words.filter((word) => word !== 'the'),
+    words.filter((word) => !MINOR_WORDS.has(word)),
+  ].filter(({ length }) => length > 2 && length < words.length);
+  return [...new Set(shortenedNames.map(getInitials))];
 }
 
 /** The elements of `words` whose bit in `wordMask` is not set. */
