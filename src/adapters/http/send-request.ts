@@ -49,7 +49,6 @@ function interpretReply<T>(response: Response, text: string, replySchema?: z.Zod
 export function createRequestSender(baseUrl: string): SendRequest {
   const urlPrefix = baseUrl.replace(/\/$/, '');
   return async ({ method, path, body, replySchema, timeoutMs = REQUEST_TIMEOUT_MS }, accessToken) => {
-    // React Native has no AbortSignal.timeout.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
@@ -64,7 +63,9 @@ export function createRequestSender(baseUrl: string): SendRequest {
         referrerPolicy: 'no-referrer',
         signal: controller.signal,
       });
-      return interpretReply(response, await response.text(), replySchema);
+      const text = await response.text();
+      // On Android, Expo's fetch resolves an aborted body with the part that had arrived.
+      return controller.signal.aborted ? { kind: 'timeout' } : interpretReply(response, text, replySchema);
     } catch {
       return { kind: controller.signal.aborted ? 'timeout' : 'unreachable' };
     } finally {
