@@ -7,6 +7,7 @@ const FORMAT_OPTIONS = {
   long: { year: 'numeric', month: 'long', day: 'numeric' },
   withoutYear: { month: 'short', day: 'numeric' },
   withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  numeric: { numberingSystem: 'latn' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -31,12 +32,17 @@ const MONTH_ABBREVIATIONS = [
 // Constructing a formatter costs far more than using one.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
+/** Replaces the extensions of `locale`. Hermes ignores the equivalent `calendar: 'gregory'` option. */
+function toGregorianLocale(locale: string): string {
+  return `${locale.replace(/-[a-z]-.*/, '')}-u-ca-gregory`;
+}
+
 /** Parses and formats in UTC, so that the device's time zone cannot shift the value. */
 function formatUtc(isoTime: string, locale: string, formatName: FormatName): string {
   const cacheKey = `${locale}/${formatName}`;
   const formatter =
     formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[formatName], timeZone: 'UTC', calendar: 'gregory' });
+    new Intl.DateTimeFormat(toGregorianLocale(locale), { ...FORMAT_OPTIONS[formatName], timeZone: 'UTC' });
   formatterCache.set(cacheKey, formatter);
   return formatter.format(new Date(isoTime));
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { isPartialDate } from './calendar-date';
 import { formatDate } from './format-date';
 import { getDateOrder, parseDate } from './parse-date';
@@ -97,7 +97,18 @@ describe('getDateOrder', () => {
     ['en-US', 'mdy'],
     ['de-DE', 'dmy'],
     ['ja-JP', 'ymd'],
+    ['de-DE-u-fw-mon-mu-celsius', 'dmy'],
   ])('gives %s the order %s', (locale, expected) => {
     expect(getDateOrder(locale)).toBe(expected);
+  });
+
+  it('does not depend on the calendar option, which Hermes ignores', () => {
+    const { DateTimeFormat } = Intl;
+    const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+      return new DateTimeFormat(locale, { ...options, calendar: undefined });
+    });
+    onTestFinished(() => spy.mockRestore());
+
+    expect(getDateOrder('th')).toBe('dmy');
   });
 });

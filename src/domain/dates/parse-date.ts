@@ -7,6 +7,7 @@ import {
   isPartialDate,
   type PartialDate,
 } from './calendar-date';
+import { formatDate } from './format-date';
 import { findNamedMonth, NO_MONTH } from './month-names';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
@@ -35,12 +36,7 @@ const ORDINAL_PATTERN = /(\d)(st|nd|rd|th|er)\b/gi;
 const SHORT_YEAR_PATTERN = /(\D[-/]|')\d\d$/;
 
 export function getDateOrder(locale: string): DateOrder {
-  const formatter = new Intl.DateTimeFormat(locale, {
-    timeZone: 'UTC',
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-  });
-  const text = normalizeInput(formatter.format(new Date('2033-11-22')));
+  const text = normalizeInput(formatDate('2033-11-22', locale, 'numeric'));
   if (text.indexOf('33') < text.indexOf('11')) return 'ymd';
   return text.indexOf('22') < text.indexOf('11') ? 'dmy' : 'mdy';
 }
