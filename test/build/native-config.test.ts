@@ -91,9 +91,9 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('has a permission text for photos alone', () => {
+  test('has permission texts only for picking a photo and saving a shared image', () => {
     const usageKeys = listPlistKeys(INFO_PLIST).filter((key) => key.endsWith('UsageDescription'));
-    expect(usageKeys).toEqual(['NSPhotoLibraryUsageDescription']);
+    expect(usageKeys.sort()).toEqual(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
   });
 
   test('has no background mode', () => {
