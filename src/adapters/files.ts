@@ -29,9 +29,13 @@ async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<ShareFi
   return { kind: 'shared' };
 }
 
-/** Deletes the files shared in earlier runs. A receiving app may still read one after `shareAsync` resolves. */
-export function createFiles(): Files {
+function deleteSharedFiles(): void {
   const shareDirectory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   if (shareDirectory.exists) shareDirectory.delete();
-  return { pickFile, shareFile };
+}
+
+/** Deletes the files shared in earlier runs. A receiving app may still read one after `shareAsync` resolves. */
+export function createFiles(): Files {
+  deleteSharedFiles();
+  return { pickFile, shareFile, deleteSharedFiles };
 }

@@ -33,6 +33,9 @@ async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<ShareFi
   }
 }
 
+/** A browser shares from memory, so it has no copies to delete. */
+function deleteSharedFiles(): void {}
+
 export function createFiles(): Files {
-  return { pickFile, shareFile };
+  return { pickFile, shareFile, deleteSharedFiles };
 }

@@ -19,7 +19,7 @@ export function DatabaseProvider({
   lifecycle: DatabaseLifecycle;
   children: (wasErased: boolean) => ReactNode;
 }): ReactElement | null {
-  const { reminders } = useServices();
+  const { files, reminders } = useServices();
   const signOut = useSignOut();
   const state = useSubject(lifecycle.state);
   const [wasErased, setWasErased] = useState(false);
@@ -29,12 +29,13 @@ export function DatabaseProvider({
     async (nextConfirmation?: EraseConfirmation) => {
       await signOut();
       await reminders.cancelReminder();
+      files.deleteSharedFiles();
       setConfirmation(nextConfirmation);
       await lifecycle.erase();
       setWasErased(true);
       if (lifecycle.state.getValue().status === 'failed') setConfirmation(undefined);
     },
-    [signOut, reminders, lifecycle],
+    [signOut, files, reminders, lifecycle],
   );
 
   if (state.status === 'closed') return null;

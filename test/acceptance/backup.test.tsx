@@ -45,6 +45,18 @@ describe('Backup', () => {
     expect(screen.getByText('None made on this device')).toBeVisible();
   });
 
+  it('leaves no temporary copy once all data on the device is deleted', async () => {
+    const { files } = await launchApp();
+    await openBackupScreen();
+    await pressControl('Make a backup');
+    await pressControl('Yes, I did');
+    await pressControl('Back');
+    await pressControl('Delete all data on this device');
+    await pressControl('Delete everything');
+    await screen.findByText('For adults only');
+    expect(files.sharedFiles).toEqual([]);
+  });
+
   it('shows in Settings when the last was made', async () => {
     setClock('2027-03-14T10:00');
     await launchApp();

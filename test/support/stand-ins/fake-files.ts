@@ -19,6 +19,9 @@ export function createFakeFiles(): FakeFiles {
       files.sharedFiles.push(file);
       return { kind: 'shared' };
     },
+    deleteSharedFiles() {
+      files.sharedFiles = [];
+    },
   };
   return files;
 }
