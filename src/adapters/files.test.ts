@@ -1,7 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { fileSystemMock, resetMediaMocks, storedFiles } from '../../test/support/expo-media-mocks';
+import {
+  fileSystemMock,
+  JAVA_HEAP_BYTES,
+  resetMediaMocks,
+  storedFiles,
+} from '../../test/support/expo-media-mocks';
 import { createFiles } from './files';
 
 vi.mock('expo-file-system', () => fileSystemMock);
@@ -12,8 +17,8 @@ const BYTES = Buffer.from('a,b');
 
 beforeEach(resetMediaMocks);
 
-function pickCsv(maxBytes) {
-  storedFiles.set('cache/copy.csv', BYTES);
+function pickCsv(maxBytes, bytes = BYTES) {
+  storedFiles.set('cache/copy.csv', bytes);
   getDocumentAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri: 'cache/copy.csv', name: 'cellar.csv' }],
@@ -22,7 +27,13 @@ function pickCsv(maxBytes) {
 }
 
 test('reads a file of exactly maxBytes', async () => {
-  expect(await pickCsv(3)).toEqual({ kind: 'picked', name: 'cellar.csv', bytes: BYTES });
+  expect(await pickCsv(3)).toEqual({ kind: 'picked', name: 'cellar.csv', bytes: new Uint8Array(BYTES) });
+});
+
+test('reads a file that exceeds the Java heap on Android', async () => {
+  const largeBytes = Buffer.alloc(JAVA_HEAP_BYTES + 1, BYTES);
+  const { bytes } = await pickCsv(Infinity, largeBytes);
+  expect(largeBytes.equals(bytes)).toBe(true);
 });
 
 test('refuses a file over maxBytes', async () => {

@@ -1,11 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files, PickFileResult, SharedFile, ShareFileResult } from '../ports/files';
 
 const SHARE_DIRECTORY_NAME = 'shared-files';
 /** Characters that are special in a path or a file URI. */
 const RESERVED_CHARACTERS = /[/\\:*?"<>|%#]/g;
+const READ_CHUNK_BYTES = 1024 * 1024;
+
+/** On Android, `File.bytes` holds the file twice in the Java heap, which a backup with many photos exceeds. */
+function readInChunks(file: File): Uint8Array {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES)
+      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset);
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
 
 async function pickFile({ maxBytes }: { maxBytes: number }): Promise<PickFileResult> {
   // No type filter: Android providers label CSV files with many different MIME types.
@@ -15,7 +29,7 @@ async function pickFile({ maxBytes }: { maxBytes: number }): Promise<PickFileRes
   const cachedCopy = new File(asset.uri);
   try {
     if (cachedCopy.size > maxBytes) return { kind: 'too-large', name: asset.name };
-    return { kind: 'picked', name: asset.name, bytes: await cachedCopy.bytes() };
+    return { kind: 'picked', name: asset.name, bytes: readInChunks(cachedCopy) };
   } finally {
     cachedCopy.delete();
   }

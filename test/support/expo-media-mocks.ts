@@ -3,6 +3,23 @@ import { vi } from 'vitest';
 /** The contents of the mocked file system, by URI. */
 export const storedFiles = new Map<string, Buffer>();
 
+export const JAVA_HEAP_BYTES = 2_000_000;
+
+function allocateInJavaHeap(bytes: Buffer) {
+  if (bytes.length > JAVA_HEAP_BYTES) throw new Error('java.lang.OutOfMemoryError');
+  return bytes;
+}
+
+function openHandle(bytes: Buffer) {
+  let offset = 0;
+  function readBytes(length: number) {
+    const chunk = bytes.subarray(offset, offset + length);
+    offset += chunk.length;
+    return allocateInJavaHeap(chunk);
+  }
+  return { readBytes, close: vi.fn() };
+}
+
 class File {
   uri: string;
 
@@ -16,7 +33,8 @@ class File {
 
   create = () => storedFiles.set(this.uri, Buffer.alloc(0));
   write = (bytes) => storedFiles.set(this.uri, Buffer.from(bytes));
-  bytes = async () => storedFiles.get(this.uri);
+  bytes = async () => allocateInJavaHeap(storedFiles.get(this.uri));
+  open = () => openHandle(storedFiles.get(this.uri));
   base64 = async () => storedFiles.get(this.uri).toString('base64');
   delete = () => storedFiles.delete(this.uri);
 }
@@ -35,7 +53,7 @@ class Directory {
   delete = () => this.fileUris.forEach((uri) => storedFiles.delete(uri));
 }
 
-export const fileSystemMock = { File, Directory, Paths: { cache: 'cache' } };
+export const fileSystemMock = { File, Directory, FileMode: { ReadOnly: 'r' }, Paths: { cache: 'cache' } };
 
 /** A saved image holds a description of itself, such as "jpeg 1024x768". */
 function createImage({ width, height }) {
