@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme-context';
 import { Drawing } from './drawing';
-import { buildDiamondPath, getCenteredPlacement, type Placement, type Point } from './geometry';
+import { buildDiamondPath, joinSubpaths, type Point } from './geometry';
 
 const MAX_RATING = 5;
 /** The distance between the centers of adjacent diamonds, as a multiple of their size. */
@@ -14,12 +14,22 @@ interface RatingDiamondsProps {
   size: number;
 }
 
-function DiamondGraphic({ isFilled, x, y, size }: Placement & { isFilled: boolean }): ReactElement {
+interface DiamondRunProps extends Point {
+  count: number;
+  size: number;
+  isFilled: boolean;
+}
+
+/** `count` like diamonds as one path, since every row of a list draws a rating. `x` and `y` are the top left corner. */
+function DiamondRun({ count, size, isFilled, x, y }: DiamondRunProps): ReactElement | null {
   const { colors } = useTheme();
+  if (count === 0) return null;
   const strokeWidth = Math.max(1, size / 18);
   return (
     <Path
-      d={buildDiamondPath(x, y, (size - strokeWidth) / 2)}
+      d={joinSubpaths(count, (index) =>
+        buildDiamondPath(x + size * (0.5 + index * PITCH_RATIO), y + size / 2, (size - strokeWidth) / 2),
+      )}
       fill={isFilled ? colors.gilt : 'none'}
       stroke={isFilled ? colors.gilt : colors.edge}
       strokeWidth={strokeWidth}
@@ -31,17 +41,16 @@ function DiamondGraphic({ isFilled, x, y, size }: Placement & { isFilled: boolea
 /** `x` and `y` are the top left corner of the row. */
 export function RatingDiamondsGraphic({ rating, size, x, y }: RatingDiamondsProps & Point): ReactElement {
   return (
-    <G transform={`translate(${x + size / 2} ${y + size / 2})`}>
-      {Array.from({ length: MAX_RATING }, (_, index) => (
-        <DiamondGraphic
-          key={index}
-          isFilled={index < rating}
-          x={index * size * PITCH_RATIO}
-          y={0}
-          size={size}
-        />
-      ))}
-    </G>
+    <>
+      <DiamondRun isFilled count={rating} size={size} x={x} y={y} />
+      <DiamondRun
+        isFilled={false}
+        count={MAX_RATING - rating}
+        size={size}
+        x={x + rating * size * PITCH_RATIO}
+        y={y}
+      />
+    </>
   );
 }
 
@@ -61,7 +70,7 @@ export const RatingDiamonds = memo(function RatingDiamonds({
 export function RatingDiamond({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
   return (
     <Drawing width={size} height={size}>
-      <DiamondGraphic isFilled={isFilled} {...getCenteredPlacement(size)} />
+      <DiamondRun isFilled={isFilled} count={1} size={size} x={0} y={0} />
     </Drawing>
   );
 }
