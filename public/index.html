@@ -28,6 +28,24 @@
       #root {
         display: flex;
       }
+      /* Lies under the app, so it shows only while a slow first download lasts. */
+      body::before {
+        content: '';
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        margin: auto;
+        width: 96px;
+        height: 96px;
+        border-radius: 20px;
+        background: url('/icon-192.png') center / cover;
+        animation: fade-in 0.4s 0.6s backwards;
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #161411;
