@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPageInput, buildPipeInput } from '../support/record-builders';
 import { createTestApp, launchApp, setClock } from './support/test-app';
 import { enterText, pressControl } from './support/user-actions';
@@ -59,6 +59,22 @@ test('when photo permission is denied, the pipe is saved without a photo', async
 
   await screen.findByText('1 pipe');
   expect(await app.getDatabase().pipes.readAll()).toMatchObject([{ maker: 'Castello', photoId: null }]);
+});
+
+test('Save is disabled until the photo is scaled, so the pipe is saved with it', async () => {
+  const app = await startPipeForm();
+  let resolvePhoto;
+  app.photos.pickPhoto = () => new Promise((resolve) => (resolvePhoto = resolve));
+  await pressControl('Add a photo');
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+
+  resolvePhoto({ kind: 'picked', base64: 'bmV3' });
+  await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+  await pressControl('Save');
+
+  await screen.findByText('1 pipe');
+  const [photo] = await app.getDatabase().photos.readAll();
+  expect(await app.getDatabase().pipes.readAll()).toMatchObject([{ photoId: photo.id }]);
 });
 
 test('a replaced photo is deleted forever', async () => {

@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../widgets/navigation/feature';
 import { FormScreen } from '../../widgets/navigation/form-screen';
 import { MissingRecordScreen } from '../../widgets/navigation/missing-record-screen';
 import { PhotoField } from './photo-field';
+import { usePhotoPicker } from './use-photo-picker';
 
 const COMMON_SHAPES = ['Billiard', 'Bent', 'Dublin', 'Bulldog', 'Apple', 'Poker', 'Churchwarden'];
 const NAME_PROPS = { autoCapitalize: 'words', lengthLimit: MAX_NAME_LENGTH } as const;
@@ -33,13 +34,17 @@ function PipeForm({ base }: { base: Pipe | undefined }): ReactElement {
     defaultValues: base ? toPipeForm(base, preferences, today) : createEmptyPipeForm(preferences),
   });
   const { control } = form;
+  const photoPicker = usePhotoPicker((base64) =>
+    form.setValue('newPhotoBase64', base64, { shouldDirty: true }),
+  );
   return (
     <FormScreen
       title={base ? 'Edit pipe' : 'New pipe'}
       form={form}
+      pendingMessage={photoPicker.isRunning ? 'Waiting for the photo…' : undefined}
       onSave={(values) => savePipe(database, base, values)}
     >
-      <PhotoField control={control} />
+      <PhotoField control={control} picker={photoPicker} />
       <FieldPair>
         <FormTextField control={control} name="maker" label="Maker" {...NAME_PROPS} />
         <FormTextField control={control} name="name" label="Name" placeholder="Optional" {...NAME_PROPS} />

@@ -14,6 +14,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** The screen closes once this resolves. If it rejects, the form stays filled and says why. */
   onSave: (output: Output) => Promise<unknown>;
+  /** Set while a field's value is still being computed. It shows beside Save, which is disabled meanwhile. */
+  pendingMessage?: string;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   title,
   form,
   onSave,
+  pendingMessage,
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useAppNavigation();
@@ -44,7 +47,8 @@ export function FormScreen<Values extends FieldValues, Output>({
       <ScrollColumn>{children}</ScrollColumn>
       <ScreenFooter>
         <Notice isError message={save.error} />
-        <Button label="Save" isDisabled={isSaved} onPress={save.run} />
+        <Notice message={pendingMessage} />
+        <Button label="Save" isDisabled={isSaved || pendingMessage !== undefined} onPress={save.run} />
       </ScreenFooter>
       <DiscardGuard hasChanges={isDirty && !isSaved} />
     </Screen>
