@@ -12,6 +12,8 @@ interface SheetProps {
   title: string;
   /** Also called for Android's Back, Escape and a tap outside. */
   onClose: () => void;
+  /** Called when the browser's history moves away from the sheet's screen. Defaults to `onClose`. */
+  onScreenBlur?: () => void;
   closeLabel?: string;
   /** Pinned above the scrolling content, such as a search field. */
   header?: ReactNode;
@@ -19,13 +21,20 @@ interface SheetProps {
 }
 
 /** A modal sheet, open while it is mounted: at the bottom on a phone, centered on a wide window. */
-export function Sheet({ title, onClose, closeLabel = 'Done', header, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  onScreenBlur = onClose,
+  closeLabel = 'Done',
+  header,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   // A tab stays mounted when the browser's Back leaves it, so its sheet would cover the next screen.
   const navigation = use(NavigationContext);
-  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+  useEffect(() => navigation?.addListener('blur', onScreenBlur), [navigation, onScreenBlur]);
   return (
     <Modal
       transparent

@@ -5,7 +5,7 @@ import { HeaderBar } from '../../ui/layout/header-bar';
 import { Screen, ScreenFooter, ScrollColumn } from '../../ui/layout/screen';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
-import { DiscardGuard } from './discard-guard';
+import { DiscardGuard, IsScreenGuardedContext } from './discard-guard';
 import { useAppNavigation } from './use-app-navigation';
 import { useCloseAfterSave } from './use-close-after-save';
 
@@ -30,6 +30,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useAppNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const { isSaved, markSaved } = useCloseAfterSave();
+  const hasChanges = isDirty && !isSaved;
   const save = useAction(
     title,
     form.handleSubmit(async (output) => {
@@ -44,13 +45,15 @@ export function FormScreen<Values extends FieldValues, Output>({
         title={title}
         left={<Button variant="plain" label="Cancel" onPress={() => navigation.goBack()} />}
       />
-      <ScrollColumn>{children}</ScrollColumn>
+      <ScrollColumn>
+        <IsScreenGuardedContext value={hasChanges}>{children}</IsScreenGuardedContext>
+      </ScrollColumn>
       <ScreenFooter>
         <Notice isError message={save.error} />
         <Notice message={pendingMessage} />
         <Button label="Save" isDisabled={isSaved || pendingMessage !== undefined} onPress={save.run} />
       </ScreenFooter>
-      <DiscardGuard hasChanges={isDirty && !isSaved} />
+      <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   );
 }
