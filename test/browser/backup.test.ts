@@ -27,5 +27,6 @@ test('a downloaded backup restores the journal after all data is deleted', async
   await expectAccessible(page);
 
   await pressControl(page, 'Back');
+  await pressControl(page, 'Journal', 'tab');
   await expect(page.getByText('Tar and crème brûlée.')).toBeVisible();
 });

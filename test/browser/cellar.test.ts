@@ -102,3 +102,12 @@ test('the browser’s Back closes the sheet of the tab that it leaves', async ({
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a cellar screen opened by its URL belongs to the Cellar tab', async ({ page }) => {
+  await openWideCellar(page);
+  await page.goto('/cellar-history');
+  await expect(page.getByRole('tab', { name: 'Cellar', selected: true })).toBeVisible();
+  await pressControl(page, 'Back');
+  await expect(getRows(page)).toHaveCount(2);
+  await expect(page).toHaveURL('/cellar');
+});

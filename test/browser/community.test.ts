@@ -24,6 +24,7 @@ async function enableSharing(page: Page) {
   await pressControl(page, 'Community sharing', 'switch');
   await expect(page.getByRole('switch', { name: 'Community sharing' })).toBeChecked();
   await pressControl(page, 'Back');
+  await pressControl(page, 'Journal', 'tab');
 }
 
 localStoreTest(

@@ -13,7 +13,7 @@ declare global {
 export const accountFeature: Feature = {
   routes: {
     SignIn: { path: 'sign-in', title: 'Sign in' },
-    RefusedChanges: { path: 'settings/not-synced', title: 'Not synced' },
+    RefusedChanges: { path: 'settings/not-synced', title: 'Not synced', tab: 'Passport' },
     // Google Play's listing links to this path, so it must not change.
     DeleteAccount: { path: 'delete-account', title: 'Delete account and data' },
   },

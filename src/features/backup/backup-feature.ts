@@ -8,6 +8,6 @@ declare global {
 }
 
 export const backupFeature: Feature = {
-  routes: { Backup: { path: 'settings/backup', title: 'Backup' } },
+  routes: { Backup: { path: 'settings/backup', title: 'Backup', tab: 'Passport' } },
   Banner: UnfinishedRestoreBanner,
 };

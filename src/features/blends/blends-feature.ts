@@ -12,6 +12,6 @@ export const blendsFeature: Feature = {
   routes: {
     Blend: { path: 'blends/:blendId', title: 'Blend' },
     CustomBlendEditor: { path: 'blends/:blendId/edit', title: 'Edit blend' },
-    CustomBlends: { path: 'settings/custom-blends', title: 'Custom blends' },
+    CustomBlends: { path: 'settings/custom-blends', title: 'Custom blends', tab: 'Passport' },
   },
 };

@@ -11,8 +11,8 @@ declare global {
 
 export const cellarFeature: Feature = {
   routes: {
-    CellarItem: { path: 'items/:itemId', title: 'Cellar item' },
-    CellarItemEditor: { path: 'item-editor/:itemId?', title: 'Item editor' },
-    CellarHistory: { path: 'cellar-history', title: 'Cellar history' },
+    CellarItem: { path: 'items/:itemId', title: 'Cellar item', tab: 'Cellar' },
+    CellarItemEditor: { path: 'item-editor/:itemId?', title: 'Item editor', tab: 'Cellar' },
+    CellarHistory: { path: 'cellar-history', title: 'Cellar history', tab: 'Cellar' },
   },
 };

@@ -8,6 +8,6 @@ declare global {
 
 export const onboardingFeature: Feature = {
   routes: {
-    Signature: { path: 'settings/signature', title: 'Your signature' },
+    Signature: { path: 'settings/signature', title: 'Your signature', tab: 'Passport' },
   },
 };

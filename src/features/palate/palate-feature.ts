@@ -8,6 +8,6 @@ declare global {
 
 export const palateFeature: Feature = {
   routes: {
-    FlavorFamily: { path: 'palate/:familyId', title: 'Flavor family' },
+    FlavorFamily: { path: 'palate/:familyId', title: 'Flavor family', tab: 'Palate' },
   },
 };

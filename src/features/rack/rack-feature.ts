@@ -9,7 +9,7 @@ declare global {
 
 export const rackFeature: Feature = {
   routes: {
-    Pipe: { path: 'pipes/:pipeId', title: 'Pipe' },
-    PipeEditor: { path: 'pipe-editor/:pipeId?', title: 'Pipe editor' },
+    Pipe: { path: 'pipes/:pipeId', title: 'Pipe', tab: 'Rack' },
+    PipeEditor: { path: 'pipe-editor/:pipeId?', title: 'Pipe editor', tab: 'Rack' },
   },
 };

@@ -13,10 +13,10 @@ declare global {
 
 export const settingsFeature: Feature = {
   routes: {
-    Settings: { path: 'settings', title: 'Settings' },
-    Privacy: { path: 'settings/privacy', title: 'Privacy' },
-    Credits: { path: 'settings/credits', title: 'Credits' },
-    ErrorLog: { path: 'settings/error-log', title: 'Error log' },
+    Settings: { path: 'settings', title: 'Settings', tab: 'Passport' },
+    Privacy: { path: 'settings/privacy', title: 'Privacy', tab: 'Passport' },
+    Credits: { path: 'settings/credits', title: 'Credits', tab: 'Passport' },
+    ErrorLog: { path: 'settings/error-log', title: 'Error log', tab: 'Passport' },
   },
   Provider: ReminderProvider,
   Banner: DamagedRecordsBanner,

@@ -10,6 +10,6 @@ declare global {
 export const sharingFeature: Feature = {
   routes: {
     SharePage: { path: 'pages/:pageId/share', title: 'Share image' },
-    YearRecap: { path: 'recap/:year', title: 'Year recap' },
+    YearRecap: { path: 'recap/:year', title: 'Year recap', tab: 'Passport' },
   },
 };

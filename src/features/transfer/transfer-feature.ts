@@ -11,7 +11,7 @@ declare global {
 export const transferFeature: Feature = {
   routes: {
     Import: { path: 'import', title: 'Import' },
-    Export: { path: 'export', title: 'Export' },
+    Export: { path: 'export', title: 'Export', tab: 'Passport' },
   },
   Provider: ImportRecoveryProvider,
   Banner: InterruptedImportBanner,

@@ -33,6 +33,8 @@ export interface RouteDefinition {
   path: string;
   /** The browser tab's title. */
   title: string;
+  /** The tab under the screen when its URL opens it. Defaults to Journal. */
+  tab?: keyof TabParams;
 }
 
 /** What a feature adds to the shell. */
