@@ -23,7 +23,8 @@ export function JournalScreen({ route }: TabProps<'Journal'>): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const newestPage = useRecords('pages').active[0];
-  const selectedPage = useRecord('pages', route.params?.pageId) ?? newestPage;
+  const requestedPage = useRecord('pages', route.params?.pageId);
+  const selectedPage = requestedPage ?? newestPage;
   const [filter, setFilter] = useState(EMPTY_PAGE_FILTER);
   // Typing stays instant while a long journal is filtered.
   const deferredFilter = useDeferredValue(filter);
@@ -57,6 +58,7 @@ export function JournalScreen({ route }: TabProps<'Journal'>): ReactElement {
             <JournalList
               filter={deferredFilter}
               selectedPageId={isWide ? selectedPage.id : null}
+              scrollTargetId={requestedPage?.id}
               onOpenPage={openPage}
             />
           </>

@@ -79,6 +79,7 @@ export function RackScreen({ route }: TabProps<'Rack'>): ReactElement {
             onPress={() => openPipe(pipe.id)}
           />
         )}
+        scrollResetKey={order}
         ListFooterComponent={<RecentlyDeletedLink collection="pipes" />}
       />
     </>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { SIZES } from '../theme/tokens';
 
@@ -18,6 +18,8 @@ interface LongListProps<T> extends Pick<FlatListProps<T>, 'ListEmptyComponent' |
   header?: ReactElement;
   /** The list returns to its top whenever this changes. */
   scrollResetKey?: unknown;
+  /** Whenever this changes, the list scrolls just far enough to show the row that has this key. */
+  scrollTargetKey?: string;
 }
 
 /** A virtualized list whose rows have known heights, so that its cost does not depend on its length. */
@@ -28,23 +30,43 @@ export function LongList<T>({
   renderRow,
   header,
   scrollResetKey,
+  scrollTargetKey,
   ...listProps
 }: LongListProps<T>): ReactElement {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const isMeasured = viewportHeight > 0;
+  const scrollOffset = useRef(0);
   const listRef = useRef<FlatList<T>>(null);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
   function getItemLayout(_rows: unknown, index: number): RowLayout & { index: number } {
     const { length, offset } = getRowLayout(index);
     return { index, length: length * scale, offset: headerHeight + offset * scale };
   }
 
+  const scrollToRow = useEffectEvent((key: string) => {
+    const index = rows.findIndex((row) => getKey(row) === key);
+    if (index === -1) return;
+    const { offset: rowTop, length } = getItemLayout(rows, index);
+    const offset = Math.min(rowTop, Math.max(scrollOffset.current, rowTop + length - viewportHeight));
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  });
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+  useEffect(() => {
+    if (isMeasured && scrollTargetKey !== undefined) scrollToRow(scrollTargetKey);
+  }, [isMeasured, scrollTargetKey]);
+
   return (
     <FlatList
       {...listProps}
       ref={listRef}
+      // A browser measures 0 while another screen covers the list.
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height || viewportHeight)}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       ListHeaderComponent={
         header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>

@@ -81,6 +81,7 @@ export function ItemList({
             onToggle={selection.toggleGroup}
           />
         )}
+        scrollResetKey={ledger.filter}
         ListEmptyComponent={hasItems ? NO_MATCHES : emptyState}
         ListFooterComponent={<RecentlyDeletedLink collection="cellarItems" />}
       />

@@ -16,12 +16,15 @@ import { VolumeHeader } from './volume-header';
 interface JournalListProps {
   filter: PageFilter;
   selectedPageId: string | null;
+  /** The page to scroll into view. */
+  scrollTargetId: string | undefined;
   onOpenPage: (pageId: string) => void;
 }
 
 export const JournalList = memo(function JournalList({
   filter,
   selectedPageId,
+  scrollTargetId,
   onOpenPage,
 }: JournalListProps): ReactElement {
   const { active: pages, isLoaded } = useRecords('pages');
@@ -65,6 +68,7 @@ export const JournalList = memo(function JournalList({
       getRowLayout={getRowLayout}
       renderRow={renderRow}
       scrollResetKey={filter}
+      scrollTargetKey={scrollTargetId}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No pages match" message="Try fewer words, or clear the filters." />
       }

@@ -12,7 +12,7 @@ import { Fill, Row } from '../../../ui/layout/stack';
 import { LedgerRow } from '../../../ui/primitives/ledger-row';
 import { Text } from '../../../ui/primitives/text';
 import { createStylesHook } from '../../../ui/theme/theme-context';
-import { SPACING } from '../../../ui/theme/tokens';
+import { SPACING, TEXT_STYLES } from '../../../ui/theme/tokens';
 import { getStampFacts } from '../../../widgets/page-stamp-facts';
 
 interface PageRowProps {
@@ -51,7 +51,7 @@ export const PageRow = memo(function PageRow({
         <Text variant="row" numberOfLines={1}>
           {blendName.name}
         </Text>
-        <Row>
+        <Row style={styles.details}>
           {house !== '' && (
             <Text variant="meta" color="ink2" numberOfLines={1} style={styles.house}>
               {house}
@@ -80,5 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRightWidth: 1,
     borderColor: colors.marginLine,
   },
+  // Keeps the line's height when it holds the rating alone.
+  details: { minHeight: TEXT_STYLES.meta.lineHeight },
   house: { flexShrink: 1 },
 }));
