@@ -24,6 +24,18 @@ test('the page editor offers the open tin of its blend first', async () => {
   ]);
 });
 
+test('a new page says where its prefilled time, pipe and tin came from', async () => {
+  const app = await createCellarApp([{ openedAt: 'undated' }]);
+  const pipe = await app.getDatabase().pipes.create(buildPipeInput());
+  await app.getDatabase().pages.create(buildPageInput({ pipeId: pipe.id }));
+  await app.launch();
+  await pressControl('New Page');
+  await pickBlend('Peterson Nightcap');
+  expect(screen.getByLabelText(/^When: Today, 12:/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pipe: Stanwell Billiard, Last used')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tin: 50 g tin, open, From cellar')).toBeOnTheScreen();
+});
+
 test('a page shows its tin and the age on that day, even after the tin is deleted', async () => {
   const app = await createCellarApp([{ tinDate: '2019-02-01', cellaredAt: '2025-01-01' }]);
   const [tin] = app.seededItems;

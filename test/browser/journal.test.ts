@@ -104,7 +104,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await pressControl(page, 'New Page');
       await pickBlend(page, 'penzance');
 
-      await page.clock.setSystemTime(`2026-01-01T00:02:00${offset}`);
+      await page.clock.setSystemTime(`2026-01-01T00:01:00${offset}`);
+      // Runs the timer by which the app notices the new day.
+      await page.clock.fastForward(60_000);
       await pressControl(page, '4 of 5', 'radio');
       await expect(page.getByRole('button', { name: /^When: Dec 31, 2025/ })).toBeVisible();
       await pressControl(page, 'Save');

@@ -1,4 +1,11 @@
-import { getFirstDay, getPrecision, getTimePart, type WallClockTime } from './calendar-date';
+import {
+  getDatePart,
+  getFirstDay,
+  getPrecision,
+  getTimePart,
+  type CalendarDate,
+  type WallClockTime,
+} from './calendar-date';
 
 const FORMAT_OPTIONS = {
   year: { year: 'numeric' },
@@ -58,10 +65,21 @@ export function formatTimeOfDay(timeOfDay: string, locale: string): string {
   return formatUtc(`1970-01-01T${timeOfDay}:00Z`, locale, 'time');
 }
 
+function formatTimeSuffix(time: WallClockTime, locale: string): string {
+  const timeOfDay = getTimePart(time);
+  return timeOfDay ? `, ${formatTimeOfDay(timeOfDay, locale)}` : '';
+}
+
 /** "Nov 18, 2027, 9:41 PM", or the date alone when `time` has no time of day. */
 export function formatDateTime(time: WallClockTime, locale: string): string {
-  const timeOfDay = getTimePart(time);
-  return formatDate(time, locale) + (timeOfDay ? `, ${formatTimeOfDay(timeOfDay, locale)}` : '');
+  return formatDate(time, locale) + formatTimeSuffix(time, locale);
+}
+
+/** "Today, 9:41 PM" when `time` falls on `today`, and otherwise as `formatDateTime`. */
+export function formatRelativeDateTime(time: WallClockTime, today: CalendarDate, locale: string): string {
+  return getDatePart(time) === today
+    ? `Today${formatTimeSuffix(time, locale)}`
+    : formatDateTime(time, locale);
 }
 
 /** The parts of "18 NOV 2027", which is the same in every locale. An unknown part is empty. */

@@ -81,9 +81,9 @@ export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps):
         <Controller
           control={control}
           name="pipeId"
-          render={({ field }) => <PipeRow pipeId={field.value} onChange={field.onChange} />}
+          render={({ field }) => <PipeRow pipeId={field.value} isNewPage={!base} onChange={field.onChange} />}
         />
-        <TinRow form={form} />
+        <TinRow form={form} isNewPage={!base} />
         <Controller
           control={control}
           name="rating"

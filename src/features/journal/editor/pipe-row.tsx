@@ -20,13 +20,15 @@ function toOption(pipe: Stored<Pipe>): Option<string> {
   return { value: pipe.id, label: getPipeName(pipe), description: capitalizeText(joinDetails(details)) };
 }
 
-export function PipeRow({
-  pipeId,
-  onChange,
-}: {
+interface PipeRowProps {
   pipeId: string | null;
+  isNewPage: boolean;
   onChange: (pipeId: string | null) => void;
-}): ReactElement {
+}
+
+export function PipeRow({ pipeId, isNewPage, onChange }: PipeRowProps): ReactElement {
+  const lastUsedPipeId = useRecords('pages').active[0]?.pipeId;
+  const isLastUsed = isNewPage && pipeId !== null && pipeId === lastUsedPipeId;
   const { byId } = useRecords('pipes');
   // The linked pipe stays on offer after it is deleted or sold.
   const pipeOptions = useMemo(
@@ -42,6 +44,7 @@ export function PipeRow({
       icon={PipeIcon}
       label="Pipe"
       value={pipeOptions.find(({ value }) => value === pipeId)?.label}
+      hint={isLastUsed ? 'Last used' : undefined}
       renderSheet={(closeSheet) => (
         <OptionSheet
           label="Pipe"

@@ -39,7 +39,13 @@ function toOption(group: ItemGroup, linkedId: string | null, preferences: Prefer
   };
 }
 
-export function TinRow({ form: { control } }: { form: PageForm }): ReactElement {
+export function TinRow({
+  form: { control },
+  isNewPage,
+}: {
+  form: PageForm;
+  isNewPage: boolean;
+}): ReactElement {
   const preferences = usePreferences();
   const today = useToday();
   const { active } = useRecords('cellarItems');
@@ -49,8 +55,9 @@ export function TinRow({ form: { control } }: { form: PageForm }): ReactElement 
 
   const groups = blend ? listBlendGroups(active, blend.blendId, today) : [];
   const options = groups.map((group) => toOption(group, field.value, preferences));
+  const isLinkedTinInCellar = options.some(({ value }) => value === field.value);
   // The linked tin remains an option after it is finished, disposed of or deleted.
-  if (linkedTin && !options.some(({ value }) => value === linkedTin.id)) {
+  if (linkedTin && !isLinkedTinInCellar) {
     options.push({ value: linkedTin.id, label: getTinLabel(linkedTin, preferences) });
   }
   return (
@@ -58,6 +65,7 @@ export function TinRow({ form: { control } }: { form: PageForm }): ReactElement 
       icon={TinIcon}
       label="Tin"
       value={linkedTin && getTinLabel(linkedTin, preferences)}
+      hint={isNewPage && isLinkedTinInCellar ? 'From cellar' : undefined}
       renderSheet={(closeSheet) => (
         <OptionSheet
           label="Tin"

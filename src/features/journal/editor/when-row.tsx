@@ -1,13 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { usePreferences } from '../../../data/hooks/use-preferences';
+import { useToday } from '../../../data/hooks/use-today';
 import {
   getDatePart,
   getPrecision,
   getTimePart,
   type WallClockTime,
 } from '../../../domain/dates/calendar-date';
-import { formatDateTime } from '../../../domain/dates/format-date';
+import { formatRelativeDateTime } from '../../../domain/dates/format-date';
 import { DateTimeField } from '../../../ui/fields/date-time-field';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { EditorRow } from './editor-row';
@@ -20,6 +21,7 @@ export function WhenRow({
   onChange: (tastedAt: WallClockTime) => void;
 }): ReactElement {
   const { locale } = usePreferences();
+  const today = useToday();
   // An imported page may lack its day or time.
   const date = getPrecision(tastedAt) === 'day' ? getDatePart(tastedAt) : null;
   const time = getTimePart(tastedAt);
@@ -27,7 +29,7 @@ export function WhenRow({
     <EditorRow
       icon={Calendar}
       label="When"
-      value={formatDateTime(tastedAt, locale)}
+      value={formatRelativeDateTime(tastedAt, today, locale)}
       renderSheet={(closeSheet) => (
         <Sheet title="When" onClose={closeSheet}>
           <DateTimeField
