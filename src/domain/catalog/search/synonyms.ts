@@ -29,6 +29,7 @@ const SYNONYM_GROUPS = [
   'limited ltd',
   'mister mr',
   'mixture mix',
+  'mount mt',
   'mountain mtn mt',
   'number no nr',
   'old ol ole olde',
