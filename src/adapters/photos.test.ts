@@ -34,6 +34,10 @@ test('leaves no copy in the cache', async () => {
   expect(storedFiles.size).toBe(0);
 });
 
+test('accepts a file of exactly the size limit', async () => {
+  expect(await pickAsset({ byteCount: MAX_PHOTO_FILE_BYTES })).toMatchObject({ kind: 'picked' });
+});
+
 test('refuses an oversized file before decoding it', async () => {
   expect(await pickAsset({ byteCount: MAX_PHOTO_FILE_BYTES + 1 })).toEqual({ kind: 'too-large' });
   expect(decodeImage).not.toHaveBeenCalled();

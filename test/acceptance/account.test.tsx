@@ -105,6 +105,28 @@ test('an unreachable server leaves the app signed out and says so', async () => 
   expect(await app.server.authClient.getSession()).toBeNull();
 });
 
+test('a server that cannot mail the code says so and keeps the address', async () => {
+  const app = await launchAtSignIn();
+  jest.spyOn(app.server.authClient, 'signInWithOtp').mockResolvedValue({ kind: 'serverError' });
+  await requestCode(EMAIL);
+  expect(await screen.findByText(/^The server could not do that/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
+test('the app starts and saves a page while a sync request has no reply', async () => {
+  const { app } = await launchSyncedApp();
+  let resolvePull;
+  const reply = new Promise((resolve) => (resolvePull = resolve));
+  const pull = jest.spyOn(app.server.syncClient, 'pull').mockReturnValue(reply);
+  await app.launch();
+  await waitFor(() => expect(pull).toHaveBeenCalled());
+
+  await writePage('Peterson Nightcap');
+
+  expect(await app.getDatabase().pages.readAll()).toHaveLength(2);
+  await act(async () => resolvePull({ kind: 'timeout' }));
+});
+
 test("coming to the front brings another device's page", async () => {
   const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
   const { app } = await launchSyncedApp();

@@ -147,6 +147,25 @@ describe('blend detail', () => {
     expect(listShownBlends()).toEqual(['Nightcap']);
   });
 
+  test('says "Believed" when the place is unconfirmed', async () => {
+    await launchWithPages({ blendId: 'cat-0007' });
+    await pressControl(/^Original/);
+
+    await pressControl('About Captain Black Original', 'link');
+
+    expect(await screen.findByText('Believed made in')).toBeOnTheScreen();
+  });
+
+  test('explains a cut when it is tapped', async () => {
+    await launchWithPages({});
+    await pressControl(/^Nightcap/);
+    await pressControl('About Peterson Nightcap', 'link');
+
+    await pressControl('Cut: Ribbon');
+
+    expect(await screen.findByText(/^Loose leaf cut into narrow strips/)).toBeOnTheScreen();
+  });
+
   test('renames a custom blend', async () => {
     const app = await createTestApp();
     await app.getDatabase().customBlends.create(buildCustomBlendInput({ name: 'Jar Ends' }));

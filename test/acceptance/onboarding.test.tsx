@@ -40,6 +40,12 @@ describe('Age gate', () => {
     expect(screen.queryAllByRole('button')).toEqual([]);
   });
 
+  test('it shows the health statement', async () => {
+    await launchAtGate();
+
+    expect(screen.getByText(/^Smoking causes cancer/)).toBeOnTheScreen();
+  });
+
   test('a refusal survives a restart', async () => {
     const app = await launchAtGate();
     await enterBirthDate('2005', '1', '15');

@@ -1,8 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { definePageDrafts } from '../../src/data/page-drafts';
 import { createTombstone } from '../../src/domain/records/record';
-import { buildCustomBlendInput, buildPageInput } from '../support/record-builders';
+import { buildCellarItemInput, buildCustomBlendInput, buildPageInput } from '../support/record-builders';
 import { launchWithPages } from './support/launch-with-pages';
 import { pickDateTime } from './support/pick-date-time';
 import { createTestApp, launchApp, setClock } from './support/test-app';
@@ -123,6 +123,19 @@ describe('Editing', () => {
 });
 
 describe('the page editor', () => {
+  test('offers recent blends and open tins before anything is typed', async () => {
+    const app = await createTestApp();
+    const tins = [{ blendId: FLAKE_ID, openedAt: 'undated' }, { blendId: 'cat-0009' }];
+    await app.getDatabase().cellarItems.saveMany({ creations: tins.map(buildCellarItemInput) });
+    await app.getDatabase().pages.create(buildPageInput());
+    await app.launch();
+
+    await pressControl('New Page');
+
+    const choices = within(await screen.findByLabelText('Blends')).getAllByRole('button');
+    expect(choices.map(({ props }) => props.accessibilityLabel)).toEqual(['Peterson Nightcap', FLAKE]);
+  });
+
   test('asks for a rating before saving', async () => {
     const app = await launchApp();
     await pressControl('New Page');

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
+import { Text as SvgText } from 'react-native-svg';
 import { buildCellarItemInput, buildPageInput } from '../support/record-builders';
 import { createTestApp, setClock } from './support/test-app';
 import { pressControl, setSwitch } from './support/user-actions';
@@ -71,6 +72,14 @@ describe('Recommendations', () => {
       /^Because you enjoyed (Peterson Nightcap|Peterson My Mixture 965|Samuel Gawith Squadron Leader)$/;
     expect(screen.getAllByText(/^Because you enjoyed/)).toHaveLength(10);
     expect(screen.getAllByText(reason)).toHaveLength(10);
+  });
+
+  test('the style filter replaces the cards with blends of that style', async () => {
+    await launchWithPages(ENGLISH_PAGES, 'Palate');
+    await pressControl('Choose from: All blends');
+    await pressControl('Still made', 'radio');
+    await pressControl('Burley', 'radio');
+    expect(screen.getAllByLabelText(/Burley\. Because you enjoyed/)).toHaveLength(10);
   });
 
   test('"In my cellar" recommends an owned blend, and its card leads to it', async () => {
@@ -148,6 +157,13 @@ describe('Sharing', () => {
     expect(screen.getByLabelText('Year recap for 2025, with 2 stamps and your signature')).toBeOnTheScreen();
     expect(app.imageRenderer.requests).toMatchObject([{ width: 1080, height: 1350 }]);
     expect(app.files.sharedFiles).toMatchObject([{ name: 'year-recap-2025.png', mimeType: 'image/png' }]);
+  });
+
+  test('the image carries the health statement', async () => {
+    await openRecap();
+    await layOutPreview();
+    const lines = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children);
+    expect(lines).toContainEqual(expect.stringContaining('Tobacco is addictive and harms health.'));
   });
 
   test('an earlier volume has its own recap', async () => {

@@ -97,6 +97,20 @@ describe('the community chart', () => {
 });
 
 describe('the paywall', () => {
+  test('states the renewal terms and that a chart needs five shared pages', async () => {
+    await openPaywall(await createAppWithPage());
+    expect(
+      await screen.findByText(/^You are charged \$2\.99 a month.*renews automatically/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/^A chart needs 5 shared pages/)).toBeOnTheScreen();
+  });
+
+  test.each(['Terms of use', 'Privacy'])('leads to %s', async (title) => {
+    await openPaywall(await createAppWithPage());
+    await pressControl(title);
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
   test('offers the trial once, even if the store would offer another', async () => {
     const app = await createAppWithPage();
     const offerWithTrial = await app.purchaseClient.getOffer();

@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { ERROR_LOG } from '../../src/data/error-log';
+import { StatusBar } from 'react-native';
+import { ERROR_LOG, logError } from '../../src/data/error-log';
 import { PROFILE_ID } from '../../src/domain/records/schemas';
 import { launchApp, setClock } from './support/test-app';
 import { pickDateTime } from './support/pick-date-time';
@@ -95,4 +96,42 @@ test('a crash is logged on the device and shows a way back', async () => {
   consoleError.mockRestore();
   expect(await screen.findByText('Your first page awaits')).toBeOnTheScreen();
   expect(app.deviceStore.get(ERROR_LOG)[0].detail).toContain('Failure while rendering');
+});
+
+test('the error log lists a logged error', async () => {
+  const app = await launchApp();
+  logError(app.deviceStore, 'Save page', new Error('Failure while saving'));
+  await openSettings();
+
+  await pressControl('Error log');
+
+  expect(await screen.findByText(/Failure while saving/)).toBeOnTheScreen();
+});
+
+test('the dark appearance survives a restart', async () => {
+  const app = await launchApp();
+  await openSettings();
+  await pressControl('Appearance: Same as device');
+  await pressControl('Dark', 'radio');
+
+  await app.launch();
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+});
+
+test('Settings shows the health statement', async () => {
+  await launchApp();
+
+  await openSettings();
+
+  expect(await screen.findByText(/^Smoking causes cancer/)).toBeOnTheScreen();
+});
+
+test('Credits names the source of the catalog', async () => {
+  await launchApp();
+  await openSettings();
+
+  await pressControl('Credits');
+
+  expect(await screen.findByText(/TabacWiki/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { UNFINISHED_IMPORT_ID } from '../../src/data/sync-hold';
 import { readImportFixture } from '../support/import-previews';
 import { buildCellarItemInput, buildCustomBlend, buildPipeInput } from '../support/record-builders';
@@ -91,6 +91,30 @@ test('Unicode Text is read with the TextDecoder that phones have', async () => {
 test('a file in a legacy code page gets advice on how to save it', async () => {
   await chooseFile('cellar.csv', Buffer.from('Blend\nW.Ø. Larsen 1864', 'latin1'));
   expect(await screen.findByText(/CSV UTF-8/)).toBeOnTheScreen();
+});
+
+test.each(['Cellar', 'Rack'])('the empty %s leads to Import', async (tabName) => {
+  await launchApp();
+  await pressControl(tabName, 'tab');
+  await pressControl('Import a spreadsheet');
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+test('an import in progress can be cancelled, and then adds nothing', async () => {
+  const app = await chooseFile('cellar.csv', Buffer.from('Blend,Qty\nEscudo,500\nPenzance,1'));
+  const { cellarItems } = app.getDatabase();
+  const { merge } = cellarItems;
+  let resumeImport;
+  const resumption = new Promise((resolve) => (resumeImport = resolve));
+  jest.spyOn(cellarItems, 'merge').mockImplementationOnce((records) => resumption.then(() => merge(records)));
+  await pressControl('Import 501 containers');
+  await screen.findByText('Adding your records. Keep the app open.');
+
+  await pressControl('Cancel import');
+  await act(async () => resumeImport());
+
+  await screen.findByText('The import was cancelled. Nothing was added.');
+  expect(cellarItems.getSnapshot().active).toEqual([]);
 });
 
 test('an interrupted import is undone at the next launch', async () => {

@@ -24,6 +24,19 @@ test('a page written on first launch is there after a reload, stamped and signed
   await expect(page.getByRole('img', { name: 'Aroma wheel: Hay 3 of 3' })).toBeVisible();
 });
 
+test('New Page to a stamped page takes four taps and a few letters', async ({ page }) => {
+  await completeOnboarding(page);
+
+  await pressControl(page, 'New Page');
+  await expect(page.getByRole('searchbox', { name: 'Search for a blend' })).toBeFocused();
+  await page.keyboard.type('penz');
+  await pressControl(page, /^Penzance Esoterica/);
+  await pressControl(page, '4 of 5', 'radio');
+  await pressControl(page, 'Save');
+
+  await expect(page.getByRole('img', { name: /^Stamp ESO-/ })).toBeVisible();
+});
+
 test('a half-written page returns after a reload', async ({ page }) => {
   await completeOnboarding(page);
   await pressControl(page, 'New Page');

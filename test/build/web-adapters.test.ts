@@ -135,6 +135,11 @@ describe('photos', () => {
     expect(await pickPhoto('notes')).toEqual({ kind: 'not-an-image' });
   });
 
+  test('accepts a file of exactly the size limit', async () => {
+    const paddedJpeg = Buffer.concat([await createBlankImage('image/jpeg')], MAX_PHOTO_FILE_BYTES);
+    expect(await pickPhoto(paddedJpeg)).toMatchObject({ kind: 'picked' });
+  });
+
   test('refuses an oversized file', async () => {
     expect(await pickPhoto(Buffer.alloc(MAX_PHOTO_FILE_BYTES + 1))).toEqual({ kind: 'too-large' });
   });

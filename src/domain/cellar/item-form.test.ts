@@ -50,6 +50,10 @@ test.each([
   expect(parseNewItem(overrides).error.issues).toMatchObject([{ path: [field], message }]);
 });
 
+test('accepts the limit of 500 containers', () => {
+  expect(parseNewItem({ count: '500' }).data.count).toBe(500);
+});
+
 test('an unedited form changes nothing, in any region and for any stored item', () => {
   const dateArbitrary = fc.option(
     fc
