@@ -2,6 +2,7 @@ import type { Blend, BlendName } from '../catalog/blend-facts';
 import { formatBlendName } from '../catalog/blend-name';
 import { listCatalogBlends } from '../catalog/catalog';
 import { type BlendMatch, type BlendMatchResult, createBlendSearch } from '../catalog/search/blend-search';
+import { listHouseNameTerms } from '../catalog/search/house-names';
 import { foldText } from '../text/fold-text';
 
 export interface BlendMatcher {
@@ -12,6 +13,14 @@ export interface BlendMatcher {
 }
 
 let catalogMatches: Map<string, BlendMatch> | undefined;
+let houseTerms: Set<string> | undefined;
+
+export function isCatalogHouse(text: string): boolean {
+  houseTerms ??= new Set(
+    [...new Set(listCatalogBlends().map(({ house }) => house))].flatMap(listHouseNameTerms),
+  );
+  return houseTerms.has(foldText(text).replaceAll(' ', ''));
+}
 
 export function getMatchName({ blend, formerName }: BlendMatch): BlendName {
   return formerName ?? blend;

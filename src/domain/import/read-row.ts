@@ -1,11 +1,11 @@
 import { MAX_NAME_LENGTH } from '../catalog/blend-facts';
 import { MAX_NOTES_LENGTH, MAX_STORY_LENGTH } from '../records/schemas';
+import { isCatalogHouse } from './blend-matcher';
 import { quoteCell } from './cells/read-cell';
 import { createRowReader, type RowReader, type Sheet } from './cells/row-reader';
 import { findStyle } from './cells/vocabulary';
 import type { Draft, RowReading } from './drafts';
 import type { ImportKind } from './layout/fields';
-import { isCatalogHouse } from './layout/guess-from-cells';
 import { findHeading, findHeadingStatus } from './layout/sections';
 import { type DataRow, NO_BLEND_REASON } from './layout/select-rows';
 import { readCellarRow } from './readers/read-cellar-row';

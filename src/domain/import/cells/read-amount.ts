@@ -8,7 +8,7 @@ import type { Money } from '../../records/schemas';
 import { findColumn } from '../layout/detect-layout';
 import type { Field } from '../layout/fields';
 import { findHeaderUnit } from '../layout/match-header';
-import type { AmountField, Basis } from './conventions';
+import { type AmountField, type Basis, TOTAL_FIELDS } from './detect-basis';
 import { quoteCell, readCell } from './read-cell';
 import type { RowReader } from './row-reader';
 import { findInWords } from './vocabulary';
@@ -176,4 +176,21 @@ export function askBasis(
     fallback: basis ?? 'each',
   });
   return reply === 'row' ? 'row' : 'each';
+}
+
+/** Asks which is right where the amounts under `field` do not add up to the row's total. */
+export function isTotalPreferred(row: RowReader, field: AmountField): boolean {
+  const totalField = TOTAL_FIELDS[field];
+  const reply = row.askQuestion({
+    id: `totalConflict:${field}`,
+    prompt: `${quoteCell(row.getText(field))} for each container does not add up to ${quoteCell(row.getText(totalField))}. Which column is right in such rows?`,
+    mode: 'required',
+    choices: [
+      { value: 'each', label: quoteCell(row.getHeader(field)) },
+      { value: 'total', label: quoteCell(row.getHeader(totalField)) },
+    ],
+    fallback: 'each',
+  });
+  row.keepInNotes(reply === 'total' ? field : totalField);
+  return reply === 'total';
 }

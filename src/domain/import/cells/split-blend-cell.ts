@@ -1,3 +1,5 @@
+import { WEIGHT_UNITS } from './vocabulary';
+
 /** A part that the cell lacks is ''. */
 export interface BlendCell {
   name: string;
@@ -8,9 +10,13 @@ export interface BlendCell {
 
 const LEADING_COUNT_PATTERN = /^(\d{1,3}(?: ?[x×]| tins?| jars?| pouch(?:es)?| bags?)) (?:of )?/;
 const TRAILING_COUNT_PATTERN = /(?:,| -)? \(?([x×] ?\d{1,3}|\d{1,2} (?:tins?|jars?))\)?$/;
+/** "50g", "1 1/2 lb bag", "2 x 50g". */
+const SIZE = String.raw`(?:\d{1,3} ?[x×] ?)?(?:(?:\d )?\d/\d|\d[\d.,]{0,5}) ?${WEIGHT_UNITS}\.?(?: [a-z]{3,5})?`;
 /** A year counts only after a size, since it may otherwise be part of the name. */
-const TRAILING_SIZE_PATTERN =
-  /(?:,| -)? \(?(\d[\d.,]{0,5} ?(?:g|oz|lb)(?: [a-z]{3,5})?)\)?(?:,? \(?((?:19|20)\d\d)\)?)?$/i;
+const TRAILING_SIZE_PATTERN = new RegExp(
+  String.raw`(?:,| -)? \(?(${SIZE})\)?(?:,? \(?((?:19|20)\d\d)\)?)?$`,
+  'i',
+);
 
 function splitCount(text: string): [name: string, count: string] {
   const [countPhrase = '', count = ''] =

@@ -7,6 +7,9 @@ import { foldText } from '../../text/fold-text';
 
 export type WordFinder<T> = (text: string) => T | null;
 
+/** The units that mark a number as a weight, as a group for use in a pattern. */
+export const WEIGHT_UNITS = '(?:g|gr|grams?|kg|oz|ounces?|lbs?|pounds?)';
+
 /** Finds one of `values` by its own name or by one of its comma-separated `synonyms`. */
 function createWordFinder<T extends string>(
   values: readonly T[],

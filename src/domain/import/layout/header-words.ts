@@ -53,6 +53,8 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     totalWeight: 'weight total, gesamtgewicht',
     headedCount: 'jars, pouches, bags',
     totalBulkWeight: 'bulk, bulk weight',
+    openBulkWeight: '',
+    sealedBulkWeight: '',
     weightUnit: 'uom, einheit',
     container: 'container type, packaging, package, pkg, pack, format, form, tin bulk, gebinde, verpackung',
     location: 'where, storage, stored, storage location, shelf, box, bin, place, lagerort, ort',
@@ -103,10 +105,16 @@ const PURCHASE_PATTERN = /\b(purchased?|bought|acquired)\b|^(date|datum)$/;
 
 /** For headings that HEADER_WORDS lacks. The first pattern that matches the folded heading decides. */
 export const HEADER_KEYWORDS: [Field, RegExp][] = [
+  // Headings that share a word with a field but mean a seller, a duration, a plan, a rate or something else.
+  ['extra', /\b(from|source|vendor|store|shop|retail(er)?|seller|order (no|number))\b/],
+  ['extra', /^(where (bought|purchased)|purchase (place|location)|place of purchase)/],
+  ['extra', /\b(days|months|years|age|last)\b/],
   [
     'extra',
-    /\b(from|source|vendor|store|shop|retail(er)?|seller|days|months|years|age|room|stem|sale|sold|shipping|tax|last|ready|until|planned|open (by|after)|order (no|number)|per (oz|ounce|lb|pound|k?g|gram|\d+g?))\b|^where (bought|purchased)|^(purchase (place|location)|place of purchase)/,
+    /\b(ready|until|planned|target|goal|wanted|desired|min|max|open (by|after)|to (open|buy|order))\b/,
   ],
+  ['extra', /\bper (oz|ounce|lb|pound|k?g|gram|bowl|\d+g?)\b/],
+  ['extra', /\b(room|stem|sale|sold|shipping|tax|bowls|smokes|(bowl|smoke) count|for money)\b/],
   ['headedCount', /^(tins )?[\d ]+(g|oz|lb)( (tin|jar|bag|pouche?)s?)?$/],
   ['totalValue', /\btotal\b.*\b(value|worth)\b/],
   ['value', /\b(value|worth)\b/],

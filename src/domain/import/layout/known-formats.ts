@@ -51,8 +51,6 @@ const KNOWN_FORMATS: KnownFormat[] = [
       sealedCount: 'tins cellared, tin tins cellared',
       cellaredAt: 'tin cellared date',
       totalBulkWeight: 'bulk total quantity',
-      openBulkWeight: '',
-      sealedBulkWeight: '',
       bulkCellaredAt: '',
       pouchCount: 'pouch total pouches',
       openPouchCount: 'pouch pouches open',

@@ -31,6 +31,13 @@ describe('guessing columns', () => {
     ['Bulk Wt (oz)', '8', 'totalBulkWeight'],
     ['Tins bought', '10', 'extra'],
     ['Preis/Stück', '12', 'cost'],
+    ['Price ($/oz)', '2.50', 'extra'],
+    ['Price (pounds)', '15', 'cost'],
+    ['Oz per jar', '4', 'weight'],
+    ['Qty wanted', '10', 'extra'],
+    ['Bowl count', '10', 'extra'],
+    ['Date to open', '2025', 'extra'],
+    ['Value for money', '4', 'extra'],
     ['Gekauft am', '03.04.2021', 'purchasedAt'],
   ])('maps "%s" holding "%s" to %s', (header, cell, expected) => {
     expect(listFields(previewLines([`Blend,Notes,${header}`, `Nightcap,,${cell}`]))[2]).toBe(expected);

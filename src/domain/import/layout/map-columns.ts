@@ -3,10 +3,11 @@ import { isDittoMark, isUnknown } from '../cells/vocabulary';
 import { cleanCell, type TableRow } from '../files/table';
 import type { ImportAnswers } from '../questions';
 import type { Field, ImportKind } from './fields';
-import { guessField, guessNameField, refineCellarField } from './guess-from-cells';
+import { guessField, guessNameField } from './guess-from-cells';
 import { HEADER_WORDS } from './header-words';
 import { createHeaderMatcher, findKeywordMatch, type HeaderMatch } from './match-header';
 import type { Format } from './known-formats';
+import { refineByOtherFields, refineCellarField } from './refine-field';
 
 export interface Column {
   index: number;
@@ -72,10 +73,18 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
     if (!match) return toMatch(guessField(kind, header, samples) ?? guessName(), GUESSED_RANK);
     // A shop's invoice names its products under Description.
     if (match.field === 'notes') return toMatch(guessName(), GUESSED_RANK) ?? match;
-    return kind === 'cellarItems' ? toMatch(refineCellarField(match.field, samples), match.rank) : match;
+    return kind === 'cellarItems'
+      ? toMatch(refineCellarField(match.field, header, samples), match.rank)
+      : match;
   }
 
-  const matches = samplesByIndex.map(matchColumn);
+  const initialMatches = samplesByIndex.map(matchColumn);
+  const sheetFields = initialMatches.flatMap((match) => match?.field ?? []);
+  const matches = initialMatches.map((match, index) =>
+    match && match.rank !== CHOSEN_RANK
+      ? toMatch(refineByOtherFields(match.field, headers[index] ?? '', sheetFields), match.rank)
+      : match,
+  );
   const closestColumns = new Map<Field, { index: number; rank: number }>();
   matches.forEach((match, index) => {
     if (match && match.rank < (closestColumns.get(match.field)?.rank ?? Infinity))

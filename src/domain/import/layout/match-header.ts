@@ -1,5 +1,6 @@
 import { findWeightUnit, type WeightUnit } from '../../quantities/weight';
 import { foldText } from '../../text/fold-text';
+import { WEIGHT_UNITS } from '../cells/vocabulary';
 import { type Field, FIELD_LABELS } from './fields';
 import { HEADER_KEYWORDS, type HeaderWords } from './header-words';
 
@@ -13,7 +14,8 @@ const KEYWORD_RANK = 50;
 export const PER_CONTAINER_PATTERN =
   /\b(each|ea|je|unit(?= )|(per|pro) (tin|jar|container|item|unit|pack|dose|stuck))\b/g;
 const CONNECTIVE_PATTERN = /\b(out of|of|the|my|in|on|am|or|and|\d+)\b/g;
-const MEASURE_PATTERN = /\b(g|gr|grams?|kg|oz|ounces?|lbs?|pounds|usd|eur|gbp|cad|aud|chf)\b/g;
+const MEASURE_PATTERN = new RegExp(`\\b(${WEIGHT_UNITS}|usd|eur|gbp|cad|aud|chf)\\b`, 'g');
+const SIZE_PATTERN = new RegExp(`\\d[\\d.,/]* ?${WEIGHT_UNITS}\\b`, 'i');
 const QUALIFIER_PATTERN = /\b(date|year|month|name)\b/g;
 const PER_SLASH_PATTERN = /\/ ?(?=(tin|jar|unit|dose|stück|\d* ?(oz|lb|k?g))\b)/i;
 const IDENTIFIER_PATTERN =
@@ -25,8 +27,14 @@ export function foldHeader(header: string): string {
   return foldText(text).replace(/\bwt\b/, 'weight');
 }
 
+/** The unit of the column's numbers. A size, as in "50 g tins", gives none. */
 export function findHeaderUnit(header: string): WeightUnit | null {
-  return foldText(header).split(' ').map(findWeightUnit).find(Boolean) ?? null;
+  return foldText(header.replace(SIZE_PATTERN, '')).split(' ').map(findWeightUnit).find(Boolean) ?? null;
+}
+
+/** The "2 oz" of "Number of 2 oz tins", or ''. */
+export function findHeaderSize(header: string): string {
+  return SIZE_PATTERN.exec(header)?.[0] ?? '';
 }
 
 /** `header`, then with ever more words removed: "Date of purchase" ends as "purchase". */

@@ -1,8 +1,8 @@
 import type { BlendSearch } from '../../catalog/search/blend-search';
+import { isCatalogHouse } from '../blend-matcher';
 import { findStatus, type Status } from '../cells/vocabulary';
 import { cleanCell, listFilledCells, type TableRow } from '../files/table';
 import { findNameColumn, getCell, type Layout } from './detect-layout';
-import { isCatalogHouse } from './guess-from-cells';
 
 /** What a home-made sheet states once for the rows that follow. */
 export interface Section {

@@ -6,8 +6,8 @@ import { findContainer, findInWords } from '../cells/vocabulary';
 import { cleanCell } from '../files/table';
 import type { Field } from '../layout/fields';
 import type { Column } from '../layout/map-columns';
+import { findHeaderSize } from '../layout/match-header';
 import { askMissingWeight, countSealed, type Lot } from './lots';
-import { omitContainerWords } from './split-quantity';
 
 type LotFields = Record<'total' | 'open' | 'sealed' | 'weight' | 'cellaredAt', Field>;
 
@@ -65,7 +65,7 @@ function readBulkLots(row: RowReader): Lot[] {
 function readHeadedLots(row: RowReader, { index, header }: Column): Lot[] {
   const count = readCount(row, 'headedCount', cleanCell(row.cells[index]));
   if (!count) return [];
-  const size = parseWeight(omitContainerWords(header), { defaultUnit: null, decimalSeparator: '.' });
+  const size = parseWeight(findHeaderSize(header), { defaultUnit: null, decimalSeparator: '.' });
   const grams = size.isValid ? size.value : (readWeight(row, 'weight') ?? askMissingWeight(row));
   return [
     {

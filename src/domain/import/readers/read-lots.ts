@@ -1,9 +1,11 @@
-import { askBasis, readCount, readWeight, ZERO_WEIGHT_PATTERN } from '../cells/read-amount';
+import { parseWeight } from '../../quantities/weight';
+import { askBasis, isTotalPreferred, readCount, readWeight, ZERO_WEIGHT_PATTERN } from '../cells/read-amount';
 import { quoteCell, readPhrase } from '../cells/read-cell';
 import { readDate } from '../cells/read-date';
 import type { RowReader } from '../cells/row-reader';
 import { findBoolean, findContainer, isUnknown } from '../cells/vocabulary';
 import type { Field } from '../layout/fields';
+import { findHeaderUnit } from '../layout/match-header';
 import { askMissingWeight, countSealed, type Lot } from './lots';
 import { readColumnLots, readPipeKeeperLots } from './read-column-lots';
 import { findStatusCounts } from './read-status';
@@ -11,6 +13,8 @@ import { type Quantity, splitQuantity } from './split-quantity';
 
 const MAIN_COUNT_FIELDS: Field[] = ['count', 'openCount', 'sealedCount'];
 const TIN_DETAIL_FIELDS: Field[] = ['container', 'weight', 'tinDate', 'cellaredAt', 'openedAt'];
+/** Allows for a total that shows 50 g as 0.1 lb or as 2 oz. */
+const WEIGHT_TOLERANCE = 0.15;
 
 /** Tobacco Cellar repeats a blend's number of tins on the row of each tin. */
 function isSingleTinRow(row: RowReader): boolean {
@@ -45,13 +49,24 @@ function readTotalCount(row: RowReader, { countText: text, weightText }: Quantit
   return Number(reply);
 }
 
+/** False where the total also covers stock in other columns, or has no unit to compare it by. */
+function contradictsTotalWeight(row: RowReader, grams: number): boolean {
+  if (row.getText('weight') === '' || row.getHeader('totalBulkWeight') || row.getHeader('headedCount'))
+    return false;
+  const total = parseWeight(row.getText('totalWeight'), {
+    defaultUnit: findHeaderUnit(row.getHeader('totalWeight')),
+    decimalSeparator: row.conventions.decimalSeparator ?? '.',
+  });
+  return total.isValid && Math.abs(total.value - grams) > grams * WEIGHT_TOLERANCE;
+}
+
 function readGramsEach(
   row: RowReader,
   count: number,
   { weightText, weightField, isEach }: Quantity,
 ): number | null {
   const grams = readWeight(row, weightField, weightText);
-  if (grams !== null)
+  if (grams !== null && !(contradictsTotalWeight(row, grams * count) && isTotalPreferred(row, 'weight')))
     return isEach || askBasis(row, 'weight', count, weightText) === 'each' ? grams : grams / count;
   const totalGrams = readWeight(row, 'totalWeight');
   if (totalGrams !== null) return totalGrams / count;

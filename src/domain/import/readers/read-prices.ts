@@ -1,7 +1,7 @@
 import { sumByCurrency } from '../../quantities/money';
 import type { Money } from '../../records/schemas';
-import { TOTAL_FIELDS } from '../cells/conventions';
-import { askBasis, readMoney } from '../cells/read-amount';
+import { TOTAL_FIELDS } from '../cells/detect-basis';
+import { askBasis, isTotalPreferred, readMoney } from '../cells/read-amount';
 import { quoteCell } from '../cells/read-cell';
 import type { RowReader } from '../cells/row-reader';
 import type { Lot } from './lots';
@@ -48,22 +48,6 @@ function repeatPrice(price: Money, containers: Lot[]): Prices {
 function isSumOf(total: Money, prices: Prices): boolean {
   const [sum] = sumByCurrency(prices);
   return sum?.currency === total.currency && Math.abs(sum.minorUnits - total.minorUnits) <= prices.length;
-}
-
-function isTotalPreferred(row: RowReader, field: PriceField): boolean {
-  const totalField = TOTAL_FIELDS[field];
-  const reply = row.askQuestion({
-    id: `totalConflict:${field}`,
-    prompt: `${quoteCell(row.getText(field))} for each container does not add up to ${quoteCell(row.getText(totalField))}. Which column is right in such rows?`,
-    mode: 'required',
-    choices: [
-      { value: 'each', label: quoteCell(row.getHeader(field)) },
-      { value: 'total', label: quoteCell(row.getHeader(totalField)) },
-    ],
-    fallback: 'each',
-  });
-  row.keepInNotes(reply === 'total' ? field : totalField);
-  return reply === 'total';
 }
 
 /** The cost or value of each of the row's `containers`; empty when it is unknown. */

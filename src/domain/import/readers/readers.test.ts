@@ -83,6 +83,18 @@ describe('quantities', () => {
     ['Lbs;Oz', '1;4', [expect.closeTo(566.99)]],
     ['Lbs;Oz', '1;16', [453.59237]],
     ['50g tins;100g tins;Bulk (g)', '1;2;500', [50, 100, 100, 500]],
+    ['Tins (50g);Tins (100g)', '2;1', [50, 50, 100]],
+    ['Number of 50 g tins', '2', [50, 50]],
+    ['Qty;Unit', '2;100g tin', [100, 100]],
+    ['Qty;Unit;Size', '250;g;', [250]],
+    ['Qty;Size;Unit', '2;50;g', [50, 50]],
+    ['Tin size;Quantity (g)', '50g;200', [200]],
+    ['Sealed (g);Open (g)', '200;25', [200, 25]],
+    ['Qty;Size;Sealed (g);Open (g)', '2;50g;50;50', [50, 50]],
+    ['Tins;Size;Jarred (g)', '1;50g;250', [50, 250]],
+    ['Jars;Total grams', '2;200', [100, 100]],
+    ['Jars (g)', '250', [250]],
+    ['Grams purchased', '250', [250]],
   ])('reads %s of %s', (headers, cells, expected) => {
     expect(listValues(previewLines([`Blend;${headers}`, `Escudo;${cells}`]), 'grams')).toEqual(expected);
   });
@@ -92,16 +104,19 @@ describe('quantities', () => {
     expect(preview.rows).toMatchObject([{ title: 'Peterson Nightcap', drafts: [{ input: { grams: 50 } }] }]);
   });
 
-  it.each(['2 x Escudo 50g (2019)', 'Escudo 50g x 2', '2 tins of Escudo 50g'])(
-    'reads the plain line %s',
-    (line) => {
-      expect(previewLines([line]).totals).toMatchObject({
-        containerCount: 2,
-        grams: 100,
-        customBlendCount: 0,
-      });
-    },
-  );
+  it.each([
+    '2 x Escudo 50g (2019)',
+    'Escudo 50g x 2',
+    '2 tins of Escudo 50g',
+    'Escudo 2 x 50g',
+    '2 x Escudo 50 grams',
+  ])('reads the plain line %s', (line) => {
+    expect(previewLines([line]).totals).toMatchObject({
+      containerCount: 2,
+      grams: 100,
+      customBlendCount: 0,
+    });
+  });
 
   it('keeps a container cell with further words in the notes', () => {
     expect(listRowInputs(previewTins('Container', ['Jar 14']))).toMatchObject([
@@ -139,6 +154,22 @@ describe('quantities', () => {
   it('asks whether a large weight is for one container or the row', () => {
     expect(listQuestionIds(previewLines(['Blend,Qty,Weight', 'Escudo,4,200g']))).toEqual(['basis:weight']);
   });
+
+  it.each(['Jars', 'Sealed'])('asks the same of a weight beside a count under %s', (header) => {
+    expect(listQuestionIds(previewLines([`Blend,${header},Weight`, 'Escudo,4,200g']))).toEqual([
+      'basis:weight',
+    ]);
+  });
+
+  it('asks when a size and its total disagree', () => {
+    const lines = ['Blend,Tin size (g),Total weight (g)', 'Escudo,50,200'];
+    expect(listQuestionIds(previewLines(lines))).toEqual(['totalConflict:weight']);
+    expect(previewLines(lines, { replies: { 'totalConflict:weight': 'total' } }).totals.grams).toBe(200);
+  });
+
+  it('accepts a rounded total weight', () => {
+    expect(listQuestionIds(previewTins('Qty;Total lbs', ['2;0.2']))).toEqual([]);
+  });
 });
 
 describe('prices', () => {
@@ -154,6 +185,13 @@ describe('prices', () => {
 
   it('lets a column of products prove that prices are per container', () => {
     expect(listQuestionIds(previewTins('Qty;Price;Total', ['3;12;36', '2;15;30']))).toEqual([]);
+  });
+
+  it('lets a column of unit prices prove that costs are per row', () => {
+    expect(previewTins('Qty;Unit price;Cost', ['3;12;36'])).toMatchObject({
+      totals: { cost: [{ minorUnits: 3600 }] },
+      questions: [],
+    });
   });
 
   it('divides the price of a row exactly', () => {

@@ -2,9 +2,10 @@ import type { CellarItem } from '../../records/schemas';
 import { findStatedUnit } from '../cells/read-amount';
 import type { RowReader } from '../cells/row-reader';
 import { type BlendCell, splitBlendCell } from '../cells/split-blend-cell';
-import { findContainer, findInWords } from '../cells/vocabulary';
+import { findContainer, findInWords, WEIGHT_UNITS } from '../cells/vocabulary';
 import { cleanCell } from '../files/table';
-import { findHeaderUnit } from '../layout/match-header';
+import { findColumn } from '../layout/detect-layout';
+import { findHeaderSize, findHeaderUnit } from '../layout/match-header';
 
 export interface Quantity {
   countText: string;
@@ -23,9 +24,9 @@ const COUNT_LAST_PATTERN = /^(\d.*[a-z]) *[x×*] *(\d+)$/i;
 const TIMES_SIGN_PATTERN = /^[x×] ?(?=\d)|(?<=\d) ?[x×]$/i;
 const POSITIVE_NUMBER_PATTERN = /^[0.,]*[1-9][\d.,]*$/;
 const POUNDS_AND_OUNCES_PATTERN = /^\d+ lb (\d|1[0-5])([.,]\d+)? oz$/;
-const UNIT_PATTERN = /[\d½¼¾] ?(g|gr|grams?|kg|oz|ounces?|lbs?|pounds?)\b/i;
+const UNIT_PATTERN = new RegExp(`[\\d½¼¾] ?${WEIGHT_UNITS}\\b`, 'i');
 
-export function omitContainerWords(text: string): string {
+function omitContainerWords(text: string): string {
   return text.replace(CONTAINER_WORD_PATTERN, '').trim();
 }
 
@@ -64,27 +65,38 @@ function findContainerSize(row: RowReader): string {
   return UNIT_PATTERN.test(text) && row.getText('totalWeight') === '' ? text : '';
 }
 
+/** A unit in the header always makes the count a weight. One in the row does so only where no weight needs it. */
+function isCountAWeight(row: RowReader, countCell: string, weightCell: string): boolean {
+  if (countCell === '') return false;
+  if (findHeaderUnit(row.getHeader('count'))) return true;
+  if (weightCell !== '') return false;
+  const hasBareWeights = findColumn(row.layout, 'weight')?.samples.some((cell) => /\d$/.test(cell));
+  return UNIT_PATTERN.test(countCell) || (!hasBareWeights && findStatedUnit(row, 'count') !== null);
+}
+
 /** Sorts out count and weight cells that hold more than their own part: "3 tins", "8 oz jar", "2 x 50g". */
 export function splitQuantity(row: RowReader): Quantity {
   const blendCell = readBlendCell(row);
   const statedWeight = joinWeightCells(row);
-  const cells = [row.getText('count') || blendCell.count, statedWeight || blendCell.size];
+  const cells = [
+    row.getText('count') || blendCell.count,
+    statedWeight || blendCell.size || findHeaderSize(row.getHeader('count')),
+  ];
   const countHeader = row.getHeader('container') ? '' : row.getHeader('count');
   const container = findInWords([...cells, countHeader].join(' '), findContainer);
   const [countCell = '', weightCell = ''] = cells.map(omitContainerWords);
 
-  const hasCountUnit =
-    UNIT_PATTERN.test(countCell) || (!row.getHeader('weight') && findStatedUnit(row, 'count') !== null);
-  const quantity: Quantity =
-    hasCountUnit && weightCell === ''
-      ? { countText: '', weightText: countCell, weightField: 'count', isEach: false, container }
-      : {
-          countText: countCell.replace(TIMES_SIGN_PATTERN, ''),
-          weightText: weightCell || omitContainerWords(findContainerSize(row)),
-          weightField: 'weight',
-          isEach: statedWeight === '',
-          container,
-        };
+  const isWeighed = isCountAWeight(row, countCell, weightCell);
+  if (isWeighed) row.keepInNotes('weight');
+  const quantity: Quantity = isWeighed
+    ? { countText: '', weightText: countCell, weightField: 'count', isEach: false, container }
+    : {
+        countText: countCell.replace(TIMES_SIGN_PATTERN, ''),
+        weightText: weightCell || omitContainerWords(findContainerSize(row)),
+        weightField: 'weight',
+        isEach: statedWeight === '',
+        container,
+      };
   const product = splitProduct(quantity.weightText);
   // A product beside a different count is left whole, and so becomes a question.
   const isProductUsable = product && ['', '1', product.countText].includes(quantity.countText);
