@@ -4,6 +4,7 @@ import { listCatalogBlends } from '../catalog/catalog';
 import { type BlendMatch, type BlendMatchResult, createBlendSearch } from '../catalog/search/blend-search';
 import { listHouseNameTerms } from '../catalog/search/house-names';
 import { foldText } from '../text/fold-text';
+import { splitBlendCell } from './cells/split-blend-cell';
 
 export interface BlendMatcher {
   /** The journal's search, with each result cached. */
@@ -20,6 +21,11 @@ export function isCatalogHouse(text: string): boolean {
     [...new Set(listCatalogBlends().map(({ house }) => house))].flatMap(listHouseNameTerms),
   );
   return houseTerms.has(foldText(text).replaceAll(' ', ''));
+}
+
+/** Whether `cell` certainly names a blend, whatever count or size it also holds. */
+export function isKnownBlend(cell: string, matchBlend: BlendMatcher['matchBlend']): boolean {
+  return matchBlend({ house: '', name: splitBlendCell(cell).name }).kind === 'certain';
 }
 
 export function getMatchName({ blend, formerName }: BlendMatch): BlendName {

@@ -7,7 +7,7 @@ import { findStyle } from './cells/vocabulary';
 import type { Draft, RowReading } from './drafts';
 import type { ImportKind } from './layout/fields';
 import { findHeading, findHeadingStatus } from './layout/sections';
-import { type DataRow, NO_BLEND_REASON } from './layout/select-rows';
+import { type DataRow, NO_BLEND_REASON, TOTALS_REASON } from './layout/select-rows';
 import { readCellarRow } from './readers/read-cellar-row';
 import { readPageRow } from './readers/read-page-row';
 import { readPipeRow } from './readers/read-pipe-row';
@@ -26,6 +26,7 @@ const READERS: Record<ImportKind, (row: RowReader) => RowReading> = {
   pages: readPageRow,
 };
 
+const ADD_CHOICE = { value: 'add', label: 'Part of my collection' };
 const MAX_LENGTH_BY_FIELD: Record<string, number> = { notes: MAX_NOTES_LENGTH, story: MAX_STORY_LENGTH };
 
 /** Text is never cut to fit, so a row with too much is skipped until it is shortened. */
@@ -51,11 +52,23 @@ function isSectionHeading(row: RowReader): boolean {
     id: 'sectionHeadings',
     prompt: `Some rows have only a name, like ${quoteCell(text)}. What are they?`,
     mode: 'required',
-    choices: [
-      { value: 'skip', label: 'Headings: skip them' },
-      { value: 'add', label: 'Part of my collection' },
-    ],
+    choices: [{ value: 'skip', label: 'Headings: skip them' }, ADD_CHOICE],
     fallback: 'skip',
+  });
+  return reply === 'skip';
+}
+
+/** Nothing in a file tells a subtotal named Total Virginia from a blend named Total Eclipse. */
+function isNamedTotal(row: RowReader): boolean {
+  const name = row.getText('blend');
+  if (row.layout.format.id !== 'sheet' || row.getText('house') || !/^(sub)?totals? /i.test(name))
+    return false;
+  const reply = row.askQuestion({
+    id: 'namedTotals',
+    prompt: `What are rows like ${quoteCell(name)}?`,
+    mode: 'required',
+    choices: [{ value: 'skip', label: 'Totals: skip them' }, ADD_CHOICE],
+    fallback: 'add',
   });
   return reply === 'skip';
 }
@@ -76,6 +89,7 @@ function isInheritedNameConfirmed(row: RowReader): boolean {
 
 function readRecords(row: RowReader): RowReading {
   if (isSectionHeading(row)) return { skipReason: 'A section heading' };
+  if (isNamedTotal(row)) return { skipReason: TOTALS_REASON };
   if (row.isNameInherited && !isInheritedNameConfirmed(row)) return { skipReason: NO_BLEND_REASON };
   return READERS[row.layout.kind](row);
 }

@@ -13,7 +13,8 @@ import type { RowReader } from './row-reader';
 const SERIAL_PATTERN = /^([2-5]\d{4})(?:[.,](\d+))?$/;
 const SERIAL_OF_UNIX_EPOCH = 25_569;
 const MINUTES_PER_DAY = 1440;
-const MONTH_AND_SHORT_YEAR_PATTERN = /^(0?[1-9]|1[0-2])[./-](\d\d)$/;
+/** "03/21", or "Mai 20" as German Excel saves May 2020. */
+const MONTH_AND_SHORT_YEAR_PATTERN = /^(?:(0?[1-9]|1[0-2])[./-]|(\p{L}{3,9}\.?) )(\d\d)$/u;
 const SEASON_PATTERN =
   /^(?:spring|summer|autumn|fall|winter|christmas|xmas|early|mid|late)(?: of |[ ,-]+)(\d{4})$/i;
 /** MMDDYY as stamped on many American tins. A spreadsheet drops its leading zero. */
@@ -51,7 +52,7 @@ function expandShortYear(row: RowReader, text: string): string {
     ],
     fallback: 'yes',
   });
-  return reply === 'yes' ? text.replace(MONTH_AND_SHORT_YEAR_PATTERN, "$1 '$2") : text;
+  return reply === 'yes' ? text.replace(MONTH_AND_SHORT_YEAR_PATTERN, "$1$2 '$3") : text;
 }
 
 function parseInFileOrder(row: RowReader, text: string): ParseResult<WallClockTime> {

@@ -1,3 +1,4 @@
+import { isKnownBlend } from '../blend-matcher';
 import type { Tables } from '../files/read-tables';
 import { cleanCell, listFilledCells, type Table, type TableRow } from '../files/table';
 import type { ImportContext } from '../import-context';
@@ -38,6 +39,8 @@ const UNIT_CELL_PATTERN = /^([([].*[)\]]|g|grams|oz|lbs?|[$€£-]|USD|EUR|GBP)$
 /** "Pipe" as the first heading, or a pipe's part as any. Such a sheet may still have a weight and a tobacco. */
 const RACK_HEADERS_PATTERN = /^pipe\t|\t(stem|chamber|stamping)\b/i;
 const RACK_HEADERS_SCORE = 3;
+/** After such a first cell, "50g" is a heading too. */
+const BLEND_HEADER_PATTERN = /^(blend|tobacco|name)( name)?$/i;
 
 function scoreFields(kind: ImportKind, fields: Set<Field>): number {
   const score = [...fields].reduce((sum, field) => sum + (SCORES_BY_FIELD[field] ?? 1), 0);
@@ -79,9 +82,11 @@ function findUnknownHeader(
     .sort((left, right) => left.rowNumber - right.rowNumber);
   const cells = listFilledCells(candidate?.headers ?? []);
   const names = [cells.slice(0, 1), cells.slice(0, 2)].map((words) => words.join(' '));
-  const hasBlend = names.some((name) => context.matchBlend({ house: '', name }).kind === 'certain');
+  const hasBlend = names.some((name) => isKnownBlend(name, context.matchBlend));
   const isPlainList = maxCellCount === 1 && candidate?.score === 0;
-  return hasBlend || isPlainList || cells.some((cell) => /^[$€£]?\d/.test(cell)) ? undefined : candidate;
+  const hasNumber =
+    !BLEND_HEADER_PATTERN.test(cells[0] ?? '') && cells.some((cell) => /^[$€£]?\d/.test(cell));
+  return hasBlend || isPlainList || hasNumber ? undefined : candidate;
 }
 
 /** Joins a row of units under the headings to those headings. */

@@ -77,6 +77,10 @@ describe('guessing columns', () => {
     expect(previewLines(lines, { replies: { countColumn: '2' } }).totals.containerCount).toBe(3);
   });
 
+  it('takes sizes after Blend for headings', () => {
+    expect(previewLines(['Blend,50g,100g', 'Escudo,2,1']).totals.grams).toBe(200);
+  });
+
   it('asks whether No. is a count', () => {
     expect(listQuestionIds(previewLines(['Blend,Size,No.', 'Escudo,50g,4']))).toEqual(['countColumn']);
   });
@@ -134,6 +138,8 @@ describe('rows that are not records', () => {
     [',2,', 'Totals'],
     ['Total in lbs,,0.22', 'Totals'],
     ['Average,2,', 'Totals'],
+    ['Total Qty,2,', 'Totals'],
+    ['Escudo Total,2,', 'Totals'],
     ['Sales Tax,1,', 'Shipping, tax or a discount'],
     ['VIRGINIAS,,', 'A section heading'],
     ['Blend,Qty,Size', 'Repeats the headings'],
@@ -149,9 +155,40 @@ describe('rows that are not records', () => {
   it('keeps a blend whose name starts with Total', () => {
     expect(previewLines(['Blend,Qty', 'Total Eclipse,2']).totals.containerCount).toBe(2);
   });
+
+  it('asks whether Total Virginia is a subtotal', () => {
+    const lines = ['Blend,Qty,Size', 'Escudo,2,50g', 'Total Virginia,2,'];
+    expect(listQuestionIds(previewLines(lines))).toContain('namedTotals');
+    expect(previewLines(lines, { replies: { namedTotals: 'skip' } }).totals.containerCount).toBe(2);
+  });
+
+  it.each(['Average', '3 tins total', 'Discount'])('keeps a known blend after a first cell of %s', (cell) => {
+    expect(previewLines(['Notes,Blend,Size', `${cell},Escudo,50g`]).skippedRows).toEqual([]);
+  });
 });
 
 describe('sections', () => {
+  it('applies a status to every line below it in a plain list', () => {
+    const preview = previewLines([
+      'Open',
+      'Escudo 50g',
+      'Jar Ends 50g',
+      'Penzance 2oz',
+      'Sealed',
+      'Escudo 50g',
+    ]);
+    expect(preview.totals).toMatchObject({ openCount: 3, sealedCount: 1 });
+  });
+
+  it('does not take a column headed Open for the status of the sheet', () => {
+    expect(previewLines(['Tobacco,Tins,Open', 'Escudo,3,']).totals.openCount).toBe(0);
+  });
+
+  it('does not end a wish list at a subheading', () => {
+    const preview = previewLines(['Blend,Qty', 'Escudo,1', 'Wish list,', 'English,', 'Penzance,2']);
+    expect(preview.totals.containerCount).toBe(1);
+  });
+
   it('takes the house from a heading', () => {
     const preview = previewLines(['Blend,Qty,Size', 'MAC BAREN,,', 'Navy Flake,1,100g']);
     expect(preview).toMatchObject({ rows: [{ title: 'Mac Baren Navy Flake' }], questions: [] });

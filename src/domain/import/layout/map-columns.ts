@@ -71,8 +71,9 @@ export function mapColumns(headers: string[], rows: TableRow[], options: Mapping
     const match = matchHeader(header) ?? findKeywordMatch(header, headerWords);
     const guessName = (): Field | null => (hasNameHeader ? null : guessNameField(samples, matchBlend));
     if (!match) return toMatch(guessField(kind, header, samples) ?? guessName(), GUESSED_RANK);
-    // A shop's invoice names its products under Description.
-    if (match.field === 'notes') return toMatch(guessName(), GUESSED_RANK) ?? match;
+    // A shop's invoice names its products under Description, and a plain list may be titled Cellar or Open.
+    if (match.field === 'notes' || samplesByIndex.length === 1)
+      return toMatch(guessName(), GUESSED_RANK) ?? match;
     return kind === 'cellarItems'
       ? toMatch(refineCellarField(match.field, header, samples), match.rank)
       : match;

@@ -1,5 +1,5 @@
 import type { BlendSearch } from '../../catalog/search/blend-search';
-import { isCatalogHouse } from '../blend-matcher';
+import { isCatalogHouse, isKnownBlend } from '../blend-matcher';
 import { findStatus, type Status } from '../cells/vocabulary';
 import { cleanCell, listFilledCells, type TableRow } from '../files/table';
 import { findNameColumn, getCell, type Layout } from './detect-layout';
@@ -30,8 +30,8 @@ export function createSection(heading: string): Section {
 export function findHeading({ cells }: TableRow, matchBlend: BlendSearch['matchBlend']): string | null {
   const filledCells = listFilledCells(cells);
   if (filledCells.length !== 1) return null;
-  const name = cleanCell(filledCells[0]);
-  return matchBlend({ house: '', name }).kind === 'certain' ? null : name;
+  const text = cleanCell(filledCells[0]);
+  return isKnownBlend(text, matchBlend) ? null : text;
 }
 
 /** Whether `row` repeats the header of the name column and, if the layout has more columns, one other. */
@@ -50,7 +50,9 @@ export function updateSection(
   layout: Layout,
   matchBlend: BlendSearch['matchBlend'],
 ): Section {
-  if (row.rowNumber < layout.headerRowNumber) {
+  const isPlainList = layout.columns.length === 1;
+  if (row.rowNumber === layout.headerRowNumber && !isPlainList) return section;
+  if (row.rowNumber <= layout.headerRowNumber) {
     const titleSection = createSection(cleanCell(row.cells.join(' ')));
     return titleSection.statusHeading ? titleSection : section;
   }
@@ -63,7 +65,10 @@ export function updateSection(
   }
   const heading = findHeading(row, matchBlend);
   if (heading && isCatalogHouse(heading)) return { ...section, house: heading };
-  const { statusHeading, house, tastedAt } = heading ? createSection(heading) : section;
+  // In a plain list or a wish list, a name alone is a blend, so only another status ends the section.
+  const holdsOnlyNames = isPlainList || findHeadingStatus(section.statusHeading) === 'skip';
+  const isNewSection = heading && (!holdsOnlyNames || findHeadingStatus(heading));
+  const { statusHeading, house, tastedAt } = isNewSection ? createSection(heading) : section;
   return {
     statusHeading,
     house: getCell(layout, row, 'house') || house,

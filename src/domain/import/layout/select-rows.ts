@@ -1,6 +1,7 @@
 import { groupBy } from '../../lists';
 import { foldText } from '../../text/fold-text';
-import { isDittoMark } from '../cells/vocabulary';
+import { isKnownBlend } from '../blend-matcher';
+import { isDittoMark, WEIGHT_UNITS } from '../cells/vocabulary';
 import { listFilledCells, type Table, type TableRow } from '../files/table';
 import type { ImportContext } from '../import-context';
 import { getCell, type Layout } from './detect-layout';
@@ -31,28 +32,42 @@ const SUMMED_FIELDS: Field[] = ['count', 'totalWeight', 'cost', 'totalCost'];
 const LOT_FIELDS: Field[] = ['weight', 'container', 'tinDate', 'purchasedAt', 'cellaredAt'];
 const SHIFTED_REASON = 'More cells than headings; put quotation marks around any cell that has a comma';
 const OTHER_TABLE_REASON = 'Under other headings; paste these rows with their headings as a second import';
-const TOTALS_REASON = 'Totals';
+export const TOTALS_REASON = 'Totals';
 export const NO_BLEND_REASON = 'No blend named';
 const MAX_LISTED_EMPTY_ROW_COUNT = 1000;
 const TOTAL_WORDS = '(grand |sub ?)?totals?|sum|average|avg|(gesamt|zwischen)?summe|(ins)?gesamt';
 /** What may follow one of TOTAL_WORDS, so that the blend Total Eclipse is not a totals row. */
-const MEASURE_WORDS =
-  'of|in|per|all|number|tins?|blends|pipes|cellar|collection|cost|price|value|spent|rating|weight|g|grams|kg|oz|ounces|lbs?|pounds';
+const MEASURE_WORDS = `of|in|per|all|number|count|qty|quantity|tins?|jars|blends|pipes|sealed|open|cellar|collection|cost|price|paid|value|spent|rating|weight|${WEIGHT_UNITS}`;
 const TOTALS_PATTERN = new RegExp(`^(${TOTAL_WORDS})( (${MEASURE_WORDS}))*( \\d.*)?$| (sub)?total$`);
 const SUBTOTAL_PATTERN = /\b((sub)?totals?|(zwischen)?summe)\b/;
 const CHARGE_PATTERN =
   /^(shipping( (and )?handling)?|postage|delivery|(sales )?tax|vat|duty|discount|coupon|versand(kosten)?|porto)$/;
 const TEMPLATE_NAME_PATTERN = /^Example (Blend|Pipe)$/;
 
-function findSkipReason(row: DataRow, layout: Layout, isLastRow: boolean): string | null {
+function findLabelReason(cell: string): string | null {
+  const label = foldText(cell);
+  if (TOTALS_PATTERN.test(label)) return TOTALS_REASON;
+  return CHARGE_PATTERN.test(label) ? 'Shipping, tax or a discount' : null;
+}
+
+function findSkipReason(
+  row: DataRow,
+  layout: Layout,
+  isLastRow: boolean,
+  matchBlend: ImportContext['matchBlend'],
+): string | null {
   if (row.rowNumber < layout.headerRowNumber) return 'Above the headings';
   if (getCell(layout, row, 'recordId') !== '') return null;
   if (row.section.hasOtherHeaders) return OTHER_TABLE_REASON;
   if (isHeaderRow(row, layout)) return 'Repeats the headings';
   const names = listFilledCells(NAME_FIELDS[layout.kind].map((field) => getCell(layout, row, field)));
-  const labels = [listFilledCells(row.cells)[0] ?? '', ...names].map(foldText);
-  if (labels.some((label) => TOTALS_PATTERN.test(label))) return TOTALS_REASON;
-  if (labels.some((label) => CHARGE_PATTERN.test(label))) return 'Shipping, tax or a discount';
+  const labelReason = [listFilledCells(row.cells)[0] ?? '', ...names].map(findLabelReason).find(Boolean);
+  // The first cell may also be a verdict of "Average" or a note of "3 tins total".
+  if (
+    labelReason &&
+    !isKnownBlend(`${getCell(layout, row, 'house')} ${getCell(layout, row, 'blend')}`.trim(), matchBlend)
+  )
+    return labelReason;
   if (foldText(names.join('')) === '') {
     const isUnlabelledTotal =
       isLastRow &&
@@ -113,14 +128,15 @@ export function selectRows(table: Table, layout: Layout, { matchBlend }: ImportC
   let section = createSection(table.name);
   table.rows.forEach((tableRow, index) => {
     skippedRows.push(...listEmptyRows(table.rows[index - 1]?.rowNumber ?? 0, tableRow.rowNumber));
-    if (tableRow.rowNumber === layout.headerRowNumber) return;
     const filledRow = layout.format.id === 'sheet' ? fillDittoMarks(tableRow, dataRows.at(-1)) : tableRow;
     if (layout.format.id === 'sheet') section = updateSection(section, filledRow, layout, matchBlend);
+    if (tableRow.rowNumber === layout.headerRowNumber) return;
     const isNameRepeated = rowsByName.get(getName(tableRow))?.length !== 1;
     const row = { ...filledRow, section, isNameRepeated, isNameInherited: false };
     const isShifted = table.isDelimited && listFilledCells(row.cells.slice(headerWidth)).length > 0;
     const reason =
-      findSkipReason(row, layout, index === table.rows.length - 1) ?? (isShifted ? SHIFTED_REASON : null);
+      findSkipReason(row, layout, index === table.rows.length - 1, matchBlend) ??
+      (isShifted ? SHIFTED_REASON : null);
     const inheritingRow =
       reason === NO_BLEND_REASON && !isShifted && inheritName(row, dataRows.at(-1), layout);
     if (reason === TOTALS_REASON) totalsRows.push(row);

@@ -62,6 +62,12 @@ describe('dates', () => {
   it('asks whether 03/21 is a month and a year', () => {
     expect(listQuestionIds(previewTins('Tin date', ['03/21']))).toEqual(['monthAndYear']);
   });
+
+  it("asks once about all of German Excel's short months", () => {
+    const preview = previewTins('Tin date', ['Mai 20', 'Mrz 21']);
+    expect(listQuestionIds(preview)).toEqual(['monthAndYear']);
+    expect(listValues(preview, 'tinDate')).toEqual(['2020-05', '2021-03']);
+  });
 });
 
 describe('quantities', () => {
