@@ -37,7 +37,7 @@ const COMMON_WORDS: HeaderWords = {
   recordId: '',
   // Listed so that their cells are never taken for a count, a weight or a cost.
   extra:
-    'id, row, index, rating, score, stars, rank, bowls, msrp, retail, shipping, remaining, left, sale price',
+    'id, row, index, rating, score, stars, rank, bowls, msrp, retail, shipping, discount, remaining, left, sale price',
   ignored: '',
 };
 
@@ -47,7 +47,7 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     count:
       'no tins, number tins, tins, qty, count, quantity, tin count, total tins, qty tins, units, containers, stock, hand, qty hand, owned, amount, anzahl, menge, stück',
     openCount: 'tins open, open tins, qty open, tins opened',
-    sealedCount: 'tins sealed, sealed tins, qty sealed, unopened, tins cellared',
+    sealedCount: 'tins sealed, sealed tins, qty sealed, tins cellared',
     weight:
       'size, tin size, tin weight, package size, pack size, net weight, container size, weight, gewicht, inhalt, größe',
     totalWeight: 'weight total, gesamtgewicht',
@@ -61,13 +61,13 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     tinDate:
       'tin year, date tin, year tin, tinned, vintage, manufacture, manufactured, production, produced, mfg date, year made, year, jahrgang, jahr',
     purchasedAt: PURCHASE_WORDS,
-    cellaredAt: 'cellared, cellar, jarred, jar date, sealed, date stored, aging since, eingelagert',
+    cellaredAt: 'cellared, cellar, jarred, jar date, sealed, date stored, aging since, eingelagert, unopened',
     openedAt: 'opened, open, geöffnet',
     finishedAt: 'finished, finish date, emptied, empty, aufgeraucht',
     ...OWNERSHIP_WORDS,
     totalCost:
       'total price, total paid, total spent, cost total, price total, line total, subtotal, extended price, ext price, ext, gesamtpreis',
-    value: 'worth, current value, market value, estimated value, est value, value now, current price, wert',
+    value: 'worth, current value, market value, estimated value, est value, value now, wert',
     valueCurrency: '',
     totalValue: 'total worth, value total, gesamtwert',
     buyAgain: 'rebuy, would buy again, repurchase, reorder',
@@ -91,7 +91,7 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     time: 'time day, uhrzeit, zeit',
     ...BLEND_WORDS,
     pipe: 'pipe used, pfeife',
-    rating: 'score, stars, overall, overall rating, grade, bewertung',
+    rating: 'score, stars, overall, overall rating, overall score, grade, bewertung',
     flavors:
       'flavours, flavor, flavour, flavor notes, flavour notes, aromas, aroma, taste, aromen, geschmack',
     stampCode: '',
@@ -106,7 +106,7 @@ const PURCHASE_PATTERN = /\b(purchased?|bought|acquired)\b|^(date|datum)$/;
 /** For headings that HEADER_WORDS lacks. The first pattern that matches the folded heading decides. */
 export const HEADER_KEYWORDS: [Field, RegExp][] = [
   // Headings that share a word with a field but mean a seller, a duration, a plan, a rate or something else.
-  ['extra', /\b(from|source|vendor|store|shop|retail(er)?|seller|order (no|number))\b/],
+  ['extra', /\b(from|source|vendor|store|shop|retail(er)?|seller|order (no|number|total))\b/],
   ['extra', /^(where (bought|purchased)|purchase (place|location)|place of purchase)/],
   ['extra', /\b(days|months|years|age|last)\b/],
   [
@@ -114,7 +114,7 @@ export const HEADER_KEYWORDS: [Field, RegExp][] = [
     /\b(ready|until|planned|target|goal|wanted|desired|min|max|open (by|after)|to (open|buy|order))\b/,
   ],
   ['extra', /\bper (oz|ounce|lb|pound|k?g|gram|bowl|\d+g?)\b/],
-  ['extra', /\b(room|stem|sale|sold|shipping|tax|bowls|smokes|(bowl|smoke) count|for money)\b/],
+  ['extra', /\b(room|stem|sale|sold|shipping|tax|running|bowls|smokes|(bowl|smoke) count|for money)\b/],
   ['headedCount', /^(tins )?[\d ]+(g|oz|lb)( (tin|jar|bag|pouche?)s?)?$/],
   ['totalValue', /\btotal\b.*\b(value|worth)\b/],
   ['value', /\b(value|worth)\b/],
@@ -123,11 +123,11 @@ export const HEADER_KEYWORDS: [Field, RegExp][] = [
   ['totalWeight', /\btotal\b.*\bweight\b/],
   ['weight', /\b(weight|size)\b/],
   ['openedAt', /\b(opened|open)\b/],
-  ['count', /\b(qty|quantity|count|how many|number of|no of)\b/],
+  ['count', /\b(qty|quantity|count|how many|number of|no of|tins in)\b/],
   ['location', /\b(location|where)\b/],
   ['purchasedAt', PURCHASE_PATTERN],
   ['acquiredAt', PURCHASE_PATTERN],
-  ['cellaredAt', /\b(cellared|jarred)\b/],
+  ['cellaredAt', /\b(cellared|jarred|sealed|unopened)\b/],
   ['shape', /\bshape\b|^style$/],
   ['rating', /\b(rating|score)\b/],
   ['pipe', /\bpipe$/],

@@ -38,6 +38,11 @@ describe('guessing columns', () => {
     ['Bowl count', '10', 'extra'],
     ['Date to open', '2025', 'extra'],
     ['Value for money', '4', 'extra'],
+    ['Price (current)', '30', 'value'],
+    ['Market price', '30', 'value'],
+    ['Running total', '$54', 'extra'],
+    ['Unopened', 'Yes', 'status'],
+    ['Jarred?', 'No', 'extra'],
     ['Gekauft am', '03.04.2021', 'purchasedAt'],
   ])('maps "%s" holding "%s" to %s', (header, cell, expected) => {
     expect(listFields(previewLines([`Blend,Notes,${header}`, `Nightcap,,${cell}`]))[2]).toBe(expected);

@@ -12,6 +12,7 @@ import { findStatusCounts } from './read-status';
 import { type Quantity, splitQuantity } from './split-quantity';
 
 const MAIN_COUNT_FIELDS: Field[] = ['count', 'openCount', 'sealedCount'];
+const COLUMN_LOT_FIELDS: Field[] = ['headedCount', 'openBulkWeight', 'sealedBulkWeight'];
 const TIN_DETAIL_FIELDS: Field[] = ['container', 'weight', 'tinDate', 'cellaredAt', 'openedAt'];
 /** Allows for a total that shows 50 g as 0.1 lb or as 2 oz. */
 const WEIGHT_TOLERANCE = 0.15;
@@ -53,11 +54,11 @@ function readTotalCount(row: RowReader, { countText: text, weightText }: Quantit
 function contradictsTotalWeight(row: RowReader, grams: number): boolean {
   if (row.getText('weight') === '' || row.getHeader('totalBulkWeight') || row.getHeader('headedCount'))
     return false;
-  const total = parseWeight(row.getText('totalWeight'), {
-    defaultUnit: findHeaderUnit(row.getHeader('totalWeight')),
-    decimalSeparator: row.conventions.decimalSeparator ?? '.',
+  const defaultUnit = findHeaderUnit(row.getHeader('totalWeight'));
+  return (['.', ','] as const).every((decimalSeparator) => {
+    const total = parseWeight(row.getText('totalWeight'), { defaultUnit, decimalSeparator });
+    return total.isValid && Math.abs(total.value - grams) > grams * WEIGHT_TOLERANCE;
   });
-  return total.isValid && Math.abs(total.value - grams) > grams * WEIGHT_TOLERANCE;
 }
 
 function readGramsEach(
@@ -105,6 +106,6 @@ export function readLots(row: RowReader, isGone: boolean): Lot[] {
     return [...readPipeKeeperLots(row, 'tin'), ...columnLots, ...readPipeKeeperLots(row, 'pouch')];
   }
   const hasMainCount = MAIN_COUNT_FIELDS.some((field) => row.getText(field) !== '');
-  const hasOtherCount = columnLots.length > 0 || row.getText('headedCount') !== '';
+  const hasOtherCount = columnLots.length > 0 || COLUMN_LOT_FIELDS.some((field) => row.getText(field) !== '');
   return hasMainCount || !hasOtherCount ? [...readMainLots(row, isGone), ...columnLots] : columnLots;
 }

@@ -99,6 +99,9 @@ describe('quantities', () => {
     ['Qty;Size;Sealed (g);Open (g)', '2;50g;50;50', [50, 50]],
     ['Tins;Size;Jarred (g)', '1;50g;250', [50, 250]],
     ['Jars;Total grams', '2;200', [100, 100]],
+    ['Cellared;Open', '200 g;25 g', [200, 25]],
+    ['Qty (tins/oz);Size', '2;50g', [50, 50]],
+    ['Sealed (g);Open (g)', '0;0', []],
     ['Jars (g)', '250', [250]],
     ['Grams purchased', '250', [250]],
   ])('reads %s of %s', (headers, cells, expected) => {
@@ -149,8 +152,14 @@ describe('quantities', () => {
     expect(previewTins('Qty', ['3-4']).questions).toMatchObject([{ mode: 'required' }]);
   });
 
-  it('splits a row by its sealed and open counts', () => {
-    expect(previewTins('Sealed;Open', ['4;1']).totals).toMatchObject({ sealedCount: 4, openCount: 1 });
+  it.each([
+    'Sealed;Open',
+    'Sealed qty;Open qty',
+    'Qty (cellared);Qty (open)',
+    'Unopened tins;Opened tins',
+    'Tins in cellar;Tins in rotation',
+  ])('splits a row by its counts under %s', (headers) => {
+    expect(previewTins(headers, ['4;1']).totals).toMatchObject({ sealedCount: 4, openCount: 1 });
   });
 
   it('asks when open and sealed exceed the total', () => {

@@ -65,10 +65,11 @@ function findContainerSize(row: RowReader): string {
   return UNIT_PATTERN.test(text) && row.getText('totalWeight') === '' ? text : '';
 }
 
-/** A unit in the header always makes the count a weight. One in the row does so only where no weight needs it. */
+/** Beside a weight, only a header such as "Quantity (oz)" makes the count one too. "Qty (tins/oz)" does not. */
 function isCountAWeight(row: RowReader, countCell: string, weightCell: string): boolean {
   if (countCell === '') return false;
-  if (findHeaderUnit(row.getHeader('count'))) return true;
+  const header = row.getHeader('count');
+  if (findHeaderUnit(header)) return weightCell === '' || !/\/| or /.test(header);
   if (weightCell !== '') return false;
   const hasBareWeights = findColumn(row.layout, 'weight')?.samples.some((cell) => /\d$/.test(cell));
   return UNIT_PATTERN.test(countCell) || (!hasBareWeights && findStatedUnit(row, 'count') !== null);
