@@ -25,7 +25,7 @@ const FILE = await buildBackupFile(COMPLETE_JOURNAL);
 async function readOutcome(bytes: Uint8Array) {
   try {
     const { createdAt, parts, readPart } = await validateBackup(bytes, HASHER);
-    return { createdAt, records: await Promise.all(parts.map(readPart)) };
+    return { createdAt, records: parts.map(readPart) };
   } catch (error) {
     if (error instanceof BackupRefusedError) return error.reason;
     throw error;

@@ -14,6 +14,8 @@ import { isActive, isTombstone, type Stored } from '../../domain/records/record'
 import { DEFAULT_PROFILE, PROFILE_ID, type Profile } from '../../domain/records/schemas';
 import { getUntypedTable, type Database } from '../database';
 import { purgeUnusedPhotos } from '../purge-records';
+import { toDocument } from '../record-document';
+import { writeDocuments } from '../write-documents';
 import type { BackupContext, ProgressListener } from './backup-context';
 import { UNFINISHED_RESTORE_TIME } from './backup-status';
 import { planRestore } from './plan-restore';
@@ -46,10 +48,12 @@ async function restoreRecords(
     const copyId = isTombstone(record) ? undefined : copyIds.get(getRecordKey(collection, record.id));
     backedUpById.set(copyId ?? record.id, copyId ? { ...record, id: copyId } : record);
   }
-  await getUntypedTable(database, collection).modify([...backedUpById.keys()], (stored, id) => {
+  const table = getUntypedTable(database, collection);
+  // Not `table.modify`, which would validate every record a second time.
+  await writeDocuments(table.collection, [...backedUpById.keys()], [], (stored, id) => {
     const backedUp = backedUpById.get(id) as Stored;
     const merged = mergeBackupRecord(stored, backedUp);
-    return shouldUndelete && isActive(backedUp) ? undeleteRecord(merged, Date.now()) : merged;
+    return toDocument(shouldUndelete && isActive(backedUp) ? undeleteRecord(merged, Date.now()) : merged);
   });
 }
 
@@ -89,7 +93,7 @@ export async function restoreBackup(
 
   deviceStore.set(UNFINISHED_RESTORE_TIME, Date.now());
   for (const [index, part] of backup.parts.entries()) {
-    const records = await backup.readPart(part);
+    const records = backup.readPart(part);
     if (part.collection === 'profile') await restoreProfile(database, records, plan.isJournalEmpty);
     else await restoreRecords(database, part.collection, records, { copyIds, shouldUndelete });
     onProgress?.((index + 1) / backup.parts.length);

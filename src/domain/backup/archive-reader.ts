@@ -24,12 +24,12 @@ const FIRST_NAME_OFFSET = 30;
 /** Deflate expands data at most 1,032 times, so one slice yields about 8 MB at worst. */
 const GUNZIP_SLICE_BYTES = 8192;
 
-/** Both methods reject with `BackupRefusedError`. */
+/** Both methods unpack one part, so that no more than one is in memory. */
 export interface BackupArchive extends Manifest {
-  /** Unpacks one part, so that no more than one is in memory, and validates its records. */
+  /** Verifies the digest and the records of `part`. Rejects with `BackupRefusedError`. */
   validatePart(part: BackupPart): Promise<Stored[]>;
-  /** Unpacks a part that has passed `validatePart`. Its digest proves that the records are the same. */
-  readPart(part: BackupPart): Promise<Stored[]>;
+  /** Verifies nothing, so `part` must have passed `validatePart`. */
+  readPart(part: BackupPart): Stored[];
 }
 
 type EntryReader = (entryName: string) => Uint8Array;
@@ -121,12 +121,6 @@ export async function openArchive(bytes: Uint8Array, hasher: TextHasher): Promis
   const readEntry = createEntryReader(bytes);
   const readEntryText = (entryName: string): string => parseOrRefuse(() => strFromU8(readEntry(entryName)));
 
-  async function readRecords(part: BackupPart, recordSchema: z.ZodType<Stored>): Promise<Stored[]> {
-    const text = parseOrRefuse(() => readPartText(readEntry, part));
-    await verifyDigest(text, part.sha256);
-    return parseJson(text, z.array(recordSchema));
-  }
-
   const { formatVersion } = parseJson(readEntryText(HEADER_ENTRY_NAME), headerSchema);
   if (formatVersion > BACKUP_FORMAT_VERSION) throw new BackupRefusedError('newer-version');
 
@@ -137,11 +131,14 @@ export async function openArchive(bytes: Uint8Array, hasher: TextHasher): Promis
 
   return {
     ...manifest,
-    validatePart: (part) =>
-      readRecords(
-        part,
-        z.custom<Stored>((record) => !findRecordError(part.collection, record)),
-      ),
-    readPart: (part) => readRecords(part, z.custom<Stored>()),
+    async validatePart(part) {
+      const text = parseOrRefuse(() => readPartText(readEntry, part));
+      await verifyDigest(text, part.sha256);
+      return parseJson(
+        text,
+        z.array(z.custom<Stored>((record) => !findRecordError(part.collection, record))),
+      );
+    },
+    readPart: (part) => JSON.parse(readPartText(readEntry, part)) as Stored[],
   };
 }
