@@ -54,10 +54,10 @@ export function sumDrafts(drafts: Draft[]): ImportTotals {
 }
 
 export function readSheetTotals(row: RowReader): SheetTotals {
-  const { countText, weightField, weightText } = splitQuantity(row);
+  const { countText, weightField, weightText, isEach } = splitQuantity(row);
   return {
     containerCount: readCount(row, 'count', countText),
-    grams: readWeight(row, 'totalWeight') ?? readWeight(row, weightField, weightText),
+    grams: readWeight(row, 'totalWeight') ?? (isEach ? null : readWeight(row, weightField, weightText)),
     cost: readMoney(row, 'totalCost') ?? readMoney(row, 'cost'),
     value: readMoney(row, 'totalValue') ?? readMoney(row, 'value'),
   };

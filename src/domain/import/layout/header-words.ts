@@ -47,7 +47,7 @@ export const HEADER_WORDS: Record<ImportKind, HeaderWords> = {
     count:
       'no tins, number tins, tins, qty, count, quantity, tin count, total tins, qty tins, units, containers, stock, hand, qty hand, owned, amount, anzahl, menge, stück',
     openCount: 'tins open, open tins, qty open, tins opened',
-    sealedCount: 'tins sealed, sealed tins, qty sealed, tins cellared',
+    sealedCount: 'tins sealed, sealed tins, qty sealed, number sealed, unopened tins, tins cellared',
     weight:
       'size, tin size, tin weight, package size, pack size, net weight, container size, weight, gewicht, inhalt, größe',
     totalWeight: 'weight total, gesamtgewicht',
@@ -108,7 +108,7 @@ export const HEADER_KEYWORDS: [Field, RegExp][] = [
   // Headings that share a word with a field but mean a seller, a duration, a plan, a rate or something else.
   ['extra', /\b(from|source|vendor|store|shop|retail(er)?|seller|order (no|number|total))\b/],
   ['extra', /^(where (bought|purchased)|purchase (place|location)|place of purchase)/],
-  ['extra', /\b(days|months|years|age|last)\b/],
+  ['extra', /\b(days|weeks|months|years|yrs|age|last)\b/],
   [
     'extra',
     /\b(ready|until|planned|target|goal|wanted|desired|min|max|open (by|after)|to (open|buy|order))\b/,
@@ -127,7 +127,7 @@ export const HEADER_KEYWORDS: [Field, RegExp][] = [
   ['location', /\b(location|where)\b/],
   ['purchasedAt', PURCHASE_PATTERN],
   ['acquiredAt', PURCHASE_PATTERN],
-  ['cellaredAt', /\b(cellared|jarred|sealed|unopened)\b/],
+  ['cellaredAt', /\b(cellared|jarred)\b/],
   ['shape', /\bshape\b|^style$/],
   ['rating', /\b(rating|score)\b/],
   ['pipe', /\bpipe$/],

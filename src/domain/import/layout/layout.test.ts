@@ -43,6 +43,8 @@ describe('guessing columns', () => {
     ['Running total', '$54', 'extra'],
     ['Unopened', 'Yes', 'status'],
     ['Jarred?', 'No', 'extra'],
+    ['Year opened', '21', 'openedAt'],
+    ['Weeks open', '12', 'extra'],
     ['Gekauft am', '03.04.2021', 'purchasedAt'],
   ])('maps "%s" holding "%s" to %s', (header, cell, expected) => {
     expect(listFields(previewLines([`Blend,Notes,${header}`, `Nightcap,,${cell}`]))[2]).toBe(expected);

@@ -12,7 +12,7 @@ export interface HeaderMatch {
 
 const KEYWORD_RANK = 50;
 export const PER_CONTAINER_PATTERN =
-  /\b(each|ea|je|unit(?= )|(per|pro) (tin|jar|container|item|unit|pack|dose|stuck))\b/g;
+  /\b(each|ea|je|unit(?= )|(per|pro) (tin|jar|bag|pouch|container|item|unit|pack|dose|stuck))\b/g;
 const CONNECTIVE_PATTERN = /\b(out of|of|the|my|in|on|am|or|and|\d+)\b/g;
 const MEASURE_PATTERN = new RegExp(`\\b(${WEIGHT_UNITS}|usd|eur|gbp|cad|aud|chf)\\b`, 'g');
 const SIZE_PATTERN = new RegExp(`\\d[\\d.,/]* ?${WEIGHT_UNITS}\\b`, 'i');

@@ -21,7 +21,8 @@ function findStateField(field: Field, header: string, cells: string[]): Field | 
   if (!state || otherState || !STATEFUL_FIELDS.includes(field)) return null;
   if (field === 'weight' || findHeaderUnit(header) || isMostly(cells, WEIGHT_PATTERN))
     return state.weightField;
-  return field === 'count' || hasOnlyCounts(cells) ? state.countField : null;
+  const hasCounts = hasOnlyCounts(cells) && !/\b(date|year|time)\b/i.test(header);
+  return field === 'count' || hasCounts ? state.countField : null;
 }
 
 function refinePriceField(field: 'cost' | 'value', header: string): Field {
@@ -46,8 +47,9 @@ export function refineCellarField(field: Field, header: string, cells: string[])
   if (stateField) return stateField;
   if (field === 'count') return refineCountField(header, cells);
   if (field === 'cost' || field === 'value') return refinePriceField(field, header);
-  const hasCounts = hasOnlyCounts(cells);
+  if (field === 'headedCount' && findHeaderUnit(header)) return 'totalBulkWeight';
   if (field === 'purchasedAt' && findHeaderUnit(header)) return 'weight';
+  const hasCounts = hasOnlyCounts(cells);
   if (field === 'purchasedAt' && hasCounts) return null;
   if (field === 'disposedAt' && hasCounts) return 'extra';
   // A 1 may be a yes or a count, so it is asked about like a status word.

@@ -65,12 +65,12 @@ export function updateSection(
   }
   const heading = findHeading(row, matchBlend);
   if (heading && isCatalogHouse(heading)) return { ...section, house: heading };
+  const { statusHeading, house, tastedAt } = heading ? createSection(heading) : section;
   // In a plain list or a wish list, a name alone is a blend, so only another status ends the section.
-  const holdsOnlyNames = isPlainList || findHeadingStatus(section.statusHeading) === 'skip';
-  const isNewSection = heading && (!holdsOnlyNames || findHeadingStatus(heading));
-  const { statusHeading, house, tastedAt } = isNewSection ? createSection(heading) : section;
+  const isStatusKept =
+    statusHeading === '' && (isPlainList || findHeadingStatus(section.statusHeading) === 'skip');
   return {
-    statusHeading,
+    statusHeading: isStatusKept ? section.statusHeading : statusHeading,
     house: getCell(layout, row, 'house') || house,
     tastedAt: getCell(layout, row, 'tastedAt') || tastedAt,
     hasOtherHeaders: section.hasOtherHeaders,

@@ -102,7 +102,7 @@ describe('quantities', () => {
     ['Cellared;Open', '200 g;25 g', [200, 25]],
     ['Qty (tins/oz);Size', '2;50g', [50, 50]],
     ['Sealed (g);Open (g)', '0;0', []],
-    ['Jars (g)', '250', [250]],
+    ['Tins (g);Jars (g)', '100;250', [100, 250]],
     ['Grams purchased', '250', [250]],
   ])('reads %s of %s', (headers, cells, expected) => {
     expect(listValues(previewLines([`Blend;${headers}`, `Escudo;${cells}`]), 'grams')).toEqual(expected);
@@ -180,6 +180,10 @@ describe('quantities', () => {
     const lines = ['Blend,Tin size (g),Total weight (g)', 'Escudo,50,200'];
     expect(listQuestionIds(previewLines(lines))).toEqual(['totalConflict:weight']);
     expect(previewLines(lines, { replies: { 'totalConflict:weight': 'total' } }).totals.grams).toBe(200);
+  });
+
+  it("does not take the size in a heading for the sheet's total weight", () => {
+    expect(previewLines(['Brand,Blend,50g tins', ',Escudo,3', 'Total,,3']).sheetTotals.grams).toBeNull();
   });
 
   it('accepts a rounded total weight', () => {
