@@ -88,8 +88,8 @@ describe('guessing columns', () => {
     expect(previewLines(['Blend,50g,100g', 'Escudo,2,1']).totals.grams).toBe(200);
   });
 
-  it('asks whether No. is a count', () => {
-    expect(listQuestionIds(previewLines(['Blend,Size,No.', 'Escudo,50g,4']))).toEqual(['countColumn']);
+  it.each(['No.', 'Stock #', 'Cellar #'])('asks whether %s is a count', (header) => {
+    expect(listQuestionIds(previewLines([`Blend,Size,${header}`, 'Escudo,50g,4']))).toEqual(['countColumn']);
   });
 
   it('does not take row numbers for counts', () => {

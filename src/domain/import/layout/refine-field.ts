@@ -14,6 +14,8 @@ const STOCK_STATES = [
 ] as const;
 const STATEFUL_FIELDS: Field[] = ['count', 'openCount', 'sealedCount', 'weight', 'openedAt', 'cellaredAt'];
 const COUNT_FIELDS: Field[] = ['count', 'sealedCount', 'headedCount'];
+/** "Stock #" may hold a count or an identifier. */
+const AMBIGUOUS_NUMBER_PATTERN = /^(stock|cellar) ?(#|no\.?|number)$/i;
 const PRESENT_PRICE_PATTERN = /\b(current|market|replacement|asking|today|now)\b/i;
 
 function findStateField(field: Field, header: string, cells: string[]): Field | null {
@@ -40,9 +42,10 @@ function refineCountField(header: string, cells: string[]): Field {
 
 /**
  * Corrects a cellar header that has several meanings: a Quantity of "50 g", a Type of "tin", an Open of "2".
- * Returns null when `cells` rule out `field` and point to no other.
+ * Returns null when `header` and `cells` leave the field undecided.
  */
 export function refineCellarField(field: Field, header: string, cells: string[]): Field | null {
+  if (AMBIGUOUS_NUMBER_PATTERN.test(header)) return null;
   const stateField = findStateField(field, header, cells);
   if (stateField) return stateField;
   if (field === 'count') return refineCountField(header, cells);

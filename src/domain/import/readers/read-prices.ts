@@ -21,17 +21,20 @@ function divideMoney({ minorUnits, currency }: Money, count: number): Money[] {
   }));
 }
 
-/** A sheet with no counts may give a whole holding's weight beside the price of one pack. */
+/** A sheet with no counts may give a whole holding's weight beside the price of one pack or one ounce. */
 function isPackPrice(row: RowReader, [container, ...others]: Lot[]): boolean {
-  const isLargeHolding = others.length === 0 && (container?.grams ?? 0) > MAX_PACK_GRAMS;
-  if (!isLargeHolding || row.layout.format.id !== 'sheet' || row.getHeader('count') !== '') return false;
+  const isUncounted =
+    others.length === 0 && row.layout.format.id === 'sheet' && row.getHeader('count') === '';
+  if (!isUncounted || !container?.grams) return false;
+  const mayBeRate = /^unit\b/i.test(row.getHeader('cost')) && !/size/i.test(row.getHeader('weight'));
+  if (container.grams <= MAX_PACK_GRAMS && !mayBeRate) return false;
   const reply = row.askQuestion({
     id: 'packPrice',
     prompt: `Did all of ${quoteCell(row.getText('weight') || row.getText('totalWeight'))} cost ${quoteCell(row.getText('cost'))}?`,
     mode: 'required',
     choices: [
       { value: 'all', label: 'Yes, all of it' },
-      { value: 'pack', label: 'No, one pack: keep it in the notes' },
+      { value: 'pack', label: 'No, a part of it: keep the price in the notes' },
     ],
     fallback: 'all',
   });

@@ -243,6 +243,11 @@ describe('prices', () => {
     ]);
   });
 
+  it('asks whether a unit price beside a weight is for all of it', () => {
+    const lines = ['Blend,Quantity,Unit price', 'Escudo,8 oz,$2.50'];
+    expect(listQuestionIds(previewLines(lines))).toEqual(['packPrice']);
+  });
+
   it('asks whether the price beside a large holding is for all of it', () => {
     expect(listQuestionIds(previewLines(['blend,weight,price', 'Lane 1-Q,20lbs,9']))).toEqual(['packPrice']);
   });
