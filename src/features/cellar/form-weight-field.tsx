@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 import { INPUT_UNITS, type WeightInput } from '../../domain/cellar/weight-input';
+import { ChipScroller } from '../../ui/fields/chip-scroller';
 import { Field } from '../../ui/fields/field';
 import { FieldPair } from '../../ui/fields/field-pair';
 import { SegmentedControl } from '../../ui/fields/segmented-control';
 import { TextField } from '../../ui/fields/text-field';
-import { Stack } from '../../ui/layout/stack';
+import { Row, Stack } from '../../ui/layout/stack';
 import { Chip } from '../../ui/primitives/chip';
-import { SPACING } from '../../ui/theme/tokens';
 
 const UNIT_OPTIONS = INPUT_UNITS.map((unit) => ({ value: unit, label: unit }));
 
@@ -54,24 +53,19 @@ export function FormWeightField<Values extends FieldValues, Output>({
         </Field>
       </FieldPair>
       {sizes && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.sizes}
-        >
-          {sizes.map((size) => (
-            <Chip
-              key={size.amount + size.unit}
-              label={`${size.amount} ${size.unit}`}
-              isSelected={size.amount === input.amount && size.unit === input.unit}
-              onPress={() => onChange(size)}
-            />
-          ))}
-        </ScrollView>
+        <ChipScroller>
+          <Row canWrap>
+            {sizes.map((size) => (
+              <Chip
+                key={size.amount + size.unit}
+                label={`${size.amount} ${size.unit}`}
+                isSelected={size.amount === input.amount && size.unit === input.unit}
+                onPress={() => onChange(size)}
+              />
+            ))}
+          </Row>
+        </ChipScroller>
       )}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ sizes: { gap: SPACING.sm } });

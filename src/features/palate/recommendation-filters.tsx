@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STYLES, type Style } from '../../domain/catalog/blend-facts';
 import { STYLE_DESCRIPTIONS } from '../../domain/catalog/glossary';
 import type { CandidateFilter, Scope } from '../../domain/palate/candidates';
 import { ChipGroup } from '../../ui/fields/chip-group';
+import { ChipScroller } from '../../ui/fields/chip-scroller';
 import { MenuChip } from '../../ui/fields/menu-chip';
 import { createOptions, type Option } from '../../ui/fields/option';
 import { Row } from '../../ui/layout/stack';
-import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Text } from '../../ui/primitives/text';
-import { SPACING } from '../../ui/theme/tokens';
 
 const STYLE_OPTIONS: Option<Style | null>[] = [{ value: null, label: 'All' }, ...createOptions(STYLES)];
 const SCOPE_OPTIONS: Option<Scope>[] = [
@@ -24,15 +23,6 @@ export interface FilterProps {
 }
 
 export function RecommendationFilters({ filter, onChange }: FilterProps): ReactElement {
-  const isWide = useIsWide();
-  const styleChips = (
-    <ChipGroup
-      label="Style"
-      options={STYLE_OPTIONS}
-      value={filter.style}
-      onChange={(style) => onChange({ ...filter, style })}
-    />
-  );
   return (
     <View>
       <Row canWrap style={styles.heading}>
@@ -46,18 +36,14 @@ export function RecommendationFilters({ filter, onChange }: FilterProps): ReactE
           onChange={(scope) => onChange({ ...filter, scope })}
         />
       </Row>
-      {isWide ? (
-        styleChips
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.scrollerContent}
-        >
-          {styleChips}
-        </ScrollView>
-      )}
+      <ChipScroller>
+        <ChipGroup
+          label="Style"
+          options={STYLE_OPTIONS}
+          value={filter.style}
+          onChange={(style) => onChange({ ...filter, style })}
+        />
+      </ChipScroller>
       {filter.style !== null && (
         <Text variant="meta" color="ink2">
           {STYLE_DESCRIPTIONS[filter.style]}
@@ -69,6 +55,4 @@ export function RecommendationFilters({ filter, onChange }: FilterProps): ReactE
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
-  scroller: { marginHorizontal: -SPACING.gutter },
-  scrollerContent: { paddingHorizontal: SPACING.gutter },
 });

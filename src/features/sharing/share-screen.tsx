@@ -8,7 +8,7 @@ import { useIsWide } from '../../ui/layout/use-is-wide';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { IMAGE_SIZE } from '../../ui/share-images/image-frame';
-import { SPACING } from '../../ui/theme/tokens';
+import { SIZES, SPACING } from '../../ui/theme/tokens';
 import { BackButton } from '../../widgets/navigation/back-button';
 import { ImagePreview, type ImageSource } from './image-preview';
 import { useSharedPng } from './use-shared-png';
@@ -58,7 +58,7 @@ export function ShareScreen<Content>({
   );
   return (
     <Screen>
-      <HeaderBar title={title} left={<BackButton />} />
+      <HeaderBar title={title} left={<BackButton />} maxWidth={isWide ? SIZES.twoColumns : undefined} />
       <ScrollView contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         <ImagePreview
           key={renderKey}
@@ -81,10 +81,12 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.lg },
   wideContent: {
     flexDirection: 'row',
-    justifyContent: 'center',
+    width: '100%',
+    maxWidth: SIZES.twoColumns,
+    alignSelf: 'center',
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.gutter,
   },
-  sidePane: { flex: 1, maxWidth: 340, alignSelf: 'flex-start' },
+  sidePane: { flex: 1, alignSelf: 'flex-start' },
   wideActions: { marginTop: SPACING.xl },
 });

@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import X from 'lucide-react-native/icons/x';
+import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fill, Row } from '../layout/stack';
@@ -42,7 +42,7 @@ export function FilterBar({
         </Fill>
         <IconButton
           label={isExpanded ? 'Clear filters' : 'Filters'}
-          icon={isExpanded ? X : ListFilter}
+          icon={isExpanded ? ListX : ListFilter}
           onPress={toggleFilters}
         />
       </Row>

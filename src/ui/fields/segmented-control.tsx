@@ -41,7 +41,7 @@ export function SegmentedControl<T>({ label, options, value, onChange }: ChoiceP
 
 const useStyles = createStylesHook(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.well },
-  target: { flex: 1, minHeight: SIZES.touchTarget, padding: 3, borderRadius: RADII.field },
+  target: { flex: 1, minHeight: SIZES.formRow, padding: 3, borderRadius: RADII.field },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: RADII.chip },
   checkedSegment: { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.page },
 }));

@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, ScrollView, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Row } from '../layout/stack';
 import { Chip } from '../primitives/chip';
 import { createStylesHook, useTheme } from '../theme/theme-context';
 import { FONTS, RADII, SIZES, SPACING } from '../theme/tokens';
+import { ChipScroller } from './chip-scroller';
 import { Field, type FieldProps } from './field';
 
 /** The counter appears at this fraction of the limit. */
@@ -15,6 +17,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   lengthLimit?: number;
   /** Common values, each one tap away. */
   suggestions?: string[];
+  /** Draws the text straight on the screen, for a long entry that ends a form. */
+  isBorderless?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +33,7 @@ export function TextField({
   error,
   lengthLimit,
   suggestions = [],
+  isBorderless,
   onChange,
   onBlur,
   ...inputProps
@@ -59,25 +64,23 @@ export function TextField({
             inputProps.value === '' && styles.empty,
             isFocused && styles.focused,
             Boolean(shownError) && styles.invalid,
+            isBorderless && styles.borderless,
           ]}
         />
       </Field>
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={suggestion === inputProps.value}
-              onPress={() => onChange(suggestion)}
-            />
-          ))}
-        </ScrollView>
+        <ChipScroller>
+          <Row canWrap style={styles.suggestions}>
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                label={suggestion}
+                isSelected={suggestion === inputProps.value}
+                onPress={() => onChange(suggestion)}
+              />
+            ))}
+          </Row>
+        </ChipScroller>
       )}
     </View>
   );
@@ -97,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontFamily: FONTS.serif,
     fontSize: 18,
   },
-  suggestions: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  suggestions: { paddingTop: SPACING.xs },
   // `fieldSizing` makes a browser's text area grow with its text, as a phone's does.
   multiline: {
     fieldSizing: 'content',
@@ -116,4 +119,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineWidth: 1,
   },
   invalid: { borderColor: colors.red, outlineColor: colors.red },
+  borderless: {
+    paddingHorizontal: 0,
+    paddingTop: SPACING.xs,
+    borderWidth: 0,
+    borderRadius: 0,
+    outlineWidth: 0,
+    backgroundColor: 'transparent',
+  },
 }));

@@ -17,7 +17,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
       style={styles.target}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, isOn && styles.thumbOn]} />
       </View>
     </Touchable>
   );
@@ -30,7 +30,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADII.field,
   },
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.edge },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.page },
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.well,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.action, backgroundColor: colors.action },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: colors.edge },
+  thumbOn: { backgroundColor: colors.onAction },
 }));

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Rule } from '../primitives/rule';
 import { useTheme } from '../theme/theme-context';
 import type { ColorName } from '../theme/themes';
 import { SIZES, SPACING } from '../theme/tokens';
 import { FormScrollView } from './form-scroll-view';
+import { useIsWide } from './use-is-wide';
 
 interface ScreenProps {
   children: ReactNode;
@@ -53,9 +55,30 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   return <Column style={styles.footer}>{children}</Column>;
 }
 
+/** Scrolling content over its `footer`. On a wide window the footer follows short content, to stay near it. */
+export function ScreenBody({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactElement {
+  const isWide = useIsWide();
+  const hasFooter = Boolean(footer);
+  return (
+    <>
+      <ScrollColumn style={hasFooter && isWide && styles.contentHeight}>{children}</ScrollColumn>
+      {hasFooter && (
+        <>
+          <Column style={styles.footerRule}>
+            <Rule />
+          </Column>
+          <ScreenFooter>{footer}</ScreenFooter>
+        </>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', paddingHorizontal: SPACING.gutter },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  contentHeight: { flexGrow: 0 },
+  footerRule: { paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -100,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
-  closeButton: { maxWidth: '42%' },
+  closeButton: { maxWidth: '42%', justifyContent: 'flex-end' },
   header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
 }));

@@ -63,7 +63,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.chip,
     borderWidth: 1,

@@ -59,6 +59,8 @@ export const SIZES = {
   listPane: 390,
   /** The widest that a single column of content grows. */
   column: 640,
+  /** The widest that a drawing with its controls beside it grows. */
+  twoColumns: 900,
   /** From this window width, the rail replaces the tab bar and lists gain a detail pane. */
   wideBreakpoint: 900,
 } as const;

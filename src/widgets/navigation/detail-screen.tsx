@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { HeaderBar } from '../../ui/layout/header-bar';
-import { Screen, ScreenFooter, ScrollColumn } from '../../ui/layout/screen';
+import { Screen, ScreenBody } from '../../ui/layout/screen';
 import { BackButton } from './back-button';
 
 interface DetailScreenProps {
@@ -16,8 +16,7 @@ export function DetailScreen({ title, actions, footer, children }: DetailScreenP
   return (
     <Screen>
       <HeaderBar title={title} left={<BackButton />} right={actions} />
-      <ScrollColumn>{children}</ScrollColumn>
-      {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
+      <ScreenBody footer={footer}>{children}</ScreenBody>
     </Screen>
   );
 }

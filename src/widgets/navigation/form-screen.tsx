@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction } from '../../data/hooks/use-action';
 import { HeaderBar } from '../../ui/layout/header-bar';
-import { Screen, ScreenFooter, ScrollColumn } from '../../ui/layout/screen';
+import { Screen, ScreenBody } from '../../ui/layout/screen';
 import { Button } from '../../ui/primitives/button';
 import { Notice } from '../../ui/primitives/notice';
 import { DiscardGuard, IsScreenGuardedContext } from './discard-guard';
@@ -39,20 +39,22 @@ export function FormScreen<Values extends FieldValues, Output>({
     }),
   );
 
+  const footer = (
+    <>
+      <Notice isError message={save.error} />
+      <Notice message={pendingMessage} />
+      <Button label="Save" isDisabled={isSaved || pendingMessage !== undefined} onPress={save.run} />
+    </>
+  );
   return (
     <Screen>
       <HeaderBar
         title={title}
         left={<Button variant="plain" label="Cancel" onPress={() => navigation.goBack()} />}
       />
-      <ScrollColumn>
+      <ScreenBody footer={footer}>
         <IsScreenGuardedContext value={hasChanges}>{children}</IsScreenGuardedContext>
-      </ScrollColumn>
-      <ScreenFooter>
-        <Notice isError message={save.error} />
-        <Notice message={pendingMessage} />
-        <Button label="Save" isDisabled={isSaved || pendingMessage !== undefined} onPress={save.run} />
-      </ScreenFooter>
+      </ScreenBody>
       <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   );

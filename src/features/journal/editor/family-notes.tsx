@@ -4,6 +4,7 @@ import { FAMILY_DESCRIPTIONS } from '../../../domain/catalog/glossary';
 import type { FlavorFamily, FlavorNote, Flavors } from '../../../domain/flavors/flavor-wheels';
 import { Row, Stack } from '../../../ui/layout/stack';
 import { useWrappingStyle } from '../../../ui/layout/use-wrapping-style';
+import { DotLeader } from '../../../ui/primitives/dot-leader';
 import { FamilyDot } from '../../../ui/primitives/family-legend';
 import { Rule } from '../../../ui/primitives/rule';
 import { Text } from '../../../ui/primitives/text';
@@ -27,9 +28,12 @@ function NoteRow({ note, intensity, onChange }: NoteRowProps): ReactElement {
   const checkedColor = intensity === 0 ? 'ink' : 'onAction';
   return (
     <Row canWrap>
-      <Text variant={intensity > 0 ? 'row' : 'prose'} style={labelStyle}>
-        {note.label}
-      </Text>
+      <Row style={labelStyle}>
+        <Text variant={intensity > 0 ? 'row' : 'prose'} style={styles.noteLabel}>
+          {note.label}
+        </Text>
+        <DotLeader />
+      </Row>
       <View role="radiogroup" aria-label={note.label} style={[styles.columns, styles.track]}>
         {INTENSITY_LABELS.map((label, level) => {
           const isChecked = level === intensity;
@@ -100,6 +104,7 @@ export function FamilyNotes({ family, flavors, onChange }: FamilyNotesProps): Re
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  noteLabel: { flexShrink: 1 },
   columns: { flexDirection: 'row', marginLeft: 'auto' },
   columnLabel: { width: SIZES.touchTarget },
   track: { borderRadius: RADII.field, backgroundColor: colors.well },

@@ -17,10 +17,11 @@ import { HeaderBar } from '../../../ui/layout/header-bar';
 import { Screen, ScrollColumn } from '../../../ui/layout/screen';
 import { useIsWide } from '../../../ui/layout/use-is-wide';
 import { Button } from '../../../ui/primitives/button';
-import { SPACING } from '../../../ui/theme/tokens';
+import { SIZES, SPACING } from '../../../ui/theme/tokens';
 import { FamilyNotes } from './family-notes';
 
 const MAX_WHEEL_SIZE = 358;
+const WIDE_WHEEL_SIZE = 440;
 const WHEEL_OPTIONS = WHEEL_IDS.map((wheel) => ({ value: wheel, label: WHEEL_LABELS[wheel] }));
 
 interface FlavorPickerProps {
@@ -32,7 +33,8 @@ interface FlavorPickerProps {
 
 export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: FlavorPickerProps): ReactElement {
   const isWide = useIsWide();
-  const wheelSize = Math.min(MAX_WHEEL_SIZE, useWindowDimensions().width - 2 * SPACING.lg);
+  const { width } = useWindowDimensions();
+  const wheelSize = isWide ? WIDE_WHEEL_SIZE : Math.min(MAX_WHEEL_SIZE, width - 2 * SPACING.lg);
   const [wheel, setWheel] = useState(initialWheel);
   const [familyIds, setFamilyIds] = useState<Record<WheelId, FamilyId>>(() => ({
     aroma: listScoredFamilies('aroma', flavors)[0]?.id ?? 'smoky',
@@ -67,12 +69,13 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
     <Screen>
       <HeaderBar
         title="Flavors"
+        maxWidth={isWide ? SIZES.twoColumns : undefined}
         left={<Button variant="plain" {...clearAction} />}
         right={<Button variant="plain" label="Done" onPress={onDone} />}
       />
       <ScrollColumn contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         <SegmentedControl label="Wheel" options={WHEEL_OPTIONS} value={wheel} onChange={setWheel} />
-        <View style={isWide && styles.sideBySide}>
+        <View style={isWide ? styles.sideBySide : styles.content}>
           <View style={styles.wheel}>
             <WheelPicker
               wheel={wheel}
@@ -93,8 +96,8 @@ export function FlavorPicker({ initialWheel, flavors, onChange, onDone }: Flavor
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
-  wideContent: { maxWidth: 800 },
-  sideBySide: { flexDirection: 'row', gap: SPACING.xl, marginTop: SPACING.xl },
+  wideContent: { maxWidth: SIZES.twoColumns },
+  sideBySide: { flexDirection: 'row', gap: 2 * SPACING.gutter, marginTop: SPACING.xl },
   wheel: { alignItems: 'center' },
   wideNotes: { flex: 1 },
 });

@@ -97,6 +97,7 @@ export function PageEditor({ draft, restoredId, onStartOver }: PageEditorProps):
       </View>
       <FormTextField
         multiline
+        isBorderless
         control={control}
         name="notes"
         label="Notes"

@@ -55,17 +55,22 @@ export function TinRow({
 
   const groups = blend ? listBlendGroups(active, blend.blendId, today) : [];
   const options = groups.map((group) => toOption(group, field.value, preferences));
-  const isLinkedTinInCellar = options.some(({ value }) => value === field.value);
+  const cellarTin = groups.flat().find(({ id }) => id === field.value);
   // The linked tin remains an option after it is finished, disposed of or deleted.
-  if (linkedTin && !isLinkedTinInCellar) {
+  if (linkedTin && !cellarTin) {
     options.push({ value: linkedTin.id, label: getTinLabel(linkedTin, preferences) });
   }
+  const hasHint = isNewPage && cellarTin !== undefined;
   return (
     <EditorRow
       icon={TinIcon}
       label="Tin"
-      value={linkedTin && getTinLabel(linkedTin, preferences)}
-      hint={isNewPage && isLinkedTinInCellar ? 'From cellar' : undefined}
+      value={
+        hasHint
+          ? getDatedContainerName(cellarTin, preferences)
+          : linkedTin && getTinLabel(linkedTin, preferences)
+      }
+      hint={hasHint ? 'From cellar' : undefined}
       renderSheet={(closeSheet) => (
         <OptionSheet
           label="Tin"

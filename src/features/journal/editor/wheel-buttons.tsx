@@ -20,11 +20,11 @@ import type { PageForm } from './use-page-form';
 
 const MIN_BUTTON_WIDTH = 160;
 
-/** "Smoky, woody and 6 more". */
+/** "Smoky, woody and 6 more", which never wraps inside its last three words. */
 function summarizeWheel(wheel: WheelId, flavors: Flavors): string {
   const labels = listScoredFamilies(wheel, flavors).map((family) => family.label.toLowerCase());
   if (labels.length === 0) return 'Add flavors';
-  const remainder = labels.length > 2 ? ` and ${labels.length - 2} more` : '';
+  const remainder = labels.length > 2 ? ` and\u00a0${labels.length - 2}\u00a0more` : '';
   return capitalizeText(labels.slice(0, 2).join(', ')) + remainder;
 }
 
