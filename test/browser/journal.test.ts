@@ -181,3 +181,13 @@ test('on a wide window, the page selected beside the list survives a reload', as
 
   await expect(page.getByRole('img', { name: `Stamp ${journal.pages.at(-2)!.stampCode}` })).toBeVisible();
 });
+
+test('on a wide window, the rail marks Settings instead of the tab under it', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await completeOnboarding(page);
+
+  await pressControl(page, 'Settings');
+
+  await expect(page.getByRole('button', { name: 'Settings' })).toHaveAttribute('aria-current', 'true');
+  await expect(page.getByRole('tab', { selected: true })).toHaveCount(0);
+});

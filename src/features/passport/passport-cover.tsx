@@ -38,13 +38,17 @@ function CoverHeader({
   onChooseVolume: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
+  // On a wide window the rail has the Settings button.
+  const isWide = useIsWide();
   const [bandWidth, measureProps] = useMeasuredWidth();
   return (
     <View>
       <TabHeader title="Passport">
-        <View style={styles.settingsButton}>
-          <IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />
-        </View>
+        {!isWide && (
+          <View style={styles.settingsButton}>
+            <IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />
+          </View>
+        )}
       </TabHeader>
       <Row style={styles.captionRow}>
         <Touchable label={`Choose a volume: ${caption}`} onPress={onChooseVolume} style={styles.volumeButton}>

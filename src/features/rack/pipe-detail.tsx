@@ -9,9 +9,7 @@ import { formatCompactMoney } from '../../domain/quantities/money';
 import type { Pipe } from '../../domain/records/schemas';
 import { getText } from '../../domain/records/versioned-text';
 import { capitalizeText } from '../../domain/text/format-text';
-import { HeaderBar } from '../../ui/layout/header-bar';
-import { ScrollColumn } from '../../ui/layout/screen';
-import { ToolbarActions } from '../../ui/layout/toolbar-actions';
+import { RecordLayout } from '../../ui/layout/record-layout';
 import { FactGrid } from '../../ui/primitives/fact';
 import { RecordHeading } from '../../ui/primitives/record-heading';
 import { Text } from '../../ui/primitives/text';
@@ -48,8 +46,7 @@ export function PipeDetail({ pipe, toolbarStart, onDeleted }: PipeDetailProps): 
   ];
   return (
     <>
-      <HeaderBar left={toolbarStart} right={<ToolbarActions actions={actions} />} />
-      <ScrollColumn>
+      <RecordLayout toolbarStart={toolbarStart} actions={actions}>
         <RecordHeading overline={model && pipe.maker} title={model || pipe.maker || 'Unnamed pipe'} />
         <PipePlate shape={pipe.shape} material={pipe.material} photoBase64={photoBase64} />
         <FactGrid
@@ -70,7 +67,7 @@ export function PipeDetail({ pipe, toolbarStart, onDeleted }: PipeDetailProps): 
         <PipeDisposal pipe={pipe} />
         <BestBlends pages={pages} />
         <LinkedPages title="Its pages" pages={pages} emptyMessage="Pages that name this pipe appear here." />
-      </ScrollColumn>
+      </RecordLayout>
       {isDeleting && (
         <DeleteSheet
           title="Delete this pipe?"

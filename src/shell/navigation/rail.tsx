@@ -13,8 +13,11 @@ import { TAB_ICONS, TAB_NAMES } from './tabs';
 
 type RootNavigation = NavigationContainerRef<StackParamList>;
 
-function getSelectedTab(navigation: RootNavigation): string {
-  const tabState = navigation.isReady() ? navigation.getRootState()?.routes[0]?.state : undefined;
+/** "Settings" while that screen is in the stack, and otherwise the name of the selected tab. */
+function getSelectedSection(navigation: RootNavigation): string {
+  const routes = navigation.isReady() ? navigation.getRootState()?.routes : undefined;
+  if (routes?.some(({ name }) => name === 'Settings')) return 'Settings';
+  const tabState = routes?.[0]?.state;
   return tabState?.routes[tabState.index ?? 0]?.name ?? 'Journal';
 }
 
@@ -25,7 +28,7 @@ export function Rail({ navigation }: { navigation: RootNavigation }): ReactEleme
     (listener: () => void) => navigation.addListener('state', listener),
     [navigation],
   );
-  const selectedTab = useSyncExternalStore(subscribe, () => getSelectedTab(navigation));
+  const selectedSection = useSyncExternalStore(subscribe, () => getSelectedSection(navigation));
   return (
     <ThemeContext value={COVER_THEME}>
       <View role="navigation" style={[styles.rail, { marginTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -40,7 +43,7 @@ export function Rail({ navigation }: { navigation: RootNavigation }): ReactEleme
                 isInRail
                 label={name}
                 icon={TAB_ICONS[name]}
-                isSelected={name === selectedTab}
+                isSelected={name === selectedSection}
                 onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: name }))}
               />
             ))}
@@ -49,6 +52,8 @@ export function Rail({ navigation }: { navigation: RootNavigation }): ReactEleme
             isInRail
             label="Settings"
             icon={Settings}
+            role="button"
+            isSelected={selectedSection === 'Settings'}
             onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
           />
         </ScrollView>

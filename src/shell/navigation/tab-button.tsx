@@ -8,19 +8,27 @@ import { createStylesHook } from '../../ui/theme/theme-context';
 interface TabButtonProps {
   label: string;
   icon: IconComponent;
-  /** Left out for a button that is not one of the tabs. */
-  isSelected?: boolean;
+  isSelected: boolean;
+  /** A `button` stands outside the tab list. */
+  role?: 'tab' | 'button';
   isInRail?: boolean;
   onPress: () => void;
 }
 
-export function TabButton({ label, icon, isSelected, isInRail, onPress }: TabButtonProps): ReactElement {
+export function TabButton({
+  label,
+  icon,
+  isSelected,
+  role = 'tab',
+  isInRail,
+  onPress,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'action' : 'ink2';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'tab'}
-      aria-selected={isSelected}
+      role={role}
+      {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-current': isSelected || undefined })}
       label={label}
       onPress={onPress}
       style={[styles.button, isInRail ? styles.railButton : styles.barButton]}

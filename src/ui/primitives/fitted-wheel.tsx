@@ -5,7 +5,7 @@ import { LabelledWheel } from '../drawings/labelled-wheel';
 import { useMeasuredWidth } from '../layout/use-measured-width';
 import { SPACING } from '../theme/tokens';
 
-const MAX_WHEEL_WIDTH = 340;
+const MAX_WHEEL_WIDTH = 320;
 
 /** A labelled wheel, centered and sized to the width available. */
 export function FittedWheel(values: WheelValues): ReactElement {

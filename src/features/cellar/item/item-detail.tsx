@@ -10,9 +10,7 @@ import { findItemGroup, type ItemGroup } from '../../../domain/cellar/item-group
 import { listBlendGroups } from '../../../domain/cellar/tin-choices';
 import type { CellarItem } from '../../../domain/records/schemas';
 import { getText } from '../../../domain/records/versioned-text';
-import { HeaderBar } from '../../../ui/layout/header-bar';
-import { ScrollColumn } from '../../../ui/layout/screen';
-import { ToolbarActions } from '../../../ui/layout/toolbar-actions';
+import { RecordLayout } from '../../../ui/layout/record-layout';
 import { RecordHeading } from '../../../ui/primitives/record-heading';
 import { SectionHeading } from '../../../ui/primitives/section-heading';
 import { Text } from '../../../ui/primitives/text';
@@ -77,8 +75,7 @@ export function ItemDetail({ item, toolbarStart, onDeleted }: ItemDetailProps): 
   ];
   return (
     <>
-      <HeaderBar left={toolbarStart} right={<ToolbarActions actions={actions} />} />
-      <ScrollColumn>
+      <RecordLayout toolbarStart={toolbarStart} actions={actions}>
         <RecordHeading overline={getDisplayHouse(blendName)} title={blendName.name} />
         <ItemFacts group={group} />
         {notes !== '' && (
@@ -91,7 +88,7 @@ export function ItemDetail({ item, toolbarStart, onDeleted }: ItemDetailProps): 
         <ItemMenu group={group} />
         <OtherGroups item={item} />
         <GroupPages group={group} />
-      </ScrollColumn>
+      </RecordLayout>
       {isDeleting && (
         <DeleteSheet
           title={group.length > 1 ? `Delete all ${group.length} items?` : 'Delete this item?'}

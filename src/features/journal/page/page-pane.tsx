@@ -29,7 +29,7 @@ function PageStepper({ page, onSelectPage }: PagePaneProps): ReactElement {
         onPress={() => olderPage && onSelectPage(olderPage.id)}
       />
       <Text variant="meta" color="ink2">
-        {isLoaded && `${volumePages.length - volumePages.indexOf(page)} of ${volumePages.length}`}
+        {isLoaded && `Page ${volumePages.length - volumePages.indexOf(page)} of ${volumePages.length}`}
       </Text>
       <IconButton
         label="Next page"

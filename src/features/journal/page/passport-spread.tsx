@@ -17,7 +17,7 @@ export function PassportSpread({ page }: { page: Page }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.spread}>
-      <Fill>
+      <Fill style={styles.leftPage}>
         <Stack style={styles.content}>
           <PageHeading page={page} />
           <PageFacts page={page} />
@@ -55,6 +55,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.cover,
     backgroundColor: colors.page,
   },
+  // Clips the stamp's guilloche at the fold.
+  leftPage: { overflow: 'hidden' },
   content: { flexGrow: 1, paddingHorizontal: 18, paddingTop: SPACING.gutter, paddingBottom: SPACING.sm },
   stampCode: { position: 'absolute', top: 18, right: 18 },
 }));
