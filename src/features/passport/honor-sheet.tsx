@@ -3,7 +3,8 @@ import { usePreferences } from '../../data/hooks/use-preferences';
 import { formatDate } from '../../domain/dates/format-date';
 import type { Honor } from '../../domain/passport/honors';
 import { joinDetails } from '../../domain/text/format-text';
-import { Stack } from '../../ui/layout/stack';
+import { Seal } from '../../ui/drawings/seal';
+import { Fill, Row, Stack } from '../../ui/layout/stack';
 import { Sheet } from '../../ui/overlays/sheet';
 import { Button } from '../../ui/primitives/button';
 import { Fact, FactList } from '../../ui/primitives/fact';
@@ -29,7 +30,12 @@ export function HonorSheet({ honor, period, onClose }: HonorSheetProps): ReactEl
   return (
     <Sheet title={joinDetails([name, period])} onClose={onClose}>
       <Stack>
-        <Text variant="prose">For {requirement}.</Text>
+        <Row gap="lg">
+          <Seal honorKey={honor.key} name={name} caption={period} isEarned={earningPage !== null} size={96} />
+          <Fill>
+            <Text variant="subtitle">For {requirement}.</Text>
+          </Fill>
+        </Row>
         {unit === 'leaves' && (
           <Text color="ink2">
             A variety that you choose on a page, such as Red Virginia, counts as a leaf of its own.

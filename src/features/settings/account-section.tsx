@@ -1,3 +1,6 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSubject } from '../../data/hooks/use-subject';
@@ -16,7 +19,7 @@ function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <ListRow label="Sign out" onPress={() => setIsConfirming(true)} />
+      <ListRow icon={LogOut} label="Sign out" onPress={() => setIsConfirming(true)} />
       {isConfirming && <SignOutSheet onCancel={() => setIsConfirming(false)} />}
     </>
   );
@@ -27,7 +30,14 @@ function AccountRows({ engine }: { engine: SyncEngine }): ReactElement | null {
   const status = useSubject(engine.status);
   if (status.phase === 'starting') return null;
   if (status.phase === 'signedOut') {
-    return <ListRow label="Sign in" hint="Sync your devices" onPress={() => navigation.navigate('SignIn')} />;
+    return (
+      <ListRow
+        icon={LogIn}
+        label="Sign in"
+        hint="Sync your devices"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
   }
   return (
     <>
@@ -38,6 +48,7 @@ function AccountRows({ engine }: { engine: SyncEngine }): ReactElement | null {
       <SignOutRow />
       <ListRow
         isDestructive
+        icon={UserX}
         label="Delete account and data"
         onPress={() => navigation.navigate('DeleteAccount')}
       />

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { LAST_BACKUP_DATE } from '../../data/backup/backup-status';
 import { useDeviceValue } from '../../data/hooks/use-device-value';
@@ -12,6 +13,7 @@ export function BackupRow(): ReactElement {
   const lastBackupDate = useDeviceValue(LAST_BACKUP_DATE);
   return (
     <ListRow
+      icon={Archive}
       label="Backup and restore"
       hint={lastBackupDate ? `Last made ${formatDate(lastBackupDate, locale)}` : 'No backup yet'}
       onPress={() => navigation.navigate('Backup')}

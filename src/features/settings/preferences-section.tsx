@@ -1,3 +1,7 @@
+import Coins from 'lucide-react-native/icons/coins';
+import Scale from 'lucide-react-native/icons/scale';
+import Signature from 'lucide-react-native/icons/signature';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { APPEARANCE } from '../../data/appearance';
 import { useDatabase, useDeviceStore, useServices } from '../../data/hooks/app-context';
@@ -6,6 +10,7 @@ import { useDeviceValue } from '../../data/hooks/use-device-value';
 import { usePreferences } from '../../data/hooks/use-preferences';
 import { useProfile } from '../../data/hooks/use-profile';
 import type { Profile, WeightSystem } from '../../domain/records/schemas';
+import { LeafIcon } from '../../ui/drawings/glyphs';
 import { CURRENCY_OPTIONS } from '../../ui/fields/currency-options';
 import { MenuRow } from '../../ui/fields/menu-row';
 import type { Option } from '../../ui/fields/option';
@@ -48,25 +53,28 @@ export function PreferencesSection(): ReactElement {
   return (
     <SettingsSection title="Journal">
       <MenuRow
+        icon={SunMoon}
         label="Appearance"
         options={APPEARANCE_OPTIONS}
         value={appearance}
         onChange={saveAppearance.run}
       />
       <MenuRow
+        icon={Scale}
         label="Units"
         options={WEIGHT_OPTIONS}
         value={preferences.weightSystem}
         onChange={(weightSystem) => saveProfile.run({ weightSystem })}
       />
       <MenuRow<string | null>
+        icon={Coins}
         label="Currency"
         options={[deviceCurrencyOption, ...CURRENCY_OPTIONS]}
         value={profile.currency}
         onChange={(currency) => saveProfile.run({ currency })}
       />
-      <ListRow label="Re-draw signature" onPress={() => navigation.navigate('Signature')} />
-      <ListRow label="Custom blends" onPress={() => navigation.navigate('CustomBlends')} />
+      <ListRow icon={Signature} label="Re-draw signature" onPress={() => navigation.navigate('Signature')} />
+      <ListRow icon={LeafIcon} label="Custom blends" onPress={() => navigation.navigate('CustomBlends')} />
       <Notice isError message={saveProfile.error ?? saveAppearance.error} />
     </SettingsSection>
   );

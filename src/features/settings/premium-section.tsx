@@ -1,3 +1,6 @@
+import Award from 'lucide-react-native/icons/award';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WHEEL_QUEUE } from '../../data/community/wheel-queue';
@@ -31,6 +34,7 @@ function SharingSetting(): ReactElement {
   return (
     <Stack gap="sm">
       <SwitchRow
+        icon={Users}
         label="Community sharing"
         description={
           queuedCount > 0
@@ -61,11 +65,12 @@ function PremiumStatus(): ReactElement {
     <Stack gap="sm">
       <View>
         <ListRow
+          icon={Award}
           label="Subscription"
           hint={subscription ? 'Active' : 'Not subscribed'}
           onPress={() => navigation.navigate('Paywall')}
         />
-        {canManage && <ListRow label="Manage subscription" onPress={manage.run} />}
+        {canManage && <ListRow icon={CreditCard} label="Manage subscription" onPress={manage.run} />}
       </View>
       {subscription && (
         <Text variant="meta" color="ink2">

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useDeviceStore, useServices } from '../../data/hooks/app-context';
@@ -35,6 +36,7 @@ export function ReminderSection(): ReactElement {
     <SettingsSection title="Reminder">
       <Stack>
         <SwitchRow
+          icon={Bell}
           label="Daily reminder"
           description={
             reminders.isOnlyWhileOpen

@@ -1,3 +1,6 @@
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { HealthWarning } from '../../ui/primitives/health-warning';
 import { ListRow } from '../../ui/primitives/list-row';
@@ -20,9 +23,9 @@ export function SettingsScreen(): ReactElement {
       <PremiumSection />
       <DataSection />
       <SettingsSection title="About">
-        <ListRow label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <ListRow label="Credits" onPress={() => navigation.navigate('Credits')} />
-        <ListRow label="Error log" onPress={() => navigation.navigate('ErrorLog')} />
+        <ListRow icon={Shield} label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <ListRow icon={BookMarked} label="Credits" onPress={() => navigation.navigate('Credits')} />
+        <ListRow icon={ScrollText} label="Error log" onPress={() => navigation.navigate('ErrorLog')} />
       </SettingsSection>
       <HealthWarning />
     </DetailScreen>

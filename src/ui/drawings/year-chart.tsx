@@ -92,7 +92,7 @@ export function YearChart({ counts, width }: { counts: YearCount[]; width: numbe
             count={count}
             maxCount={maxCount}
             width={Math.min(MAX_BAR_WIDTH, pitch * BAR_WIDTH_RATIO)}
-            hasCountLabel={labelStep === 1 ? count.itemCount > 0 : index === tallestIndex}
+            hasCountLabel={labelStep === 1 || index === tallestIndex}
           />
           {count.year % labelStep === 0 && (
             <ChartLabel text={String(count.year)} x={0} y={CHART_HEIGHT - 3} />
