@@ -47,8 +47,11 @@ test('a new search returns the cellar to its top', async ({ page }) => {
   await page.goto('/cellar');
   const heading = page.getByRole('heading', { name: 'Cellar' });
   const searchField = page.getByRole('searchbox');
-  await searchField.evaluate((element) => element.scrollIntoView());
-  await expect(heading).not.toBeInViewport();
+  // Retries, because the list also scrolls to its top as it mounts.
+  await expect(async () => {
+    await searchField.evaluate((element) => element.scrollIntoView());
+    await expect(heading).not.toBeInViewport({ timeout: 1000 });
+  }).toPass();
 
   await searchField.fill('s');
 
