@@ -7,9 +7,9 @@ import type { AuthClient } from '../../ports/auth-client';
 import { FormTextField } from '../../ui/fields/form-text-field';
 import { Row } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Notice } from '../../ui/primitives/notice';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
-import { StepHeading } from './step-heading';
 import { useRequest } from './use-request';
 
 const SEND_LIMIT_MESSAGE =
@@ -53,11 +53,11 @@ export function CodeStep({
       title="Sign in"
       footer={<Button label={verify.isRunning ? 'Signing in…' : 'Sign in'} onPress={submitForm} />}
     >
-      <StepHeading title="Check your email">
+      <Intro title="Check your email">
         {isSent || isResent
           ? `We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes. If it does not arrive, look in your spam folder.`
           : `${SEND_LIMIT_MESSAGE} The last one sent to ${email} may still work.`}
-      </StepHeading>
+      </Intro>
       <FormTextField
         autoFocus
         control={form.control}

@@ -3,12 +3,12 @@ import { useEraseDevice } from '../../data/hooks/app-context';
 import { useSubject } from '../../data/hooks/use-subject';
 import { ConfirmSheet } from '../../ui/overlays/confirm-sheet';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Fact } from '../../ui/primitives/fact';
 import { Notice } from '../../ui/primitives/notice';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 import type { ServerScreenProps } from './require-server';
-import { StepHeading } from './step-heading';
 import { useRequest } from './use-request';
 
 const DELETED_TITLE = 'Your account is deleted';
@@ -54,10 +54,10 @@ export function DeleteAccountScreen({ engine }: ServerScreenProps): ReactElement
         title="Delete account"
         footer={<Button label="Done" onPress={() => navigation.goBack()} />}
       >
-        <StepHeading title={DELETED_TITLE}>
+        <Intro title={DELETED_TITLE}>
           Its email address and journal are gone from the server. The journal on this device belongs to a
           different account, and is kept.
-        </StepHeading>
+        </Intro>
       </DetailScreen>
     );
   }
@@ -78,10 +78,10 @@ export function DeleteAccountScreen({ engine }: ServerScreenProps): ReactElement
   );
   return (
     <DetailScreen title="Delete account" footer={footer}>
-      <StepHeading title="Delete your Tasting Journal account">
+      <Intro title="Delete your Tasting Journal account">
         This takes effect at once and cannot be undone. To keep a copy of your journal, make a backup in
         Settings first.
-      </StepHeading>
+      </Intro>
       <Fact label="Account" value={session?.email} />
       <Fact
         label="On the server"

@@ -4,13 +4,13 @@ import { useSignOut } from '../../data/hooks/use-sign-out';
 import type { SyncEngine } from '../../data/sync/sync-engine';
 import type { Session } from '../../domain/account/protocol';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Card } from '../../ui/primitives/card';
 import { Notice } from '../../ui/primitives/notice';
 import { Text } from '../../ui/primitives/text';
 import { EraseDeviceSheet } from '../../widgets/erase-device-sheet';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
-import { StepHeading } from './step-heading';
 
 interface DifferentAccountStepProps {
   engine: SyncEngine;
@@ -36,10 +36,10 @@ export function DifferentAccountStep({ engine, session, owner }: DifferentAccoun
   });
   return (
     <DetailScreen title="Sign in">
-      <StepHeading title="This is a different account">
+      <Intro title="This is a different account">
         The journal on this device was synced with {describeOwner(owner, session)}. Nothing is sent or
         received until you choose.
-      </StepHeading>
+      </Intro>
       <Card>
         <Text>
           Copy every page, tin and pipe here into the account of {session.email}. This cannot be undone.

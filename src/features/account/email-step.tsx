@@ -6,12 +6,12 @@ import type { AuthClient } from '../../ports/auth-client';
 import { FormTextField } from '../../ui/fields/form-text-field';
 import { Row } from '../../ui/layout/stack';
 import { Button } from '../../ui/primitives/button';
+import { Intro } from '../../ui/primitives/intro';
 import { Notice } from '../../ui/primitives/notice';
 import { Text } from '../../ui/primitives/text';
 import { DetailScreen } from '../../widgets/navigation/detail-screen';
 import { useAppNavigation } from '../../widgets/navigation/use-app-navigation';
 import type { CodeRequest } from './code-step';
-import { StepHeading } from './step-heading';
 import { useRequest } from './use-request';
 
 interface EmailStepProps {
@@ -40,10 +40,10 @@ export function EmailStep({ authClient, initialEmail, onCodeRequested }: EmailSt
   );
   return (
     <DetailScreen title="Sign in" footer={footer}>
-      <StepHeading title="One journal, every device">
+      <Intro title="One journal, every device">
         Your pages, cellar, rack and signature sync through your account. There is no password: we email you a
         code, and your first sign-in creates the account.
-      </StepHeading>
+      </Intro>
       <FormTextField
         control={form.control}
         name="email"
