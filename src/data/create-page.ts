@@ -10,9 +10,9 @@ export type UnstampedPage = Omit<RecordInput<Page>, 'stampCode'>;
 /** Every code issued so far, those of deleted pages included. */
 async function listStampCodes(database: Database): Promise<string[]> {
   await database.pages.load();
-  return Array.from(database.pages.recordsById.values(), (page) =>
-    isTombstone(page) ? page.label : page.stampCode,
-  );
+  const codes: string[] = [];
+  database.pages.recordsById.forEach((page) => codes.push(isTombstone(page) ? page.label : page.stampCode));
+  return codes;
 }
 
 /** Saves a new page with the next stamp number of its year. */
