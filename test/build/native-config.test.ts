@@ -91,6 +91,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('adopts the scene life cycle, without which a build from Xcode 27 does not launch', () => {
+    expect(listPlistKeys(INFO_PLIST)).toContain('UIApplicationSceneManifest');
+  });
+
   test('has permission texts only for picking a photo and saving a shared image', () => {
     const usageKeys = listPlistKeys(INFO_PLIST).filter((key) => key.endsWith('UsageDescription'));
     expect(usageKeys.sort()).toEqual(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
