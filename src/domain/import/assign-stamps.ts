@@ -1,8 +1,8 @@
 import { getYear } from '../dates/calendar-date';
-import { createStampCode, getNextStampSequence, parseStampCode } from '../journal/stamp';
+import { createStampCode, getNextStampSequence, getStampCode, parseStampCode } from '../journal/stamp';
 import { compareText } from '../lists';
 import type { RecordInput } from '../records/edit';
-import { isTombstone, type Stored } from '../records/record';
+import type { Stored } from '../records/record';
 import type { Page } from '../records/schemas';
 import { omitTombstones } from './import-context';
 
@@ -12,7 +12,7 @@ export const UNASSIGNED_SEQUENCE = 0;
 /** Numbers `inputs` in place, in date order. An exported page keeps its stamp unless the journal has it already. */
 export function assignStamps(inputs: RecordInput<Page>[], storedPages: readonly Stored<Page>[]): void {
   const takenCodes = new Set(omitTombstones(storedPages).map(({ stampCode }) => stampCode));
-  const spentCodes = storedPages.map((page) => (isTombstone(page) ? page.label : page.stampCode));
+  const spentCodes = storedPages.map(getStampCode);
   const allCodes = spentCodes.concat(inputs.map(({ stampCode }) => stampCode));
   const unnumberedInputs = inputs
     .filter(

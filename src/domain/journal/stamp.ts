@@ -1,3 +1,5 @@
+import { isTombstone, type Stored } from '../records/record';
+import type { Page } from '../records/schemas';
 import { foldText } from '../text/fold-text';
 
 const LETTER_COUNT = 3;
@@ -29,6 +31,10 @@ export function parseStampCode(code: string): StampCodeParts {
   const [, letters, year, sequence] = STAMP_CODE_PATTERN.exec(code) ?? [];
   if (!letters) throw new Error(`Invalid stamp code "${code}": expected the form ABC-2025-001`);
   return { letters, year: Number(year), sequence: Number(sequence) };
+}
+
+export function getStampCode(page: Stored<Page>): string {
+  return isTombstone(page) ? page.label : page.stampCode;
 }
 
 /** `existingCodes` must include the codes of deleted pages, so that no sequence is reused. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { usePreferences } from '../../../data/hooks/use-preferences';
 import { useRecords, useStoredRecord } from '../../../data/hooks/use-records';
@@ -53,7 +53,11 @@ export function TinRow({
   const { field } = useController({ control, name: 'cellarItemId' });
   const linkedTin = useStoredRecord('cellarItems', field.value);
 
-  const groups = blend ? listBlendGroups(active, blend.blendId, today) : [];
+  const blendId = blend?.blendId;
+  const groups = useMemo(
+    () => (blendId ? listBlendGroups(active, blendId, today) : []),
+    [active, blendId, today],
+  );
   const options = groups.map((group) => toOption(group, field.value, preferences));
   const cellarTin = groups.flat().find(({ id }) => id === field.value);
   // The linked tin remains an option after it is finished, disposed of or deleted.

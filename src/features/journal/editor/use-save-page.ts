@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { enqueueWheel } from '../../../data/community/wheel-queue';
-import { createPage } from '../../../data/create-page';
+import { createPage, prepareStampCodes } from '../../../data/create-page';
 import { useDatabase, useDeviceStore, useServices } from '../../../data/hooks/app-context';
 import { useAction, type Action } from '../../../data/hooks/use-action';
 import { useBlendLookup } from '../../../data/hooks/use-blend-lookup';
@@ -21,6 +21,7 @@ export function useSavePage(form: PageForm, base: Page | null, discardDraft: () 
   const { getBlendName } = useBlendLookup();
   // The editor still takes taps while it slides away.
   const isSaved = useRef(false);
+  useEffect(() => prepareStampCodes(database), [database]);
 
   function showPage(pageId: string): void {
     const previousRouteName = navigation.getState().routes.at(-2)?.name;
