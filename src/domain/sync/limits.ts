@@ -15,5 +15,5 @@ export const MAX_PUSH_BODY_BYTES = 8_000_000;
  * The sizes at which a batch is cut, so that it finishes within the request timeout on a slow mobile connection.
  * A larger row is sent alone. Replies are compressed and downlinks are faster, so pulls are larger.
  */
-export const PUSH_BATCH_BYTES = 500_000;
+export const PUSH_BATCH_BYTES = 1_000_000;
 export const PULL_BATCH_BYTES = 2_000_000;
