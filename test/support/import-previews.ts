@@ -59,3 +59,8 @@ export function listValues(preview, field: string) {
 export function listQuestionIds(preview) {
   return preview.questions.map(({ id }) => id);
 }
+
+/** Previews 50 g tins of one blend, with further `headers` and one line of `cells` for each row. */
+export function previewTins(headers, cells, options?) {
+  return previewLines([`Blend;Size;${headers}`, ...cells.map((line) => `Escudo;50g;${line}`)], options);
+}
